@@ -1,0 +1,60 @@
+import { memoizeByReference } from './memoize';
+import type { Entitlement, Vehicle } from './records';
+
+export const FREE_VEHICLE_LIMIT = 2;
+export const ENTITLEMENT_CACHE_TTL_MS = 7 * 24 * 60 * 60 * 1000;
+/** Allows for the corrections that a phone makes to its own clock. */
+const CLOCK_ROLLBACK_TOLERANCE_MS = 5 * 60 * 1000;
+
+/** What the user tried to do when the Paywall opened. */
+export type ProReason = 'vehicleLimit' | 'analytics' | 'export' | 'photos';
+
+/** The server's last answer. Times are epoch milliseconds of the device clock. */
+export interface EntitlementCache {
+  entitlement: Entitlement;
+  fetchedAt: number;
+  /** The highest clock value that the app has read since `fetchedAt`. */
+  lastSeenAt: number;
+}
+
+/** `unconfirmed` is a cached Pro entitlement that is no longer trusted, and acts as `free`. */
+export type Plan = 'free' | 'pro' | 'unconfirmed';
+
+/**
+ * A cached Pro entitlement holds for 7 days. A clock that is behind `lastSeenAt` says nothing about
+ * the age of the cache, so the cache is then not trusted.
+ */
+export function resolvePlan(cache: EntitlementCache | undefined, now: number): Plan {
+  if (cache?.entitlement.tier !== 'pro') return 'free';
+  const isClockRolledBack = now < cache.lastSeenAt - CLOCK_ROLLBACK_TOLERANCE_MS;
+  const age = Math.max(now, cache.lastSeenAt) - cache.fetchedAt;
+  return isClockRolledBack || age > ENTITLEMENT_CACHE_TTL_MS ? 'unconfirmed' : 'pro';
+}
+
+/** Archived vehicles count toward the limit. */
+export function canAddVehicle(vehicleCount: number, isPro: boolean): boolean {
+  return isPro || vehicleCount < FREE_VEHICLE_LIMIT;
+}
+
+/** Unarchived first, then oldest, then by id. The server uses the same order. */
+function compareEditPriority(first: Vehicle, second: Vehicle): number {
+  return (
+    Number(Boolean(first.archivedAt)) - Number(Boolean(second.archivedAt)) ||
+    Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
+    (first.id < second.id ? -1 : 1)
+  );
+}
+
+const getVehicleIdsOverLimit = memoizeByReference((vehicles: readonly Vehicle[]) => {
+  const vehiclesOverLimit = [...vehicles].sort(compareEditPriority).slice(FREE_VEHICLE_LIMIT);
+  return new Set(vehiclesOverLimit.map((vehicle) => vehicle.id));
+});
+
+/** A read-only vehicle can still be archived or deleted. */
+export function isVehicleReadOnly(
+  vehicleId: string,
+  vehicles: readonly Vehicle[],
+  isPro: boolean,
+): boolean {
+  return !isPro && getVehicleIdsOverLimit(vehicles).has(vehicleId);
+}

@@ -1,0 +1,21 @@
+/** The same in App Store Connect, in the Play Console and in the server's entitlement package. */
+export const PRO_PRODUCT_IDS = ['sijil_pro_yearly', 'sijil_pro_monthly'] as const;
+
+export type BillingPeriod = 'month' | 'year';
+
+export interface Product {
+  id: string;
+  period: BillingPeriod;
+  /** Formatted by the store, in the currency that it charges. */
+  displayPrice: string;
+  /** In the store's currency; serves only to compare products. */
+  price: number;
+}
+
+/** Returns the whole percent that `product` saves over monthly payments, never rounded up. */
+export function calculateSavingsPercent(product: Product, products: readonly Product[]): number {
+  const monthly = products.find(({ period }) => period === 'month');
+  if (product.period !== 'year' || !monthly || monthly.price <= 0) return 0;
+  const monthlyTotal = monthly.price * 12;
+  return Math.max(0, Math.floor(((monthlyTotal - product.price) * 100) / monthlyTotal));
+}
