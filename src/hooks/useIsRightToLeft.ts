@@ -1,0 +1,5 @@
+import { useServices } from './useServices';
+
+export function useIsRightToLeft(): boolean {
+  return useServices().layoutDirection.isRightToLeft;
+}
