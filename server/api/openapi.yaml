@@ -304,6 +304,27 @@ components:
         - PURCHASE_PENDING
         - STORE_UNAVAILABLE
         - QUOTA_EXCEEDED
+      x-enum-varnames:
+        - ValidationFailed
+        - Unauthorized
+        - NotFound
+        - PayloadTooLarge
+        - UnsupportedMediaType
+        - RateLimited
+        - ServiceUnavailable
+        - Internal
+        - InvalidCredentials
+        - EmailTaken
+        - GoogleTokenInvalid
+        - PasswordRequired
+        - ResetTokenInvalid
+        - ClockSkew
+        - CursorExpired
+        - ReceiptInvalid
+        - ReceiptOwnedByOtherAccount
+        - PurchasePending
+        - StoreUnavailable
+        - QuotaExceeded
     ErrorBody:
       type: object
       required: [code, message]
@@ -510,6 +531,13 @@ components:
         - VEHICLE_NOT_FOUND
         - PRO_REQUIRED
         - VALIDATION_FAILED
+      x-enum-varnames:
+        - LimitReached
+        - VehicleReadOnly
+        - VehicleDeleted
+        - VehicleNotFound
+        - ProRequired
+        - ValidationFailed
     PullResponse:
       type: object
       required: [records, cursor, hasMore]

@@ -1,0 +1,57 @@
+// Package app assembles the server from its dependencies. Every entry point calls New.
+package app
+
+import (
+	"context"
+	"log/slog"
+	"net/netip"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/redis/go-redis/v9"
+
+	"sijil/server/internal/httpapi"
+	"sijil/server/internal/jobs"
+	"sijil/server/internal/live"
+)
+
+// Dependencies are the backing services and settings that an entry point supplies.
+type Dependencies struct {
+	Logger         *slog.Logger
+	Now            func() time.Time
+	Pool           *pgxpool.Pool
+	Redis          *redis.Client
+	TrustedProxies []netip.Prefix
+	Middleware     []gin.HandlerFunc
+}
+
+// App is an assembled server.
+type App struct {
+	Router *gin.Engine
+
+	logger *slog.Logger
+	// Each worker runs until its context is canceled, and then returns nil.
+	workers []func(context.Context) error
+}
+
+// New connects the feature packages to each other and to the routes.
+func New(dependencies Dependencies) (*App, error) {
+	hub := live.NewHub(dependencies.Redis, dependencies.Logger)
+	runner := jobs.NewRunner(dependencies.Redis, dependencies.Logger)
+
+	router, err := httpapi.NewRouter(httpapi.Dependencies{
+		Logger:         dependencies.Logger,
+		Pool:           dependencies.Pool,
+		TrustedProxies: dependencies.TrustedProxies,
+		Middleware:     dependencies.Middleware,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return &App{
+		Router:  router,
+		logger:  dependencies.Logger,
+		workers: []func(context.Context) error{hub.Run, runner.Run},
+	}, nil
+}

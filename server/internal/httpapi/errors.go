@@ -1,0 +1,47 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"math"
+	"strconv"
+
+	"github.com/gin-gonic/gin"
+
+	"sijil/server/internal/apitypes"
+	"sijil/server/internal/apperror"
+	"sijil/server/internal/database"
+)
+
+// handle adapts a handler or middleware that returns an error. An error ends the request.
+func handle(handler func(*gin.Context) error) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		if err := handler(c); err != nil {
+			respondWithError(c, err)
+		}
+	}
+}
+
+func respondWithError(c *gin.Context, err error) {
+	coded := classifyError(err)
+	c.Errors = append(c.Errors, &gin.Error{Err: coded})
+	if coded.RetryAfter > 0 {
+		c.Header("Retry-After", strconv.Itoa(int(math.Ceil(coded.RetryAfter.Seconds()))))
+	}
+	c.AbortWithStatusJSON(coded.HTTPStatus(), apitypes.ErrorBody{
+		Code:       coded.Code,
+		Message:    coded.Message,
+		ServerTime: coded.ServerTime,
+	})
+}
+
+// classifyError gives an uncoded error a code and a fixed message, which keeps its text from the client.
+func classifyError(err error) *apperror.Error {
+	if coded, ok := errors.AsType[*apperror.Error](err); ok {
+		return coded
+	}
+	if database.IsUnavailable(err) || errors.Is(err, context.Canceled) {
+		return apperror.Wrap(err, apitypes.ErrorCodeServiceUnavailable, "the service is temporarily unavailable")
+	}
+	return apperror.Wrap(err, apitypes.ErrorCodeInternal, "internal server error")
+}

@@ -1,0 +1,76 @@
+// Package httpapi maps the routes of api/openapi.yaml to the feature packages.
+package httpapi
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+	"net/netip"
+
+	"github.com/gin-gonic/gin"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"sijil/server/internal/apitypes"
+	"sijil/server/internal/apperror"
+)
+
+// Dependencies are the services and settings that the handlers use.
+type Dependencies struct {
+	Logger *slog.Logger
+	Pool   *pgxpool.Pool
+	// TrustedProxies are the only peers whose X-Forwarded-For header counts.
+	TrustedProxies []netip.Prefix
+	// Middleware runs before every handler.
+	Middleware []gin.HandlerFunc
+}
+
+type handlers struct {
+	Dependencies
+}
+
+// NewRouter returns the handler of every route.
+func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
+	h := &handlers{dependencies}
+
+	gin.SetMode(gin.ReleaseMode)
+	router := gin.New()
+	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
+	if err := router.SetTrustedProxies(formatPrefixes(h.TrustedProxies)); err != nil {
+		return nil, fmt.Errorf("set trusted proxies: %w", err)
+	}
+	router.Use(logRequests(h.Logger), recoverPanics(), setSecurityHeaders)
+	router.Use(h.Middleware...)
+	router.NoRoute(handle(func(*gin.Context) error {
+		return apperror.New(apitypes.ErrorCodeNotFound, "no such route")
+	}))
+
+	public := router.Group("", limitDuration)
+	authenticated := public.Group("", handle(h.requireUser))
+
+	h.addHealthRoutes(public)
+	_ = authenticated
+	return router, nil
+}
+
+func (h *handlers) addHealthRoutes(public gin.IRoutes) {
+	public.Match([]string{http.MethodGet, http.MethodHead}, "/healthz", func(c *gin.Context) {
+		c.Status(http.StatusNoContent)
+	})
+	public.GET("/readyz", handle(h.checkReadiness))
+}
+
+func (h *handlers) checkReadiness(c *gin.Context) error {
+	if err := h.Pool.Ping(c.Request.Context()); err != nil {
+		return apperror.Wrap(err, apitypes.ErrorCodeServiceUnavailable, "PostgreSQL does not answer")
+	}
+	c.Status(http.StatusNoContent)
+	return nil
+}
+
+func formatPrefixes(prefixes []netip.Prefix) []string {
+	formatted := make([]string, len(prefixes))
+	for index, prefix := range prefixes {
+		formatted[index] = prefix.String()
+	}
+	return formatted
+}
