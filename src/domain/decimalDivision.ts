@@ -1,0 +1,22 @@
+function splitDecimal(value: string): { digits: string; places: number } {
+  const [integerDigits = '', fractionDigits = ''] = value.split('.');
+  return { digits: integerDigits + fractionDigits, places: fractionDigits.length };
+}
+
+/**
+ * Divides two non-negative decimal strings and rounds half-up to `places`, without trailing zeros.
+ * The result equals that of big.js, whose digit-by-digit division is too slow to run for every row
+ * of an import. `divisor` must not be zero.
+ */
+export function divideDecimal(dividend: string, divisor: string, places: number): string {
+  const top = splitDecimal(dividend);
+  const bottom = splitDecimal(divisor);
+  const numerator = BigInt(top.digits + '0'.repeat(bottom.places + places));
+  const denominator = BigInt(bottom.digits + '0'.repeat(top.places));
+  const quotient = (2n * numerator + denominator) / (2n * denominator);
+
+  const digits = quotient.toString().padStart(places + 1, '0');
+  const integerDigits = digits.slice(0, digits.length - places);
+  const fractionDigits = digits.slice(digits.length - places).replace(/0+$/, '');
+  return fractionDigits === '' ? integerDigits : `${integerDigits}.${fractionDigits}`;
+}
