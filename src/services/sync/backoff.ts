@@ -1,0 +1,8 @@
+const BASE_DELAY_MS = 1000;
+const MAX_DELAY_MS = 60_000;
+
+/** Doubles with each failure up to a minute. The jitter spreads out devices after an outage. */
+export function calculateBackoffMs(failureCount: number, random = Math.random()): number {
+  const maximumMs = Math.min(BASE_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
+  return (maximumMs * (1 + random)) / 2;
+}
