@@ -29,11 +29,16 @@ export interface StorageServices {
   keyValueStorage: KeyValueStorage;
 }
 
+/** Signing out deletes this directory with everything in it. */
+export function getUserDirectory(userId: string): string {
+  return `users/${userId}`;
+}
+
 export function openUserStorage(
   { files, keyValueStorage }: StorageServices,
   userId: string,
 ): UserStorage {
-  const directory = `users/${userId}`;
+  const directory = getUserDirectory(userId);
   const metadataKey = `sync.${userId}`;
   files.createDirectory(directory);
   return {
