@@ -22,7 +22,7 @@ function createPlatformProject(platform, testMatch) {
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|standard-navigation))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|@exodus/bytes|standard-navigation))',
     ],
   };
 }
@@ -34,6 +34,7 @@ module.exports = {
       ...COMMON,
       displayName: 'unit',
       testEnvironment: 'node',
+      transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
       testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['\\.adapter\\.test\\.ts$', '/test/simulation/'],
     },
@@ -41,6 +42,7 @@ module.exports = {
       ...COMMON,
       displayName: 'simulation',
       testEnvironment: 'node',
+      transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
       testMatch: ['<rootDir>/test/simulation/**/*.test.ts'],
     },
     createPlatformProject('ios', ['<rootDir>/{src,test}/**/*.test.tsx', ADAPTER_TESTS]),

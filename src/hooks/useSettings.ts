@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { type EditableSettings, resolveSettings } from '../domain/settings';
@@ -12,13 +12,5 @@ export function useSettings(): EditableSettings {
 
 /** The returned function throws if the change cannot be written to the device. */
 export function useUpdateSettings(): (changes: Partial<EditableSettings>) => void {
-  const { user, records } = useUserStores();
-  return useCallback(
-    (changes) => {
-      const { settings, saveChanges } = records.getState();
-      const record = { ...resolveSettings(user, settings), ...changes, id: user.id };
-      saveChanges([{ table: 'settings', record }]);
-    },
-    [user, records],
-  );
+  return useUserStores().updateSettings;
 }
