@@ -16,6 +16,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sijil/server/dev/devdb"
+	"sijil/server/dev/fakes"
 	"sijil/server/internal/app"
 	"sijil/server/internal/config"
 	"sijil/server/internal/database"
@@ -44,6 +45,7 @@ func run() error {
 	dependencies := app.Dependencies{
 		Logger:     slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Now:        time.Now,
+		Stores:     fakes.NewStores(),
 		Middleware: []gin.HandlerFunc{allowAllOrigins()},
 	}
 

@@ -47,7 +47,7 @@ func serve(ctx context.Context) error {
 		Now:            time.Now,
 		TrustedProxies: settings.TrustedProxies,
 	}
-	for _, configure := range []func(context.Context, *app.Dependencies) error{} {
+	for _, configure := range []func(context.Context, *app.Dependencies) error{configureStores} {
 		if err := configure(ctx, &dependencies); err != nil {
 			return err
 		}

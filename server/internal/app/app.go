@@ -11,9 +11,11 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/redis/go-redis/v9"
 
+	"sijil/server/internal/entitlement"
 	"sijil/server/internal/httpapi"
 	"sijil/server/internal/jobs"
 	"sijil/server/internal/live"
+	"sijil/server/internal/ratelimit"
 )
 
 // Dependencies are the backing services and settings that an entry point supplies.
@@ -24,6 +26,7 @@ type Dependencies struct {
 	Redis          *redis.Client
 	TrustedProxies []netip.Prefix
 	Middleware     []gin.HandlerFunc
+	Stores         entitlement.Stores
 }
 
 // App is an assembled server.
@@ -39,10 +42,22 @@ type App struct {
 func New(dependencies Dependencies) (*App, error) {
 	hub := live.NewHub(dependencies.Redis, dependencies.Logger)
 	runner := jobs.NewRunner(dependencies.Redis, dependencies.Logger)
+	limiter := ratelimit.NewLimiter(dependencies.Redis, dependencies.Logger)
+
+	entitlements := &entitlement.Service{
+		Pool:    dependencies.Pool,
+		Stores:  dependencies.Stores,
+		Limiter: limiter,
+		Notify:  hub.Publish,
+		Now:     dependencies.Now,
+		Logger:  dependencies.Logger,
+	}
+	runner.Register(entitlements.PeriodicJobs()...)
 
 	router, err := httpapi.NewRouter(httpapi.Dependencies{
 		Logger:         dependencies.Logger,
 		Pool:           dependencies.Pool,
+		Entitlements:   entitlements,
 		TrustedProxies: dependencies.TrustedProxies,
 		Middleware:     dependencies.Middleware,
 	})

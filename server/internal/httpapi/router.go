@@ -12,12 +12,14 @@ import (
 
 	"sijil/server/internal/apitypes"
 	"sijil/server/internal/apperror"
+	"sijil/server/internal/entitlement"
 )
 
 // Dependencies are the services and settings that the handlers use.
 type Dependencies struct {
-	Logger *slog.Logger
-	Pool   *pgxpool.Pool
+	Logger       *slog.Logger
+	Pool         *pgxpool.Pool
+	Entitlements *entitlement.Service
 	// TrustedProxies are the only peers whose X-Forwarded-For header counts.
 	TrustedProxies []netip.Prefix
 	// Middleware runs before every handler.
@@ -48,7 +50,7 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 	authenticated := public.Group("", handle(h.requireUser))
 
 	h.addHealthRoutes(public)
-	_ = authenticated
+	h.addEntitlementRoutes(public, authenticated)
 	return router, nil
 }
 

@@ -17,6 +17,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"sijil/server/dev/fakes"
 	"sijil/server/internal/app"
 	"sijil/server/internal/database"
 	"sijil/server/internal/testdb"
@@ -61,6 +62,7 @@ func start(tb testing.TB, pool *pgxpool.Pool, redisServer *miniredis.Miniredis, 
 	dependencies := app.Dependencies{
 		Logger: slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Now:    clock.Now,
+		Stores: fakes.NewStores(),
 		Pool:   pool,
 		Redis:  redisClient,
 	}
