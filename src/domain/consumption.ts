@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import { countLeading } from './binarySearch';
 import { memoizeByReference } from './memoize';
 import type { FuelEntry } from './records';
 import { LITRES_PER_UNIT, type EfficiencyUnit } from './units';
@@ -20,34 +21,77 @@ export interface ConsumptionInterval extends FuelUsage {
   closingFill: FuelEntry;
 }
 
+/** The fields of a fill that consumption depends on. */
+export type Fill = Pick<FuelEntry, 'date' | 'odometer' | 'litres' | 'fullTank' | 'hasMissedFill'>;
+
+/** Like `listConsumptionIntervals`, without the cache, for fills that are not stored. */
+export function buildIntervals<Item extends Fill>(fills: readonly Item[]) {
+  const intervals: (FuelUsage & { closingFill: Item })[] = [];
+  let openingOdometer: number | undefined;
+  let microlitres = 0;
+  let hasMissedFill = false;
+
+  for (const fill of fills) {
+    microlitres += Math.round(Number(fill.litres) * MICROLITRES_PER_LITRE);
+    if (fill.hasMissedFill) hasMissedFill = true;
+    // A second full fill at the opening odometer counts toward the next interval.
+    if (!fill.fullTank || fill.odometer === openingOdometer) continue;
+
+    const distance = fill.odometer - (openingOdometer ?? fill.odometer);
+    if (distance > 0 && microlitres > 0 && !hasMissedFill) {
+      intervals.push({ distance, microlitres, closingFill: fill });
+    }
+    openingOdometer = fill.odometer;
+    microlitres = 0;
+    hasMissedFill = false;
+  }
+  return intervals;
+}
+
 /**
  * Returns the intervals that have a figure, oldest first. `fills` is in ascending order of date,
  * then odometer.
  */
 export const listConsumptionIntervals = memoizeByReference(
-  (fills: readonly FuelEntry[]): readonly ConsumptionInterval[] => {
-    const intervals: ConsumptionInterval[] = [];
-    let openingOdometer: number | undefined;
-    let microlitres = 0;
-    let hasMissedFill = false;
-
-    for (const fill of fills) {
-      microlitres += Math.round(Number(fill.litres) * MICROLITRES_PER_LITRE);
-      if (fill.hasMissedFill) hasMissedFill = true;
-      // A second full fill at the opening odometer counts toward the next interval.
-      if (!fill.fullTank || fill.odometer === openingOdometer) continue;
-
-      const distance = fill.odometer - (openingOdometer ?? fill.odometer);
-      if (distance > 0 && microlitres > 0 && !hasMissedFill) {
-        intervals.push({ distance, microlitres, closingFill: fill });
-      }
-      openingOdometer = fill.odometer;
-      microlitres = 0;
-      hasMissedFill = false;
-    }
-    return intervals;
-  },
+  (fills: readonly FuelEntry[]): readonly ConsumptionInterval[] => buildIntervals(fills),
 );
+
+function isFillBefore(first: Fill, second: Fill): boolean {
+  return first.date === second.date ? first.odometer < second.odometer : first.date < second.date;
+}
+
+/** Returns the interval that `fill`, an element of `fills`, closes. */
+export function findClosedInterval(
+  fills: readonly FuelEntry[],
+  fill: FuelEntry,
+): ConsumptionInterval | undefined {
+  const intervals = listConsumptionIntervals(fills);
+  const index = countLeading(intervals, ({ closingFill }) => isFillBefore(closingFill, fill));
+  const interval = intervals[index];
+  return interval?.closingFill.id === fill.id ? interval : undefined;
+}
+
+/**
+ * Returns the usage that the unsaved `draft` would close, in place of the fill `replacedId`. It
+ * reads only the fills since the previous full tank, so a form can call it on each keystroke.
+ */
+export function previewFuelUsage(
+  fills: readonly FuelEntry[],
+  draft: Fill,
+  replacedId?: string,
+): FuelUsage | undefined {
+  const recentFills: Fill[] = [draft];
+  let openingOdometer: number | undefined;
+  const earlierCount = countLeading(fills, (fill) => !isFillBefore(draft, fill));
+  for (let index = earlierCount - 1; index >= 0; index -= 1) {
+    const fill = fills[index];
+    if (!fill || fill.id === replacedId) continue;
+    if (openingOdometer !== undefined && fill.odometer !== openingOdometer) break;
+    if (fill.fullTank) openingOdometer = fill.odometer;
+    recentFills.push(fill);
+  }
+  return buildIntervals(recentFills.reverse()).find(({ closingFill }) => closingFill === draft);
+}
 
 export function sumFuelUsage(usages: readonly FuelUsage[]): FuelUsage {
   let distance = 0;

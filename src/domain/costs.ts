@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import { countLeading } from './binarySearch';
 import { getMonthStart, type DateRange } from './dates';
 import { getEntryCost, getEntryDate, listEntries, type Entry } from './entries';
 import { memoizeByReference } from './memoize';
@@ -27,8 +28,8 @@ export function listEntriesInRange(
 ): readonly Entry[] {
   const entries = listEntries(records, table);
   return entries.slice(
-    countLeadingEntries(entries, (date) => date < range.from),
-    countLeadingEntries(entries, (date) => date <= range.to),
+    countLeading(entries, (entry) => getEntryDate(entry) < range.from),
+    countLeading(entries, (entry) => getEntryDate(entry) <= range.to),
   );
 }
 
@@ -70,19 +71,3 @@ export const calculateCostPerDistance = memoizeByReference((history: VehicleHist
   const distance = getCurrentOdometer(history) - lowestOdometer;
   return divideCostByDistance(sumLifetimeCents(history), distance);
 });
-
-/** Binary search: `isLeading` holds for a prefix of `entries`, which are in date order. */
-export function countLeadingEntries(
-  entries: readonly Entry[],
-  isLeading: (date: CalendarDate) => boolean,
-): number {
-  let low = 0;
-  let high = entries.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const entry = entries[middle];
-    if (entry && isLeading(getEntryDate(entry))) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}

@@ -1,5 +1,7 @@
 import Big from 'big.js';
 
+import { divideDecimal } from './decimalDivision';
+
 /** The upper limit of an amount, a volume and a unit price. */
 export const MAX_AMOUNT = 1_000_000;
 export const AMOUNT_PLACES = 2;
@@ -36,5 +38,5 @@ export function calculateUnitPrice(total: string, volume: string): string | unde
 
 function divideTotal(total: string, divisor: string): string | undefined {
   if (new Big(divisor).eq(0)) return undefined;
-  return new Big(total).div(divisor).round(QUANTITY_PLACES, Big.roundHalfUp).toFixed();
+  return divideDecimal(total, divisor, QUANTITY_PLACES);
 }

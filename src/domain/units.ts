@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import { divideDecimal } from './decimalDivision';
 import { QUANTITY_PLACES } from './money';
 import type { ConsumptionUnit, DistanceUnit, Vehicle, VolumeUnit } from './records';
 
@@ -29,7 +30,7 @@ export const LITRES_PER_UNIT: Record<FuelUnit, string> = {
 export const KILOMETRES_PER_MILE = '1.609344';
 
 /** Enough for a gallon value to convert back exactly when rounded to `QUANTITY_PLACES`. */
-const STORED_QUANTITY_PLACES = 6;
+export const STORED_QUANTITY_PLACES = 6;
 
 /** `region` is the device's ISO 3166 region code. */
 export function getDefaultUnits(
@@ -65,12 +66,12 @@ export function toLitres(volume: string, unit: FuelUnit): string {
 
 /** Converts the stored `litres` to the displayed volume in `unit`. */
 export function fromLitres(litres: string, unit: FuelUnit): string {
-  return roundQuantity(new Big(litres).div(LITRES_PER_UNIT[unit]), QUANTITY_PLACES);
+  return divideDecimal(litres, LITRES_PER_UNIT[unit], QUANTITY_PLACES);
 }
 
 /** Converts a price per `unit` to the stored `pricePerLitre`. */
 export function toPricePerLitre(unitPrice: string, unit: FuelUnit): string {
-  return roundQuantity(new Big(unitPrice).div(LITRES_PER_UNIT[unit]), STORED_QUANTITY_PLACES);
+  return divideDecimal(unitPrice, LITRES_PER_UNIT[unit], STORED_QUANTITY_PLACES);
 }
 
 /** Converts the stored `pricePerLitre` to the displayed price per `unit`. */
@@ -81,9 +82,8 @@ export function fromPricePerLitre(pricePerLitre: string, unit: FuelUnit): string
 /** The result is rounded half-up to a whole number. */
 export function convertDistance(distance: number, from: DistanceUnit, to: DistanceUnit): number {
   if (from === to) return distance;
-  const value = new Big(distance);
-  const converted = to === 'km' ? value.times(KILOMETRES_PER_MILE) : value.div(KILOMETRES_PER_MILE);
-  return converted.round(0, Big.roundHalfUp).toNumber();
+  if (to === 'mi') return Number(divideDecimal(String(distance), KILOMETRES_PER_MILE, 0));
+  return Number(roundQuantity(new Big(distance).times(KILOMETRES_PER_MILE), 0));
 }
 
 function roundQuantity(value: Big, places: number): string {

@@ -1,0 +1,16 @@
+export const timeline = {
+  title: 'السجل الزمني',
+  search: 'البحث في السجلات',
+  searchPlaceholder: 'محطة أو مركز أو قطعة أو ملاحظة',
+  clearSearch: 'مسح البحث',
+  vehicleFilter: 'المركبة',
+  kindFilter: 'نوع السجل',
+  allVehicles: 'كل المركبات',
+  allKinds: 'الكل',
+  emptyTitle: 'لم تسجّل شيئًا بعد',
+  emptyMessage: 'تظهر هنا التعبئات والصيانة والمصاريف والتعديلات لجميع مركباتك.',
+  addVehicle: 'إضافة مركبة',
+  noMatchesTitle: 'لا توجد نتائج مطابقة',
+  noMatchesMessage: 'جرّب كلمات أخرى، أو ابحث في كل المركبات والأنواع.',
+  clearFilters: 'عرض الكل',
+};

@@ -1,0 +1,16 @@
+export const timeline = {
+  title: 'Timeline',
+  search: 'Search entries',
+  searchPlaceholder: 'Station, provider, part or note',
+  clearSearch: 'Clear search',
+  vehicleFilter: 'Vehicle',
+  kindFilter: 'Kind of entry',
+  allVehicles: 'All vehicles',
+  allKinds: 'All',
+  emptyTitle: 'Nothing logged yet',
+  emptyMessage: 'Fill-ups, services, expenses and mods of all your vehicles appear here.',
+  addVehicle: 'Add a vehicle',
+  noMatchesTitle: 'No matching entries',
+  noMatchesMessage: 'Try other words, or search all vehicles and kinds.',
+  clearFilters: 'Show everything',
+};
