@@ -68,10 +68,14 @@ func run() error {
 	}
 	defer dependencies.Redis.Close()
 
+	sentMail := &mailbox{next: fakes.LoggingMailSender{Logger: dependencies.Logger}}
+	dependencies.Accounts = fakes.NewAccountOptions(fmt.Sprintf("http://localhost:%d", settings.Port), sentMail)
+
 	server, err := app.New(dependencies)
 	if err != nil {
 		return err
 	}
+	server.Router.GET("/dev/last-mail-link", sentMail.getLastLink)
 	return server.ListenAndServe(ctx, settings.Port)
 }
 

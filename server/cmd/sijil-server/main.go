@@ -47,7 +47,7 @@ func serve(ctx context.Context) error {
 		Now:            time.Now,
 		TrustedProxies: settings.TrustedProxies,
 	}
-	for _, configure := range []func(context.Context, *app.Dependencies) error{configureStores} {
+	for _, configure := range []func(context.Context, *app.Dependencies) error{configureAccounts, configureStores} {
 		if err := configure(ctx, &dependencies); err != nil {
 			return err
 		}

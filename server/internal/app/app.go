@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/redis/go-redis/v9"
 
+	"sijil/server/internal/account"
 	"sijil/server/internal/entitlement"
 	"sijil/server/internal/httpapi"
 	"sijil/server/internal/jobs"
@@ -26,12 +27,14 @@ type Dependencies struct {
 	Redis          *redis.Client
 	TrustedProxies []netip.Prefix
 	Middleware     []gin.HandlerFunc
+	Accounts       account.Options
 	Stores         entitlement.Stores
 }
 
 // App is an assembled server.
 type App struct {
-	Router *gin.Engine
+	Router   *gin.Engine
+	Accounts *account.Service
 
 	logger *slog.Logger
 	// Each worker runs until its context is canceled, and then returns nil.
@@ -43,6 +46,18 @@ func New(dependencies Dependencies) (*App, error) {
 	hub := live.NewHub(dependencies.Redis, dependencies.Logger)
 	runner := jobs.NewRunner(dependencies.Redis, dependencies.Logger)
 	limiter := ratelimit.NewLimiter(dependencies.Redis, dependencies.Logger)
+
+	accounts, err := account.NewService(account.Dependencies{
+		Options: dependencies.Accounts,
+		Logger:  dependencies.Logger,
+		Now:     dependencies.Now,
+		Pool:    dependencies.Pool,
+		Limiter: limiter,
+		Jobs:    runner,
+	})
+	if err != nil {
+		return nil, err
+	}
 
 	entitlements := &entitlement.Service{
 		Pool:    dependencies.Pool,
@@ -57,6 +72,7 @@ func New(dependencies Dependencies) (*App, error) {
 	router, err := httpapi.NewRouter(httpapi.Dependencies{
 		Logger:         dependencies.Logger,
 		Pool:           dependencies.Pool,
+		Accounts:       accounts,
 		Entitlements:   entitlements,
 		TrustedProxies: dependencies.TrustedProxies,
 		Middleware:     dependencies.Middleware,
@@ -65,8 +81,9 @@ func New(dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 	return &App{
-		Router:  router,
-		logger:  dependencies.Logger,
-		workers: []func(context.Context) error{hub.Run, runner.Run},
+		Accounts: accounts,
+		Router:   router,
+		logger:   dependencies.Logger,
+		workers:  []func(context.Context) error{hub.Run, runner.Run},
 	}, nil
 }

@@ -10,6 +10,7 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"sijil/server/internal/account"
 	"sijil/server/internal/apitypes"
 	"sijil/server/internal/apperror"
 	"sijil/server/internal/entitlement"
@@ -19,6 +20,7 @@ import (
 type Dependencies struct {
 	Logger       *slog.Logger
 	Pool         *pgxpool.Pool
+	Accounts     *account.Service
 	Entitlements *entitlement.Service
 	// TrustedProxies are the only peers whose X-Forwarded-For header counts.
 	TrustedProxies []netip.Prefix
@@ -50,6 +52,7 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 	authenticated := public.Group("", handle(h.requireUser))
 
 	h.addHealthRoutes(public)
+	h.addAccountRoutes(public, authenticated)
 	h.addEntitlementRoutes(public, authenticated)
 	return router, nil
 }

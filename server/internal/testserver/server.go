@@ -16,6 +16,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"sijil/server/dev/fakes"
 	"sijil/server/internal/app"
@@ -66,6 +67,8 @@ func start(tb testing.TB, pool *pgxpool.Pool, redisServer *miniredis.Miniredis, 
 		Pool:   pool,
 		Redis:  redisClient,
 	}
+	dependencies.Accounts = fakes.NewAccountOptions(server.BaseURL, fakes.LoggingMailSender{Logger: dependencies.Logger})
+	dependencies.Accounts.Config.BcryptCost = bcrypt.MinCost
 	for _, option := range options {
 		option(&dependencies)
 	}
