@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+
+import { createThemedStyles, radii, spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** `radio` for one of a group, `checkbox` for an independent filter. */
+  role?: 'button' | 'radio' | 'checkbox';
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  trailingIcon,
+  role = 'button',
+  isSelected = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+}: ChipProps) {
+  const styles = useStyles();
+  const textColor = isSelected ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}>
+        {icon && <Icon name={icon} size={13} color={isSelected ? 'onPrimary' : 'accent'} />}
+        <Text
+          color={textColor}
+          weight={isSelected ? 'semibold' : 'regular'}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={11} color={textColor} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { justifyContent: 'center', paddingVertical: spacing.xs, maxWidth: '100%' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: 14,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  disabled: { opacity: 0.6 },
+  label: { flexShrink: 1 },
+}));

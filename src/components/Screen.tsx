@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { createThemedStyles, sizes, spacing, useLayout, useTheme } from '../theme';
+import { IconPattern } from './IconPattern';
+
+const MAX_WIDTHS = { form: sizes.formColumn, list: sizes.listColumn, wide: sizes.wideColumn };
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Fixed above the content, usually a `ScreenHeader`. */
+  header?: ReactNode;
+  /** Fixed under the content, usually the main button. */
+  footer?: ReactNode;
+  /** The vertical safe areas that no tab bar or parent header covers. */
+  edges?: readonly ('top' | 'bottom')[];
+  /** The width of the centred column on a tablet. */
+  width?: keyof typeof MAX_WIDTHS;
+  /**
+   * `scroll` pads and spaces the children. `keyboard` also keeps the focused input visible.
+   * `fixed` does neither, for a child that scrolls itself (see `useListContentStyle`).
+   */
+  layout?: 'scroll' | 'keyboard' | 'fixed';
+  pullToRefresh?: { refreshing: boolean; onRefresh: () => void };
+  hasPattern?: boolean;
+}
+
+export function Screen({
+  children,
+  header,
+  footer,
+  edges = ['top', 'bottom'],
+  width = 'list',
+  layout = 'scroll',
+  pullToRefresh,
+  hasPattern = false,
+}: ScreenProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { gutter } = useLayout();
+  const columnStyle = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
+  const paddedColumnStyle = [columnStyle, { paddingHorizontal: gutter }];
+  const scrollViewProps: ScrollViewProps = {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: [paddedColumnStyle, styles.content],
+    refreshControl: pullToRefresh && (
+      <RefreshControl {...pullToRefresh} tintColor={colors.textSecondary} />
+    ),
+    children,
+  };
+
+  return (
+    <SafeAreaView edges={['left', 'right', ...edges]} style={styles.screen}>
+      {hasPattern && <IconPattern />}
+      {header ? <View style={columnStyle}>{header}</View> : null}
+      {layout === 'scroll' && <ScrollView {...scrollViewProps} />}
+      {layout === 'keyboard' && (
+        <KeyboardAwareScrollView bottomOffset={sizes.control * 2} {...scrollViewProps} />
+      )}
+      {layout === 'fixed' && <View style={[columnStyle, styles.fixed]}>{children}</View>}
+      {footer ? <View style={[paddedColumnStyle, styles.footer]}>{footer}</View> : null}
+    </SafeAreaView>
+  );
+}
+
+/** The `contentContainerStyle` of a list in a fixed `Screen`: its last row clears the add button. */
+export function useListContentStyle() {
+  const { gutter } = useLayout();
+  return { paddingHorizontal: gutter, paddingBottom: sizes.addButton + spacing.xxl };
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { width: '100%', alignSelf: 'center' },
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
+  fixed: { flex: 1 },
+  footer: { gap: spacing.sm, paddingVertical: spacing.md },
+}));

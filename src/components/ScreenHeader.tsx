@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, useLayout } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** Secondary text at the end, such as the vehicle's name. */
+  subtitle?: string;
+  onBack?: () => void;
+  onClose?: () => void;
+  /** Controls at the end. */
+  children?: ReactNode;
+}
+
+/** The title is large when there is no back or close button. */
+export function ScreenHeader({ title, subtitle, onBack, onClose, children }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const { gutter } = useLayout();
+  return (
+    <View style={[styles.header, { paddingHorizontal: gutter }]}>
+      {onBack && (
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={onBack}
+          style={styles.leadingButton}
+        />
+      )}
+      {onClose && (
+        <IconButton
+          icon="xmark"
+          label={t('common.close')}
+          onPress={onClose}
+          style={styles.leadingButton}
+        />
+      )}
+      <View style={styles.title}>
+        {title !== undefined && (
+          <Text
+            role="heading"
+            variant={onBack || onClose ? 'subheading' : 'title'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+        )}
+      </View>
+      {subtitle !== undefined && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      )}
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingTop: spacing.xs },
+  // Aligns the glyph, not its touch target, with the content below.
+  leadingButton: { marginStart: -spacing.md },
+  title: { flex: 1, marginEnd: spacing.sm },
+  subtitle: { maxWidth: '35%' },
+  actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '55%' },
+});

@@ -1,0 +1,56 @@
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
+import { fontFamilies, typography, useTheme } from '../theme';
+import type { ColorName, FontWeight, TextVariant } from '../theme';
+
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+/** Large variants scale less, as the system's own titles do. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5 };
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  isCentered?: boolean;
+  /** Keeps the order of a plate, VIN or email in Arabic. Alignment still follows the interface. */
+  isLeftToRight?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  isCentered = false,
+  isLeftToRight = false,
+  style,
+  children,
+  ...textProps
+}: TextProps) {
+  const { colors } = useTheme();
+  const isRightToLeft = useIsRightToLeft();
+  const isIsolated = isLeftToRight && isRightToLeft;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color], writingDirection: isRightToLeft ? 'rtl' : 'ltr' },
+        weight && { fontFamily: fontFamilies[weight] },
+        isCentered && styles.centered,
+        style,
+      ]}
+    >
+      {isIsolated && LEFT_TO_RIGHT_ISOLATE}
+      {children}
+      {isIsolated && POP_DIRECTIONAL_ISOLATE}
+    </NativeText>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
+import { ModalFrame } from './ModalFrame';
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onAnswer,
+}: ConfirmOptions & { onAnswer: (isConfirmed: boolean) => void }) {
+  const { t } = useTranslation();
+  useAnnouncement(title);
+  return (
+    <ModalFrame label={title} placement="center" maxWidth={400} onDismiss={() => onAnswer(false)}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Text role="heading" variant="subheading">
+          {title}
+        </Text>
+        {message !== undefined && <Text color="textSecondary">{message}</Text>}
+        <View style={styles.buttons}>
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={() => onAnswer(false)}
+          />
+        </View>
+      </ScrollView>
+    </ModalFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, padding: spacing.xl },
+  buttons: { gap: spacing.sm, marginTop: spacing.md },
+});

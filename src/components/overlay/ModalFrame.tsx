@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeInDown, SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, radii, sizes, spacing, TRANSITION_MS } from '../../theme';
+
+interface ModalFrameProps {
+  label: string;
+  placement: 'bottom' | 'center';
+  /** Called on Android's back button, the screen reader's escape gesture and a tap outside. */
+  onDismiss: () => void;
+  maxWidth?: number;
+  children: ReactNode;
+}
+
+/** The scrim and the panel of a sheet or dialog. */
+export function ModalFrame({
+  label,
+  placement,
+  onDismiss,
+  maxWidth = sizes.formColumn,
+  children,
+}: ModalFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAtBottom = placement === 'bottom';
+
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View style={styles.fill} onAccessibilityEscape={onDismiss}>
+      <Animated.View aria-hidden entering={FadeIn.duration(TRANSITION_MS)} style={styles.scrim}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.fill} />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+        <View
+          style={[
+            styles.passThrough,
+            isAtBottom ? styles.bottom : styles.center,
+            { paddingTop: insets.top + spacing.xl },
+          ]}
+        >
+          <Animated.View
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            entering={(isAtBottom ? SlideInDown : FadeInDown).duration(TRANSITION_MS)}
+            style={[
+              styles.panel,
+              isAtBottom ? [styles.bottomPanel, { paddingBottom: insets.bottom }] : undefined,
+              { maxWidth },
+            ]}
+          >
+            {children}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  passThrough: { flex: 1, pointerEvents: 'box-none' },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  center: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  bottomPanel: { borderBottomStartRadius: 0, borderBottomEndRadius: 0, borderBottomWidth: 0 },
+}));

@@ -1,0 +1,83 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  createThemedStyles,
+  darkTheme,
+  radii,
+  sizes,
+  spacing,
+  ThemeProvider,
+  TRANSITION_MS,
+} from '../../theme';
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
+import type { ToastOptions } from './overlayContext';
+
+const DEFAULT_DURATION_MS = 5000;
+/** Clears the tab bar and the floating add button above it. */
+const BOTTOM_OFFSET = 144;
+
+export function Toast({
+  message,
+  action,
+  durationMs = DEFAULT_DURATION_MS,
+  onHide,
+}: ToastOptions & { onHide: () => void }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timeout = setTimeout(onHide, durationMs);
+    return () => clearTimeout(timeout);
+  }, [onHide, durationMs]);
+
+  return (
+    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <Animated.View entering={FadeInDown.duration(TRANSITION_MS)} style={styles.toast}>
+        <ThemeProvider preference="dark">
+          <Text role="alert" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <Button
+              variant="link"
+              label={action.label}
+              onPress={() => {
+                onHide();
+                action.onPress();
+              }}
+            />
+          )}
+        </ThemeProvider>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: {
+    position: 'absolute',
+    start: spacing.lg,
+    end: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    width: '100%',
+    maxWidth: 480,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    backgroundColor: darkTheme.colors.border,
+    boxShadow: `0 6px 20px -6px ${colors.scrim}`,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+}));
