@@ -55,7 +55,7 @@ export function createFakeBilling(): FakeBilling {
       const status = billing.nextPurchaseStatus;
       if (status !== 'purchased') return { status };
       const transactionId = String(billing.purchaseRequests.length);
-      const receipt = createFakeReceipt({ payload: `fake-${productId}`, transactionId, userId });
+      const receipt = createFakeReceipt({ payload: `fake-${productId}`, transactionId });
       recordPurchase(receipt);
       return { status, receipt };
     },

@@ -1,5 +1,5 @@
 import { memoizeByReference } from './memoize';
-import type { Entitlement, Vehicle } from './records';
+import type { Entitlement, RejectionCode, Vehicle } from './records';
 
 export const FREE_VEHICLE_LIMIT = 2;
 export const ENTITLEMENT_CACHE_TTL_MS = 7 * 24 * 60 * 60 * 1000;
@@ -57,4 +57,8 @@ export function isVehicleReadOnly(
   isPro: boolean,
 ): boolean {
   return !isPro && getVehicleIdsOverLimit(vehicles).has(vehicleId);
+}
+
+export function isRejectedForLackOfPro(code: RejectionCode | undefined): boolean {
+  return code === 'LIMIT_REACHED' || code === 'VEHICLE_READ_ONLY' || code === 'PRO_REQUIRED';
 }

@@ -1,3 +1,5 @@
+import type { Entitlement } from './records';
+
 /** The same in App Store Connect, in the Play Console and in the server's entitlement package. */
 export const PRO_PRODUCT_IDS = ['sijil_pro_yearly', 'sijil_pro_monthly'] as const;
 
@@ -18,4 +20,14 @@ export function calculateSavingsPercent(product: Product, products: readonly Pro
   if (product.period !== 'year' || !monthly || monthly.price <= 0) return 0;
   const monthlyTotal = monthly.price * 12;
   return Math.max(0, Math.floor(((monthlyTotal - product.price) * 100) / monthlyTotal));
+}
+
+/** Returns the page where the store that bills the subscription lets the user change or cancel it. */
+export function getManagementUrl(
+  { platform, productId }: Pick<Entitlement, 'platform' | 'productId'>,
+  applicationId: string,
+): string {
+  return platform === 'android'
+    ? `https://play.google.com/store/account/subscriptions?sku=${productId}&package=${applicationId}`
+    : 'https://apps.apple.com/account/subscriptions';
 }

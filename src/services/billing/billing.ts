@@ -6,8 +6,6 @@ export interface Receipt {
   /** The signed transaction on iOS, the purchase token on Android. */
   payload: string;
   transactionId: string;
-  /** The user id that the purchase is tagged with. A purchase made outside the app has none. */
-  userId?: string;
 }
 
 export type PurchaseResult =
@@ -23,6 +21,7 @@ export type RestoreResult = { status: 'restored'; receipts: Receipt[] } | { stat
 export interface Billing {
   /** Returns the Pro products that the store sells to this user. */
   getProducts(): Promise<Product[]>;
+  /** Tags the purchase with `userId`, from which the server learns whose it is. */
   buyProduct(productId: string, userId: string): Promise<PurchaseResult>;
   /** Returns the store account's subscriptions. May ask for the store's password. */
   restorePurchases(): Promise<RestoreResult>;

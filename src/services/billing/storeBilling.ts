@@ -11,8 +11,6 @@ function toReceipt(purchase: NativePurchase): Receipt {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     payload: purchase.receipt,
     transactionId: purchase.transactionId,
-    // StoreKit returns the UUID in upper case.
-    userId: purchase.accountId?.toLowerCase(),
   };
 }
 

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { useEntitlement, useIsVehicleReadOnly, useRequirePro } from '../../hooks/useEntitlement';
+import { Banner } from '../Banner';
+
+/** Says why a vehicle cannot be edited. Renders nothing for an editable one. */
+export function ReadOnlyNotice({ vehicleId }: { vehicleId: string | undefined }) {
+  const { t } = useTranslation();
+  const requirePro = useRequirePro();
+  const isReadOnly = useIsVehicleReadOnly(vehicleId);
+  const isUnconfirmed = useEntitlement((state) => state.plan === 'unconfirmed');
+  if (!isReadOnly) return null;
+
+  const upgradeAction = { label: t('paywall.upgrade'), onPress: () => requirePro('vehicleLimit') };
+  return (
+    <Banner
+      icon="lock"
+      tone="warning"
+      title={t('paywall.readOnly.title')}
+      message={isUnconfirmed ? t('paywall.offline.unconfirmed') : t('paywall.readOnly.message')}
+      actions={isUnconfirmed ? undefined : [upgradeAction]}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { IconCircle } from '../../components/IconCircle';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { ProReason } from '../../domain/entitlement';
+import { usePurchases } from '../../hooks/usePurchases';
+import { BenefitList } from './BenefitList';
+import { PaywallHeading } from './PaywallHeading';
+import { PaywallNotice } from './PaywallNotice';
+import { ProductPicker } from './ProductPicker';
+import { PurchaseTerms } from './PurchaseTerms';
+import { useProducts } from './useProducts';
+
+interface OfferViewProps {
+  reason: ProReason | undefined;
+  onClose: () => void;
+}
+
+export function OfferView({ reason, onClose }: OfferViewProps) {
+  const { t } = useTranslation();
+  const { storeAction, buyProduct, restorePurchases } = usePurchases((state) => state);
+  const listing = useProducts();
+  const [selectedId, setSelectedId] = useState<string>();
+  const product = listing.products.find(({ id }) => id === selectedId) ?? listing.products[0];
+
+  const header = (
+    <ScreenHeader onClose={onClose}>
+      <Button
+        variant="link"
+        label={storeAction === 'restore' ? t('paywall.restoring') : t('paywall.restore')}
+        isLoading={storeAction === 'restore'}
+        isDisabled={storeAction === 'buy' || listing.status === 'offline'}
+        onPress={() => void restorePurchases()}
+      />
+    </ScreenHeader>
+  );
+  const footer = (
+    <>
+      <PaywallNotice status={listing.status} />
+      {listing.status === 'unavailable' ? (
+        <Button label={t('common.retry')} onPress={listing.reload} />
+      ) : (
+        <Button
+          label={product ? t(`paywall.buy.${product.period}`) : t('paywall.upgrade')}
+          isLoading={storeAction === 'buy'}
+          isDisabled={!product || storeAction === 'restore'}
+          onPress={() => product && void buyProduct(product.id)}
+        />
+      )}
+      <PurchaseTerms product={product} />
+    </>
+  );
+
+  return (
+    <Screen hasPattern width="form" header={header} footer={footer}>
+      <PaywallHeading
+        emblem={<IconCircle icon="crown" size={72} />}
+        title={t('paywall.title')}
+        message={reason ? t(`paywall.reason.${reason}`) : t('paywall.subtitle')}
+      />
+      <BenefitList />
+      <ProductPicker
+        listing={listing}
+        selectedProduct={product}
+        isDisabled={storeAction !== undefined}
+        onSelect={setSelectedId}
+      />
+    </Screen>
+  );
+}
