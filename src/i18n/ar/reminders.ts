@@ -54,7 +54,7 @@ export const reminders = {
     in: 'بعد {{span}}',
     soonIn: 'بعد {{span}}',
     on: 'في {{date}}',
-    overdueBy: 'متأخر منذ {{span}}',
+    overdueBy: { date: 'متأخر منذ {{span}}', distance: 'متأخر {{span}}' },
     wasDueOn: 'كان مستحقًا في {{date}}',
     wasDueAt: 'كان مستحقًا عند {{odometer}}',
     around: 'قرابة {{date}}',

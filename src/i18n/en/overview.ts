@@ -14,9 +14,7 @@ export const overview = {
   odometerOn: 'Odometer · {{date}}',
   updateOdometer: 'Update odometer',
   costThisMonth: '{{currency}} this month',
-  notEnoughData: 'Not enough data',
   recent: 'Recent',
-  seeAll: 'See all',
   comingUp: 'Coming up',
   firstReminder: { title: 'Set a reminder', subtitle: 'Know what is due before it is late' },
   firstFillUp: {

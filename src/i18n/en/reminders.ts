@@ -46,7 +46,7 @@ export const reminders = {
     in: 'In {{span}}',
     soonIn: 'Due in {{span}}',
     on: 'On {{date}}',
-    overdueBy: 'Overdue by {{span}}',
+    overdueBy: { date: 'Overdue by {{span}}', distance: 'Overdue by {{span}}' },
     wasDueOn: 'Was due on {{date}}',
     wasDueAt: 'Was due at {{odometer}}',
     around: 'around {{date}}',
