@@ -76,6 +76,9 @@ func run() error {
 		return err
 	}
 	server.Router.GET("/dev/last-mail-link", sentMail.getLastLink)
+	if err := createTestLogins(ctx, dependencies.Pool, server); err != nil {
+		return fmt.Errorf("create test logins: %w", err)
+	}
 	return server.ListenAndServe(ctx, settings.Port)
 }
 

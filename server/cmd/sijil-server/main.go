@@ -32,6 +32,8 @@ func run(arguments []string) error {
 	switch {
 	case len(arguments) == 0:
 		return serve(ctx)
+	case len(arguments) == 1 && arguments[0] == "rotate-epoch":
+		return rotateEpoch(ctx)
 	default:
 		return fmt.Errorf("unknown arguments %q; usage: sijil-server [rotate-epoch]", arguments)
 	}

@@ -17,6 +17,7 @@ import (
 	"sijil/server/internal/jobs"
 	"sijil/server/internal/live"
 	"sijil/server/internal/ratelimit"
+	"sijil/server/internal/recordsync"
 )
 
 // Dependencies are the backing services and settings that an entry point supplies.
@@ -35,6 +36,7 @@ type Dependencies struct {
 type App struct {
 	Router   *gin.Engine
 	Accounts *account.Service
+	Sync     *recordsync.Service
 
 	logger *slog.Logger
 	// Each worker runs until its context is canceled, and then returns nil.
@@ -69,11 +71,15 @@ func New(dependencies Dependencies) (*App, error) {
 	}
 	runner.Register(entitlements.PeriodicJobs()...)
 
+	records := recordsync.NewService(dependencies.Pool, dependencies.Now, hub.Publish)
+
 	router, err := httpapi.NewRouter(httpapi.Dependencies{
 		Logger:         dependencies.Logger,
 		Pool:           dependencies.Pool,
 		Accounts:       accounts,
 		Entitlements:   entitlements,
+		Sync:           records,
+		Live:           hub,
 		TrustedProxies: dependencies.TrustedProxies,
 		Middleware:     dependencies.Middleware,
 	})
@@ -82,6 +88,7 @@ func New(dependencies Dependencies) (*App, error) {
 	}
 	return &App{
 		Accounts: accounts,
+		Sync:     records,
 		Router:   router,
 		logger:   dependencies.Logger,
 		workers:  []func(context.Context) error{hub.Run, runner.Run},

@@ -14,6 +14,8 @@ import (
 	"sijil/server/internal/apitypes"
 	"sijil/server/internal/apperror"
 	"sijil/server/internal/entitlement"
+	"sijil/server/internal/live"
+	"sijil/server/internal/recordsync"
 )
 
 // Dependencies are the services and settings that the handlers use.
@@ -22,6 +24,8 @@ type Dependencies struct {
 	Pool         *pgxpool.Pool
 	Accounts     *account.Service
 	Entitlements *entitlement.Service
+	Sync         *recordsync.Service
+	Live         *live.Hub
 	// TrustedProxies are the only peers whose X-Forwarded-For header counts.
 	TrustedProxies []netip.Prefix
 	// Middleware runs before every handler.
@@ -54,6 +58,9 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 	h.addHealthRoutes(public)
 	h.addAccountRoutes(public, authenticated)
 	h.addEntitlementRoutes(public, authenticated)
+	h.addSyncRoutes(authenticated)
+	// A live connection outlasts RequestTimeout, and its first message carries the token.
+	router.GET("/sync/live", h.openLiveConnection)
 	return router, nil
 }
 

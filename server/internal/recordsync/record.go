@@ -1,0 +1,91 @@
+package recordsync
+
+import (
+	"bytes"
+	"strconv"
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// The first time zone to enter a new year is this far ahead of UTC.
+const maxUTCOffset = 14 * time.Hour
+
+// record is one version of a record or a tombstone.
+type record struct {
+	table *table
+	id    uuid.UUID
+	// values holds the wire text of each field of table, or nil where the field has no value.
+	values [][]byte
+}
+
+func newRecord(t *table) *record {
+	return &record{table: t, values: make([][]byte, len(t.fields))}
+}
+
+// newTombstone returns the tombstone that r leaves when it is deleted along with the record whose
+// tombstone is parent. It is never older than r, so a replayed write of r stays superseded.
+func newTombstone(r, parent *record) *record {
+	tombstone := newRecord(r.table)
+	tombstone.id = r.id
+	tombstone.values[idIndex] = r.values[idIndex]
+	tombstone.values[updatedAtIndex] = parent.values[updatedAtIndex]
+	tombstone.values[deletedAtIndex] = parent.values[deletedAtIndex]
+	if r.isNewerThan(parent) {
+		tombstone.values[updatedAtIndex] = r.values[updatedAtIndex]
+	}
+	return tombstone
+}
+
+// value returns nil if the record has no value for fieldName or its table has no such field.
+func (r *record) value(fieldName string) []byte {
+	if index, ok := r.table.indexByField[fieldName]; ok {
+		return r.values[index]
+	}
+	return nil
+}
+
+// idValue returns the value of an id field, or uuid.Nil if it has none.
+func (r *record) idValue(fieldName string) uuid.UUID {
+	id, err := uuid.ParseBytes(r.value(fieldName))
+	if err != nil {
+		return uuid.Nil
+	}
+	return id
+}
+
+func (r *record) isTombstone() bool {
+	return r.values[deletedAtIndex] != nil
+}
+
+func (r *record) isNewerThan(other *record) bool {
+	return bytes.Compare(r.values[updatedAtIndex], other.values[updatedAtIndex]) > 0
+}
+
+// hasSameContent reports whether two versions of a record are equal apart from ignoredField.
+func (r *record) hasSameContent(other *record, ignoredField string) bool {
+	for index := syncFieldCount; index < len(r.values); index++ {
+		if r.table.fields[index].name != ignoredField && !bytes.Equal(r.values[index], other.values[index]) {
+			return false
+		}
+	}
+	return true
+}
+
+// isComplete checks the required fields, and the rules that need more than one field or the clock.
+func (r *record) isComplete(now time.Time) bool {
+	for index, field := range r.table.fields {
+		if field.isRequired && r.values[index] == nil {
+			return false
+		}
+	}
+	switch r.table {
+	case vehiclesTable:
+		year, err := strconv.Atoi(string(r.value("year")))
+		return err == nil && year <= now.UTC().Add(maxUTCOffset).Year()+1
+	case remindersTable:
+		return r.value("dueDate") != nil || r.value("dueOdometer") != nil
+	default:
+		return true
+	}
+}

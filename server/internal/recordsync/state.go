@@ -1,0 +1,94 @@
+package recordsync
+
+import (
+	"bytes"
+	"cmp"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
+
+	"sijil/server/internal/entitlement"
+)
+
+type recordKey struct {
+	table *table
+	id    uuid.UUID
+}
+
+func (r *record) key() recordKey {
+	return recordKey{r.table, r.id}
+}
+
+// pushState is the part of a user's data that a push can read or change. The operations apply to it
+// in memory, so the number of statements does not depend on the number of operations.
+type pushState struct {
+	userID uuid.UUID
+	isPro  bool
+	// storedVersion is the user's highest version before the push.
+	storedVersion int64
+	// storedRows locates the loaded records in their tables.
+	storedRows map[recordKey]pgtype.TID
+
+	// current holds the newest version of each record, and changes every write in order.
+	current map[*table]map[uuid.UUID]*record
+	changes []*record
+	// rankedVehicles caches liveVehicles until a vehicle changes.
+	rankedVehicles []*record
+}
+
+func newPushState(userID uuid.UUID) *pushState {
+	state := &pushState{
+		userID:     userID,
+		storedRows: map[recordKey]pgtype.TID{},
+		current:    map[*table]map[uuid.UUID]*record{},
+	}
+	for _, t := range allTables {
+		state.current[t] = map[uuid.UUID]*record{}
+	}
+	return state
+}
+
+func (s *pushState) write(r *record) {
+	s.current[r.table][r.id] = r
+	s.changes = append(s.changes, r)
+	if r.table == vehiclesTable {
+		s.rankedVehicles = nil
+	}
+}
+
+// liveVehicles returns the vehicles that are not deleted: unarchived first, then oldest, then by
+// id. Devices use the same order.
+func (s *pushState) liveVehicles() []*record {
+	if s.rankedVehicles != nil {
+		return s.rankedVehicles
+	}
+	for _, vehicle := range s.current[vehiclesTable] {
+		if !vehicle.isTombstone() {
+			s.rankedVehicles = append(s.rankedVehicles, vehicle)
+		}
+	}
+	slices.SortFunc(s.rankedVehicles, func(a, b *record) int {
+		return cmp.Or(
+			cmp.Compare(rankArchived(a), rankArchived(b)),
+			bytes.Compare(a.value("createdAt"), b.value("createdAt")),
+			bytes.Compare(a.id[:], b.id[:]),
+		)
+	})
+	return s.rankedVehicles
+}
+
+func rankArchived(vehicle *record) int {
+	if vehicle.value("archivedAt") == nil {
+		return 0
+	}
+	return 1
+}
+
+func (s *pushState) canAddVehicle() bool {
+	return s.isPro || len(s.liveVehicles()) < entitlement.FreeVehicleLimit
+}
+
+func (s *pushState) isReadOnly(vehicle *record) bool {
+	return !s.isPro && slices.Index(s.liveVehicles(), vehicle) >= entitlement.FreeVehicleLimit
+}
