@@ -40,7 +40,7 @@ export function createSyncStore(
     return { lastSyncedAt, hasCompletedFirstSync: lastSyncedAt !== undefined };
   }
 
-  const store = createStore<SyncState>((set) => {
+  return createStore<SyncState>((set) => {
     const observer: RoundObserver = {
       onEntitlement: (serverEntitlement) => set({ serverEntitlement }),
       onRecordsPulled: (recordCount) =>
@@ -70,8 +70,4 @@ export function createSyncStore(
       }),
     };
   });
-
-  const unsubscribe = network.subscribe((isOnline) => store.setState({ isOffline: !isOnline }));
-  signal.addEventListener('abort', unsubscribe);
-  return store;
 }

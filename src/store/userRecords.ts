@@ -53,14 +53,23 @@ export async function openUserRecords(options: UserRecordsOptions): Promise<User
   const updateCounts = () => sync.setState(countChanges(records.getState().unsyncedChanges));
   updateCounts();
   records.subscribe(updateCounts);
-  signal.addEventListener('abort', startSyncTriggers(services, api, requestRound));
+  const unsubscribeNetwork = services.network.subscribe((isOnline) =>
+    sync.setState({ isOffline: !isOnline }),
+  );
+  const stopTriggers = startSyncTriggers(services, api, requestRound);
+
+  function close() {
+    controller.abort();
+    unsubscribeNetwork();
+    stopTriggers();
+  }
 
   return {
     records,
     sync,
-    close: () => controller.abort(),
+    close,
     async removeData() {
-      controller.abort();
+      close();
       await storage.remove();
     },
   };

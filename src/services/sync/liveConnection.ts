@@ -3,8 +3,10 @@ import { calculateBackoffMs } from './backoff';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
+export type LiveSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
+
 interface LiveConnectionOptions {
-  openSocket(): WebSocket;
+  openSocket(): LiveSocket;
   getToken(): string;
   onSignal(): void;
 }
@@ -16,7 +18,7 @@ export interface LiveConnection {
 
 export function createLiveConnection(options: LiveConnectionOptions): LiveConnection {
   const { openSocket, getToken, onSignal } = options;
-  let currentSocket: WebSocket | undefined;
+  let currentSocket: LiveSocket | undefined;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
@@ -35,7 +37,7 @@ export function createLiveConnection(options: LiveConnectionOptions): LiveConnec
     };
   }
 
-  function disconnect(socket: WebSocket) {
+  function disconnect(socket: LiveSocket) {
     clearTimeout(reconnectTimer);
     currentSocket = undefined;
     failureCount = 0;

@@ -1,13 +1,13 @@
 import type { AuthorizedApiClient } from '../../api/client';
 import { getLiveUrl } from '../../api/sync';
 import type { AppConfig, AppLifecycle, Network, Unsubscribe } from '../platform/platform';
-import { createLiveConnection } from './liveConnection';
+import { createLiveConnection, type LiveSocket } from './liveConnection';
 
 export interface TriggerServices {
   config: Pick<AppConfig, 'apiUrl'>;
   network: Network;
   appLifecycle: AppLifecycle;
-  openWebSocket: (url: string) => WebSocket;
+  openWebSocket: (url: string) => LiveSocket;
 }
 
 /** Requests a round now, on foreground, on reconnect and on each live signal. */
