@@ -4,6 +4,7 @@ package main
 
 import (
 	"context"
+	"expvar"
 	"fmt"
 	"log/slog"
 	"os"
@@ -76,6 +77,7 @@ func run() error {
 		return err
 	}
 	server.Router.GET("/dev/last-mail-link", sentMail.getLastLink)
+	server.Router.GET("/dev/vars", gin.WrapH(expvar.Handler()))
 	if err := createTestLogins(ctx, dependencies.Pool, server); err != nil {
 		return fmt.Errorf("create test logins: %w", err)
 	}
