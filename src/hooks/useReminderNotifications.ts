@@ -25,13 +25,10 @@ export function useReminderNotifications(): void {
   useEffect(
     () =>
       services.notifications.subscribeToTaps(({ vehicleId, reminderId }) => {
-        const history = records.getState().histories.get(vehicleId);
-        if (!history) return;
+        const reminders = records.getState().histories.get(vehicleId)?.reminders ?? [];
+        if (!reminders.some(({ id }) => id === reminderId)) return;
         // Pushing keeps a half-filled form, to which the user returns afterwards.
-        navigation.push('Vehicle', { vehicleId, screen: 'Reminders' });
-        if (history.reminders.some(({ id }) => id === reminderId)) {
-          navigation.push('ReminderForm', { vehicleId, recordId: reminderId });
-        }
+        navigation.push('ReminderForm', { vehicleId, recordId: reminderId });
       }),
     [services, records, navigation],
   );

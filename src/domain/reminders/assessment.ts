@@ -3,6 +3,7 @@ import { getCurrentOdometer } from '../odometer';
 import type { CalendarDate, Reminder, VehicleHistory } from '../records';
 import { calculateUsageRate, forecastDueDate, type UsageRate } from './forecast';
 import { calculateHealth, type Health } from './health';
+import { calculateProgress } from './progress';
 import {
   DUE_SOON_DAYS,
   DUE_SOON_DISTANCE,
@@ -31,6 +32,8 @@ export interface OpenReminder {
   /** The more urgent due point, whose status is the reminder's. */
   nearest: DuePoint;
   other: DuePoint | undefined;
+  /** From 0 to 1. */
+  progress: number;
 }
 
 export interface ReminderAssessment {
@@ -89,7 +92,8 @@ function assessReminder(reminder: Reminder, state: VehicleState): OpenReminder[]
     duePoints.push(assessDistance(reminder.dueOdometer, state));
   }
   const [nearest, other] = duePoints.sort(compareUrgency);
-  return nearest ? [{ reminder, nearest, other }] : [];
+  const progress = calculateProgress(reminder, state.today, state.odometer);
+  return nearest ? [{ reminder, nearest, other, progress }] : [];
 }
 
 function compareCompletions(first: Reminder, second: Reminder): number {

@@ -11,6 +11,19 @@ export interface Completion {
 
 type DueFields = Pick<Reminder, 'dueDate' | 'dueOdometer' | 'anchorDayOfMonth'>;
 
+/** Returns undefined without an interval, and stays within the dates that the server accepts. */
+export function addRepeatMonths(date: CalendarDate, repeatMonths?: number, anchorDay?: number) {
+  if (repeatMonths === undefined) return undefined;
+  const dueDate = addMonths(date, repeatMonths, anchorDay);
+  return dueDate > MAX_DATE ? MAX_DATE : dueDate;
+}
+
+/** Returns undefined without an interval, and stays within the values that the server accepts. */
+export function addRepeatDistance(odometer: number, repeatDistance?: number) {
+  if (repeatDistance === undefined) return undefined;
+  return Math.min(odometer + repeatDistance, FIELD_LIMITS.Odometer.maximum);
+}
+
 export function isRepeating({ repeatMonths, repeatDistance }: Reminder): boolean {
   return repeatMonths !== undefined || repeatDistance !== undefined;
 }
@@ -43,18 +56,10 @@ function calculateNextDue(reminder: Reminder, completion: Completion): DueFields
   const anchorDayOfMonth = origin
     ? (reminder.anchorDayOfMonth ?? getDayOfMonth(origin))
     : undefined;
-  const nextDate =
-    repeatMonths === undefined
-      ? undefined
-      : addMonths(origin ?? completion.date, repeatMonths, anchorDayOfMonth);
-
   return {
     anchorDayOfMonth,
-    dueDate: nextDate !== undefined && nextDate > MAX_DATE ? MAX_DATE : nextDate,
-    dueOdometer:
-      repeatDistance === undefined
-        ? undefined
-        : Math.min(completion.odometer + repeatDistance, FIELD_LIMITS.Odometer.maximum),
+    dueDate: addRepeatMonths(origin ?? completion.date, repeatMonths, anchorDayOfMonth),
+    dueOdometer: addRepeatDistance(completion.odometer, repeatDistance),
   };
 }
 

@@ -1,4 +1,3 @@
-import { addMonths } from '../dates';
 import type {
   CalendarDate,
   DistanceUnit,
@@ -8,6 +7,7 @@ import type {
   Vehicle,
   VehicleHistory,
 } from '../records';
+import { addRepeatDistance, addRepeatMonths } from './completion';
 
 export type TemplateCategory = Exclude<ReminderCategory, 'other'>;
 
@@ -79,8 +79,8 @@ export function buildTemplateSchedule(
   const repeatMonths = template?.repeatMonths;
   const repeatDistance = template?.repeatDistance?.[unit];
   return {
-    dueDate: repeatMonths === undefined ? undefined : addMonths(today, repeatMonths),
-    dueOdometer: repeatDistance === undefined ? undefined : odometer + repeatDistance,
+    dueDate: addRepeatMonths(today, repeatMonths),
+    dueOdometer: addRepeatDistance(odometer, repeatDistance),
     repeatMonths,
     repeatDistance,
     repeatFrom: template?.repeatFrom ?? 'completion',

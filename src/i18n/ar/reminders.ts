@@ -1,13 +1,13 @@
 export const reminders = {
   add: 'إضافة تذكير',
   deleted: 'حُذف التذكير',
+  reopened: 'أُعيد فتح التذكير',
   suggested: 'مقترحات',
   addSuggestion: 'إضافة تذكير {{title}}',
   completed: 'المكتملة',
   empty: {
     title: 'لا توجد تذكيرات بعد',
     message: 'اختر واحدًا للبدء، وسينبّهك سجلّ قبل موعده.',
-    readOnlyMessage: 'لا توجد تذكيرات لهذه المركبة.',
   },
   permission: {
     message: 'الإشعارات متوقفة، لذا تظهر التذكيرات داخل التطبيق فقط.',

@@ -1,13 +1,13 @@
 export const reminders = {
   add: 'Add reminder',
   deleted: 'Reminder deleted',
+  reopened: 'Reminder reopened',
   suggested: 'Suggested',
   addSuggestion: 'Add {{title}} reminder',
   completed: 'Completed',
   empty: {
     title: 'No reminders yet',
     message: 'Pick one to start, and Sijil will tell you before it is due.',
-    readOnlyMessage: 'This vehicle has no reminders.',
   },
   permission: {
     message: 'Notifications are off, so reminders show only in the app.',
