@@ -29,11 +29,12 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
   return url.toString();
 }
 
-/** Creates an empty database on the PostgreSQL server at DATABASE_URL. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates a database on the PostgreSQL server at DATABASE_URL: empty, or a copy of `templateUrl`. */
+export async function createTemporaryDatabase(templateUrl?: string): Promise<TemporaryDatabase> {
   const maintenanceUrl = replaceDatabaseName(getDatabaseUrl(), 'postgres');
   const databaseName = `sijil_test_${randomUUID().replaceAll('-', '')}`;
-  await queryDatabase(maintenanceUrl, `CREATE DATABASE ${databaseName}`);
+  const templateName = templateUrl ? new URL(templateUrl).pathname.slice(1) : 'template0';
+  await queryDatabase(maintenanceUrl, `CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
   return {
     url: replaceDatabaseName(maintenanceUrl, databaseName),
     async drop() {

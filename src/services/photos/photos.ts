@@ -8,15 +8,14 @@ export interface PhotoPicker {
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
 }
 
-/** JPEG files, by path relative to the app's document directory. */
+/** JPEG files, by path relative to the app's document directory. Writes create the directory. */
 export interface PhotoFiles {
-  /** The URI to display, or undefined if the file does not exist. */
-  findUri(path: string): string | undefined;
+  getUri(path: string): string;
+  /** Empty when the directory does not exist. */
   listFileNames(directory: string): string[];
   copyFromUri(sourceUri: string, path: string): void;
   readBytes(path: string): Promise<Uint8Array<ArrayBuffer>>;
   writeBytes(path: string, bytes: Uint8Array): void;
-  move(sourcePath: string, destinationPath: string): void;
-  remove(path: string): void;
-  removeDirectory(directory: string): void;
+  moveFile(sourcePath: string, destinationPath: string): void;
+  deleteFile(path: string): void;
 }

@@ -1,0 +1,13 @@
+import type { Attachment } from './records';
+
+export const MAX_RECEIPT_PHOTO_COUNT = 6;
+
+/** The attachments of a vehicle or entry, oldest first. */
+export function listOwnedAttachments(
+  attachments: readonly Attachment[],
+  ownerId: string,
+): Attachment[] {
+  return attachments
+    .filter((attachment) => attachment.ownerId === ownerId)
+    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
+}

@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildFuelEntry, buildVehicle } from '../../../../test/builders';
+import { launchSignedInApp, pressButton, pressControl } from '../../../../test/renderApp';
+
+const SECOND_VEHICLE_ID = '22222222-2222-4222-8222-222222222222';
+const vehicles = [
+  buildVehicle(),
+  buildVehicle({ id: SECOND_VEHICLE_ID, nickname: 'Ioniq', fuelType: 'electric' }),
+];
+
+it('selects the vehicle that had an entry saved last', async () => {
+  const fuelEntries = [
+    buildFuelEntry({ updatedAt: '2026-02-01T08:00:00.000Z' }),
+    buildFuelEntry({ updatedAt: '2026-03-01T08:00:00.000Z', vehicleId: SECOND_VEHICLE_ID }),
+  ];
+  await launchSignedInApp({ records: { vehicles, fuelEntries } });
+
+  await pressButton('Quick add');
+
+  expect(await screen.findByRole('radio', { name: 'Ioniq' })).toBeChecked();
+});
+
+it('offers a charge for an electric vehicle', async () => {
+  await launchSignedInApp({ records: { vehicles } });
+  await pressButton('Quick add');
+
+  await pressControl('radio', 'Ioniq');
+
+  expect(screen.getByRole('button', { name: 'Charge' })).toBeOnTheScreen();
+});
+
+it('opens the vehicle form when there is no vehicle', async () => {
+  await launchSignedInApp();
+
+  await pressButton('Quick add');
+
+  expect(await screen.findByLabelText('Nickname')).toBeOnTheScreen();
+});

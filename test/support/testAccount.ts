@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+
+import type { components } from '../../src/api/schema.gen';
+import type { RecordByTable, TableName, User } from '../../src/domain/records';
+import { getSharedServer } from './sharedServer';
+
+type Schemas = components['schemas'];
+
+export const TEST_PASSWORD = 'test-password-1';
+
+/** Pushed in the order of the keys, so `vehicles` comes first. */
+export type RecordsByTable = { [Table in TableName]?: readonly RecordByTable[Table][] };
+
+export interface TestAccount {
+  email: string;
+  token: string;
+  user: User;
+}
+
+export interface TestAccountOptions extends Partial<Schemas['RegisterRequest']> {
+  /** `lapsed` is Pro while the records are pushed, and free afterwards. */
+  tier?: 'free' | 'pro' | 'lapsed';
+  records?: RecordsByTable;
+}
+
+const MAX_BATCH_SIZE = 1000;
+
+export function createTestEmail(): string {
+  return `user-${randomUUID().slice(0, 8)}@example.com`;
+}
+
+async function requestJson<Body>(path: string, token?: string, body?: object): Promise<Body> {
+  const response = await fetch(getSharedServer().apiUrl + path, {
+    method: body ? 'POST' : 'GET',
+    headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${token ?? ''}` },
+    body: body && JSON.stringify(body),
+  });
+  if (!response.ok) throw new Error(`${path}: ${response.status} ${await response.text()}`);
+  return (await response.json()) as Body;
+}
+
+/** Writes records as another device of the account would. Throws unless all are applied. */
+export async function pushRecords({ token }: TestAccount, records: RecordsByTable): Promise<void> {
+  const operations = Object.entries(records).flatMap(([table, tableRecords]) =>
+    tableRecords.map((record) => ({ id: `${table}/${record.id}`, table, record })),
+  );
+  for (let start = 0; start < operations.length; start += MAX_BATCH_SIZE) {
+    const { results } = await requestJson<Schemas['PushResponse']>('/sync/push', token, {
+      operations: operations.slice(start, start + MAX_BATCH_SIZE),
+    });
+    const failure = results.find(({ status }) => status !== 'applied');
+    if (failure) throw new Error(`pushRecords: ${JSON.stringify(failure)}`);
+  }
+}
+
+/** The server's records of `table`, without tombstones. */
+export async function pullRecords<Table extends TableName>(
+  { token }: TestAccount,
+  table: Table,
+): Promise<RecordByTable[Table][]> {
+  const records: Schemas['SyncRecord'][] = [];
+  let page: Schemas['PullResponse'] | undefined;
+  do {
+    const since = page ? `&since=${encodeURIComponent(page.cursor)}` : '';
+    page = await requestJson<Schemas['PullResponse']>(`/sync?table=${table}${since}`, token);
+    records.push(...page.records);
+  } while (page.hasMore);
+  return records.filter((record): record is RecordByTable[Table] => !('deletedAt' in record));
+}
+
+export async function setSubscription({ token }: TestAccount, receipt: 'active' | 'expired') {
+  await requestJson('/entitlement/verify', token, { platform: 'ios', receipt });
+}
+
+/** Registers a new user on the test run's server. */
+export async function createTestAccount({
+  tier = 'free',
+  records = {},
+  ...registration
+}: TestAccountOptions = {}): Promise<TestAccount> {
+  const session = await requestJson<Schemas['SessionResponse']>('/auth/register', undefined, {
+    email: createTestEmail(),
+    password: TEST_PASSWORD,
+    currency: 'SAR',
+    ...registration,
+  });
+  const account = { ...session, email: session.user.email };
+  if (tier !== 'free') await setSubscription(account, 'active');
+  await pushRecords(account, records);
+  if (tier === 'lapsed') await setSubscription(account, 'expired');
+  return account;
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import { type AxiosAdapter, AxiosError, type AxiosStatic } from 'axios';
+import NodeWebSocket from 'ws';
+
+import { createDevAppConfig } from '../../dev/appConfig';
+import { createFakes } from '../../dev/fakes/createFakes';
+import { createFakeKeyValueStorage } from '../../dev/fakes/fakeKeyValueStorage';
+import { NativeDirectionProvider } from '../../src/services/platform/NativeDirectionProvider';
+import type { Services } from '../../src/services/services';
+import { getSharedServer } from './sharedServer';
+
+// The React Native build of axios has no transport that works in Node.
+const sendHttpRequest = jest
+  .requireActual<AxiosStatic>('axios/dist/node/axios.cjs')
+  .getAdapter('http');
+
+export type TestDevice = ReturnType<typeof createTestDevice>;
+
+/** The services of a phone: fakes for the device, and the real server behind `network`. */
+export function createTestDevice() {
+  const fakes = createFakes();
+  const httpAdapter: AxiosAdapter = (config) =>
+    fakes.network.isOnline()
+      ? sendHttpRequest(config)
+      : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
+
+  return {
+    ...fakes,
+    config: createDevAppConfig(getSharedServer().apiUrl),
+    createId: randomUUID,
+    layoutDirection: {
+      isRightToLeft: false as boolean,
+      reloadWithDirection: (_isRightToLeft: boolean) => Promise.resolve(),
+    },
+    httpAdapter,
+    openWebSocket: (url: string) => new NodeWebSocket(url) as NodeWebSocket & WebSocket,
+    keyValueStorage: createFakeKeyValueStorage(),
+    secureStorage: createFakeKeyValueStorage(),
+    DirectionProvider: NativeDirectionProvider,
+  } satisfies Services;
+}
