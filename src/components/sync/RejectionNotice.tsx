@@ -31,7 +31,7 @@ export function RejectionNotice({ recordId, onDiscarded }: RejectionNoticeProps)
       title={t('sync.rejectionTitle')}
       message={t(`sync.rejections.${change.rejectionCode}`)}
       actions={[
-        { label: t('sync.retry'), onPress: () => retry([change]) },
+        { label: t('common.retry'), onPress: () => retry([change]) },
         { label: t('sync.discard'), onPress: () => void handleDiscard() },
       ]}
     />

@@ -23,7 +23,7 @@ export function useRejectionActions(): RejectionActions {
       action(changes.map((change) => change.id));
       return true;
     } catch {
-      showToast({ message: t('sync.writeFailed') });
+      showToast({ message: t('common.saveFailed') });
       return false;
     }
   }

@@ -25,7 +25,7 @@ export const sync = {
     serverFailure: 'يتعذّر الوصول إلى سجلّ',
     deviceFailure: 'مساحة الجهاز ممتلئة',
     connected: 'متصل',
-    lastSynced: 'آخر مزامنة {{time}}',
+    lastSynced: 'آخر مزامنة {{date}}، {{time}}',
     syncNow: 'زامِن الآن',
   },
   sections: {
@@ -57,7 +57,6 @@ export const sync = {
     PRO_REQUIRED: 'تتطلب الصور سجلّ برو. رقِّ حسابك ثم أعد المحاولة.',
     VALIDATION_FAILED: 'لم تُقبل إحدى القيم. عدّلها ثم احفظ مجددًا.',
   },
-  retry: 'إعادة المحاولة',
   retryAll: 'إعادة محاولة الكل',
   discard: 'تجاهل',
   discardAll: 'تجاهل الكل',
@@ -71,5 +70,4 @@ export const sync = {
     message: 'ما تتجاهله محفوظ على هذا الجهاز فقط، ولا يمكن استعادته.',
     vehicleMessage: 'المركبة التي لم تُزامَن من قبل تُحذف مع كل سجلاتها، ولا يمكن التراجع عن ذلك.',
   },
-  writeFailed: 'تعذّر الحفظ على هذا الجهاز. حرّر بعض المساحة ثم حاول مجددًا.',
 };

@@ -17,7 +17,7 @@ export const sync = {
     serverFailure: 'Can’t reach Sijil',
     deviceFailure: 'This device is out of storage',
     connected: 'Connected',
-    lastSynced: 'Last synced {{time}}',
+    lastSynced: 'Last synced {{date}}, {{time}}',
     syncNow: 'Sync now',
   },
   sections: {
@@ -49,7 +49,6 @@ export const sync = {
     PRO_REQUIRED: 'Photos need Sijil Pro. Upgrade, then retry.',
     VALIDATION_FAILED: 'One of its values wasn’t accepted. Edit it and save again.',
   },
-  retry: 'Retry',
   retryAll: 'Retry all',
   discard: 'Discard',
   discardAll: 'Discard all',
@@ -60,5 +59,4 @@ export const sync = {
     vehicleMessage:
       'A vehicle that never synced is removed with all its entries. This can’t be undone.',
   },
-  writeFailed: 'Couldn’t write to this device. Free up some storage and try again.',
 };

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import type { RejectionActions } from '../../components/sync/useRejectionActions';
+import { Text } from '../../components/Text';
+import type { Operation } from '../../domain/operations';
+import { isTombstone } from '../../domain/recordTable';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormat } from '../../hooks/useFormat';
+import { useVehicleHistory } from '../../hooks/useRecords';
+import { spacing } from '../../theme';
+import { describeChange } from './describeChange';
+
+const FORM_ROUTES = {
+  settings: undefined,
+  vehicles: 'VehicleForm',
+  odometerReadings: 'OdometerForm',
+  serviceEntries: 'ServiceForm',
+  fuelEntries: 'FuelForm',
+  expenseEntries: 'ExpenseForm',
+  modifications: 'ModificationForm',
+  reminders: 'ReminderForm',
+  attachments: undefined,
+} as const;
+
+interface UnsyncedChangeRowProps {
+  change: Operation;
+  actions: RejectionActions;
+}
+
+export function UnsyncedChangeRow({ change, actions }: UnsyncedChangeRowProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { table, record, rejectionCode } = change;
+  const vehicleId = 'vehicleId' in record ? record.vehicleId : record.id;
+  const history = useVehicleHistory(vehicleId);
+  const description = describeChange(change, history, t, format);
+
+  const route = history && !isTombstone(record) ? FORM_ROUTES[table] : undefined;
+
+  function openForm() {
+    if (route === 'VehicleForm') navigation.navigate(route, { vehicleId });
+    else if (route) navigation.navigate(route, { vehicleId, recordId: record.id });
+  }
+
+  return (
+    <>
+      <ListRow {...description} onPress={route && openForm} />
+      {rejectionCode && (
+        <View style={styles.rejection}>
+          <Text variant="caption" color="danger">
+            {t(`sync.rejections.${rejectionCode}`)}
+          </Text>
+          <View style={styles.buttons}>
+            <Button
+              variant="tinted"
+              icon="rotate-right"
+              label={t('common.retry')}
+              accessibilityLabel={`${t('common.retry')}: ${description.title}`}
+              onPress={() => actions.retry([change])}
+            />
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('sync.discard')}
+              accessibilityLabel={`${t('sync.discard')}: ${description.title}`}
+              onPress={() => void actions.discard([change])}
+            />
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rejection: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});
