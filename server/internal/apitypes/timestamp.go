@@ -17,5 +17,9 @@ func (t Timestamp) MarshalJSON() ([]byte, error) {
 
 // AppendTimestamp appends the wire format of instant to buffer.
 func AppendTimestamp(buffer []byte, instant time.Time) []byte {
-	return instant.UTC().AppendFormat(buffer, "2006-01-02T15:04:05.000Z")
+	// The time package formats RFC3339 several times faster than a layout with milliseconds.
+	buffer = instant.UTC().AppendFormat(buffer, time.RFC3339)
+	milliseconds := instant.Nanosecond() / int(time.Millisecond)
+	const digits = "0123456789"
+	return append(buffer[:len(buffer)-len("Z")], '.', digits[milliseconds/100], digits[milliseconds/10%10], digits[milliseconds%10], 'Z')
 }

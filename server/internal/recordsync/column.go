@@ -31,14 +31,19 @@ func appendCopyValue(buffer, value []byte) []byte {
 	if value == nil {
 		return append(buffer, `\N`...)
 	}
-	for {
-		index := bytes.IndexAny(value, "\\\t\n\r")
-		if index < 0 {
-			return append(buffer, value...)
+	for _, character := range value {
+		switch character {
+		case '\\':
+			buffer = append(buffer, `\\`...)
+		case '\t':
+			buffer = append(buffer, `\t`...)
+		case '\n':
+			buffer = append(buffer, `\n`...)
+		case '\r':
+			buffer = append(buffer, `\r`...)
+		default:
+			buffer = append(buffer, character)
 		}
-		buffer = append(append(buffer, value[:index]...), copyEscapes[value[index]]...)
-		value = value[index+1:]
 	}
+	return buffer
 }
-
-var copyEscapes = map[byte]string{'\\': `\\`, '\t': `\t`, '\n': `\n`, '\r': `\r`}

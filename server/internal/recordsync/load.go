@@ -26,7 +26,7 @@ func lockAndLoadState(ctx context.Context, tx pgx.Tx, userID uuid.UUID, operatio
 
 	batch := &pgx.Batch{}
 	batch.Queue(useIndexesSQL)
-	batch.Queue(lockUserSQL, userID).QueryRow(func(row pgx.Row) error { return row.Scan(&state.storedVersion) })
+	batch.Queue(lockUserSQL, userID).QueryRow(func(row pgx.Row) error { return row.Scan(&state.newestVersion) })
 	if err := tx.SendBatch(ctx, batch).Close(); errors.Is(err, pgx.ErrNoRows) {
 		return nil, newAccountDeletedError()
 	} else if err != nil {

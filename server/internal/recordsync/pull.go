@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"strconv"
 
 	"github.com/go-faster/jx"
@@ -18,7 +19,8 @@ const (
 	// PageRecordCount is the most records in one page of a pull.
 	PageRecordCount = 10_000
 	// A page also ends with the record that takes it past this size.
-	pageBytes = 4 << 20
+	pageBytes          = 4 << 20
+	typicalRecordBytes = 512
 )
 
 // Pull returns a PullResponse body with the records of a table that changed after the cursor since,
@@ -112,6 +114,10 @@ type recordEncoder struct {
 }
 
 func (e *recordEncoder) encodeRecord(columns [][]byte) {
+	// Doubling copies a large page far less often than the 25% steps in which append grows it.
+	if cap(e.Buf)-len(e.Buf) < typicalRecordBytes {
+		e.Buf = slices.Grow(e.Buf, len(e.Buf)+typicalRecordBytes)
+	}
 	e.ObjStart()
 	for index := range e.table.fields {
 		field, text := &e.table.fields[index], columns[index]
@@ -121,7 +127,7 @@ func (e *recordEncoder) encodeRecord(columns [][]byte) {
 		if index != idIndex {
 			e.Comma()
 		}
-		e.FieldStart(field.name)
+		e.RawStr(field.jsonKey)
 		if field.appendWire != nil {
 			e.scratch = field.appendWire(e.scratch[:0], text)
 			text = e.scratch

@@ -17,6 +17,8 @@ type record struct {
 	id    uuid.UUID
 	// values holds the wire text of each field of table, or nil where the field has no value.
 	values [][]byte
+	// version is the position in the user's sequence of changes, once a push has written the record.
+	version int64
 }
 
 func newRecord(t *table) *record {

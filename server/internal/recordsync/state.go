@@ -25,8 +25,8 @@ func (r *record) key() recordKey {
 type pushState struct {
 	userID uuid.UUID
 	isPro  bool
-	// storedVersion is the user's highest version before the push.
-	storedVersion int64
+	// newestVersion is the user's highest version, including the changes of this push.
+	newestVersion int64
 	// storedRows locates the loaded records in their tables.
 	storedRows map[recordKey]pgtype.TID
 
@@ -50,6 +50,8 @@ func newPushState(userID uuid.UUID) *pushState {
 }
 
 func (s *pushState) write(r *record) {
+	s.newestVersion++
+	r.version = s.newestVersion
 	s.current[r.table][r.id] = r
 	s.changes = append(s.changes, r)
 	if r.table == vehiclesTable {

@@ -25,6 +25,8 @@ type field struct {
 	// name is the JSON property. The column has the same name in snake case.
 	name       string
 	isRequired bool
+	// jsonKey is name in quotes, followed by a colon.
+	jsonKey string
 }
 
 func required(name string, valueType fieldType) field {
@@ -59,6 +61,7 @@ func newTable(name apitypes.TableName, contentFields ...field) *table {
 	t.resultFormats = make(pgx.QueryResultFormats, len(t.fields)+1)
 	for index, field := range t.fields {
 		t.indexByField[field.name] = index
+		t.fields[index].jsonKey = `"` + field.name + `":`
 		columns[index] = toSnakeCase(field.name)
 		if field.isBinary {
 			t.resultFormats[index] = pgx.BinaryFormatCode

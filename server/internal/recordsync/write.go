@@ -10,26 +10,23 @@ import (
 	"github.com/jackc/pgx/v5/pgtype"
 )
 
-// writeChanges gives each change the user's next version and stores the last change of each record.
-// It deletes the rows that are replaced and adds all rows with COPY, the fastest way to insert.
+// writeChanges stores the last change of each record. It deletes the rows that are replaced and
+// adds all rows with COPY, the fastest way to insert.
 func writeChanges(ctx context.Context, tx pgx.Tx, state *pushState) error {
 	replacedRows := map[*table][]pgtype.TID{}
-	copyData := map[*table][]byte{}
-	userID := state.userID.String()
-	version := state.storedVersion
+	newRows := map[*table][]*record{}
 	for _, r := range state.changes {
 		if state.current[r.table][r.id] != r {
 			continue
 		}
+		newRows[r.table] = append(newRows[r.table], r)
 		if location, ok := state.storedRows[r.key()]; ok {
 			replacedRows[r.table] = append(replacedRows[r.table], location)
 		}
-		version++
-		copyData[r.table] = appendCopyRow(copyData[r.table], userID, version, r)
 	}
 
 	batch := &pgx.Batch{}
-	batch.Queue("UPDATE users SET sync_version = $2 WHERE id = $1", state.userID, version)
+	batch.Queue("UPDATE users SET sync_version = $2 WHERE id = $1", state.userID, state.newestVersion)
 	for t, locations := range replacedRows {
 		// A ctid stays valid here: only the holder of the user's lock changes these rows.
 		batch.Queue("DELETE FROM "+t.sqlName+" WHERE ctid = ANY($1)", locations)
@@ -38,20 +35,30 @@ func writeChanges(ctx context.Context, tx pgx.Tx, state *pushState) error {
 		return fmt.Errorf("delete replaced rows: %w", err)
 	}
 
-	for t, data := range copyData {
+	for t, records := range newRows {
 		statement := "COPY " + t.sqlName + " (user_id, version, " + t.columnsSQL + ") FROM STDIN"
-		if _, err := tx.Conn().PgConn().CopyFrom(ctx, bytes.NewReader(data), statement); err != nil {
+		if _, err := tx.Conn().PgConn().CopyFrom(ctx, &copyReader{userID: state.userID.String(), records: records}, statement); err != nil {
 			return fmt.Errorf("copy %s: %w", t.name, err)
 		}
 	}
 	return nil
 }
 
-func appendCopyRow(buffer []byte, userID string, version int64, r *record) []byte {
-	buffer = append(append(buffer, userID...), '\t')
-	buffer = strconv.AppendInt(buffer, version, 10)
-	for _, value := range r.values {
-		buffer = appendCopyValue(append(buffer, '\t'), value)
+// copyReader encodes rows as they are read, so PostgreSQL inserts one part while the next is encoded.
+type copyReader struct {
+	userID  string
+	records []*record
+	pending bytes.Buffer
+}
+
+func (c *copyReader) Read(destination []byte) (int, error) {
+	for ; len(c.records) > 0 && c.pending.Len() < len(destination); c.records = c.records[1:] {
+		row := append(append(c.pending.AvailableBuffer(), c.userID...), '\t')
+		row = strconv.AppendInt(row, c.records[0].version, 10)
+		for _, value := range c.records[0].values {
+			row = appendCopyValue(append(row, '\t'), value)
+		}
+		c.pending.Write(append(row, '\n'))
 	}
-	return append(buffer, '\n')
+	return c.pending.Read(destination)
 }
