@@ -13,7 +13,11 @@ import { TextField, type TextFieldProps } from './TextField';
 type NumberKind = 'integer' | 'amount' | 'decimal';
 
 /** Returns the number as it was understood. Text that does not parse stays as typed. */
-function formatNumberText(text: string, kind: NumberKind, decimalSeparator: '.' | ','): string {
+export function formatNumberText(
+  text: string,
+  kind: NumberKind,
+  decimalSeparator: '.' | ',',
+): string {
   if (kind === 'integer') {
     const groupSeparator = decimalSeparator === ',' ? '.' : ',';
     const digits = parseIntegerInput(text)?.toString();

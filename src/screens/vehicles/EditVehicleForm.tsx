@@ -1,0 +1,95 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '../../components/form/FormScreen';
+import { useZodForm } from '../../components/form/useZodForm';
+import { useConfirm } from '../../components/overlay/useConfirm';
+import { PhotoField } from '../../components/photos/PhotoField';
+import { ReadOnlyNotice } from '../../components/pro/ReadOnlyNotice';
+import { RejectionNotice } from '../../components/sync/RejectionNotice';
+import { pickChangedFields } from '../../domain/changedFields';
+import { getStartPoint } from '../../domain/odometer';
+import type { VehicleHistory } from '../../domain/records';
+import { listReinterpretations } from '../../domain/vehicle';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
+import { useFormat } from '../../hooks/useFormat';
+import { usePhotoDraft } from '../../hooks/usePhotoDraft';
+import { useSaveChanges } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { ArchiveRow } from './ArchiveRow';
+import { VehicleFields } from './VehicleFields';
+import {
+  createVehicleFormSchema,
+  toFormInput,
+  toFormValues,
+  type VehicleFormValues,
+} from './vehicleFormSchema';
+
+export function EditVehicleForm({ history }: { history: VehicleHistory }) {
+  const { vehicle } = history;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const confirm = useConfirm();
+  const saveChanges = useSaveChanges();
+  const isReadOnly = useIsVehicleReadOnly(vehicle.id);
+
+  const [initialValues] = useState(() => toFormValues(vehicle));
+  const schema = useMemo(() => createVehicleFormSchema(t, today), [t, today]);
+  const form = useZodForm(schema, toFormInput(initialValues));
+  const photoDraft = usePhotoDraft({
+    ownerTable: 'vehicles',
+    ownerId: vehicle.id,
+    vehicleId: vehicle.id,
+  });
+
+  async function saveVehicle(values: VehicleFormValues): Promise<boolean> {
+    const record = { ...vehicle, ...pickChangedFields(initialValues, values) };
+    for (const reinterpretation of listReinterpretations(history, record)) {
+      const isConfirmed = await confirm({
+        title: t(`vehicles.reinterpret.${reinterpretation}.title`),
+        message: t(`vehicles.reinterpret.${reinterpretation}.message`, {
+          from: t(`units.distance.${vehicle.unit}`),
+          to: t(`units.distance.${record.unit}`),
+        }),
+        confirmLabel: t('vehicles.reinterpret.confirm'),
+      });
+      if (!isConfirmed) return false;
+    }
+    saveChanges([{ table: 'vehicles', record }, ...photoDraft.toChanges()]);
+    return true;
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(isReadOnly ? 'vehicles.view' : 'vehicles.edit')}
+      subtitle={vehicle.nickname}
+      isReadOnly={isReadOnly}
+      hasOtherChanges={photoDraft.isDirty}
+      onSave={saveVehicle}
+      deletion={{
+        label: t('vehicles.delete.action'),
+        confirmation: {
+          title: t('vehicles.delete.title', { nickname: format.isolateUserText(vehicle.nickname) }),
+          message: t('vehicles.delete.message'),
+        },
+        onDelete: () => saveChanges([{ table: 'vehicles', deletedId: vehicle.id }]),
+        onDeleted: () => navigation.popTo('Home', { screen: 'Garage' }),
+      }}
+    >
+      <ReadOnlyNotice vehicleId={vehicle.id} />
+      <RejectionNotice recordId={vehicle.id} onDiscarded={() => navigation.goBack()} />
+      <VehicleFields
+        form={form}
+        startOdometerHint={t('vehicles.fields.startOdometerEditHint', {
+          date: format.formatDate(getStartPoint(vehicle).date),
+        })}
+      />
+      <PhotoField draft={photoDraft} />
+      <ArchiveRow vehicle={vehicle} />
+    </FormScreen>
+  );
+}
