@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { spacing, type Tone } from '../../theme';
+
+interface BarListRow {
+  key: string;
+  label: string;
+  /** Sets the length of the bar, relative to the largest value. */
+  value: number;
+  valueText: string;
+  detail?: string;
+}
+
+interface BarListCardProps {
+  title: string;
+  caption?: string;
+  tone: Tone;
+  rows: readonly BarListRow[];
+}
+
+export function BarListCard({ title, caption, tone, rows }: BarListCardProps) {
+  const maxValue = Math.max(...rows.map(({ value }) => value));
+  return (
+    <Card style={styles.card}>
+      <View style={styles.line}>
+        <Text role="heading" variant="bodyStrong">
+          {title}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        )}
+      </View>
+      {rows.map(({ key, label, value, valueText, detail }) => (
+        <View key={key} accessible style={styles.row}>
+          <View style={styles.line}>
+            <Text style={styles.label}>{label}</Text>
+            <Text weight="semibold">{valueText}</Text>
+          </View>
+          <View aria-hidden>
+            <ProgressBar label={label} tone={tone} progress={maxValue > 0 ? value / maxValue : 0} />
+          </View>
+          {detail !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  row: { gap: spacing.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  label: { flex: 1, minWidth: '40%' },
+});

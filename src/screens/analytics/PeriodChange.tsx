@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import type { DateRange } from '../../domain/dates';
+import { useFormat } from '../../hooks/useFormat';
+
+const TRENDS = {
+  increase: { tone: 'warning', icon: 'arrow-up' },
+  decrease: { tone: 'success', icon: 'arrow-down' },
+  unchanged: { tone: 'neutral', icon: undefined },
+} as const;
+
+interface PeriodChangeProps {
+  percentChange: number;
+  previousRange: DateRange;
+}
+
+export function PeriodChange({ percentChange, previousRange }: PeriodChangeProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const direction = percentChange > 0 ? 'increase' : 'decrease';
+  const trend = percentChange === 0 ? 'unchanged' : direction;
+  const percent = format.formatNumber(Math.abs(percentChange));
+  const period = t('analytics.range.span', {
+    from: format.formatDate(previousRange.from),
+    to: format.formatDate(previousRange.to),
+  });
+  return (
+    <View accessible role="img" aria-label={t(`analytics.cost.${trend}`, { percent, period })}>
+      <Badge {...TRENDS[trend]} label={t('analytics.cost.change', { percent })} />
+    </View>
+  );
+}
