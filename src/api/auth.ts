@@ -19,3 +19,23 @@ export function refreshToken(api: ApiClient) {
 export async function logout(api: ApiClient): Promise<void> {
   await api.request({ method: 'POST', url: '/auth/logout' });
 }
+
+export function loginWithGoogle(api: ApiClient, data: Schemas['GoogleLoginRequest']) {
+  return api.request<SessionResponse>({ method: 'POST', url: '/auth/google', data });
+}
+
+export async function requestPasswordReset(api: ApiClient, email: string): Promise<void> {
+  await api.request({ method: 'POST', url: '/auth/reset', data: { email } });
+}
+
+export async function resendEmailConfirmation(api: ApiClient): Promise<void> {
+  await api.request({ method: 'POST', url: '/auth/confirmation' });
+}
+
+export function getAccount(api: ApiClient) {
+  return api.request<Schemas['User']>({ method: 'GET', url: '/account' });
+}
+
+export async function deleteAccount(api: ApiClient): Promise<void> {
+  await api.request({ method: 'DELETE', url: '/account' });
+}

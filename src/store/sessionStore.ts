@@ -1,8 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { logout, type SessionResponse } from '../api/auth';
-import { type ApiClient, authorizeApiClient } from '../api/client';
+import { deleteAccount, logout, type SessionResponse } from '../api/auth';
+import type { ApiClient } from '../api/client';
 import type { Services } from '../services/services';
+import {
+  openSessionConnection,
+  type SessionConnection,
+} from '../services/session/sessionConnection';
 import {
   readStoredSession,
   removeStoredSession,
@@ -12,15 +16,27 @@ import {
 import type { LanguageStore } from './languageStore';
 import { openUserStores, type UserStores } from './userStores';
 
+/** After `expired`, the server refused the token and the user's files are still on the device. */
+export type SessionEnding =
+  { reason: 'signedOut' | 'accountDeleted' } | { reason: 'expired'; email: string };
+
 interface SessionState {
   /** Undefined while nobody is signed in. */
   userStores: UserStores | undefined;
-  /** The server refused the last token. That user's files are still on the device. */
-  hasExpired: boolean;
+  isEmailConfirmed: boolean;
+  /** The session was read from the device at launch, not started with credentials. */
+  isRestored: boolean;
+  lastEnding: SessionEnding | undefined;
   restoreSession: () => Promise<void>;
   startSession: (response: SessionResponse) => Promise<void>;
+  /** Updates the token and `isEmailConfirmed`. Never rejects. */
+  refreshSession: () => Promise<void>;
   /** Removes the user's data from the device, including unsynced changes. */
   signOut: () => Promise<void>;
+  /** Rejects, and changes nothing on the device, unless the server confirms the deletion. */
+  deleteAccount: () => Promise<void>;
+  /** Stops all background work. The session stays on the device. */
+  close: () => void;
 }
 
 export type SessionStore = StoreApi<SessionState>;
@@ -30,46 +46,67 @@ export function createSessionStore(
   api: ApiClient,
   language: LanguageStore,
 ): SessionStore {
+  let connection: SessionConnection | undefined;
+
   return createStore<SessionState>((set, get) => {
-    async function openSession(session: StoredSession): Promise<void> {
-      const authorizedApi = authorizeApiClient(api, {
-        getToken: () => session.token,
+    async function openSession(session: StoredSession, isRestored: boolean): Promise<void> {
+      const { user } = session;
+      connection?.close();
+      connection = openSessionConnection({
+        session,
+        services,
+        api,
+        onUserChange: ({ isEmailConfirmed }) => set({ isEmailConfirmed }),
         onUnauthorized: () => {
-          if (get().userStores?.api === authorizedApi) void endSession({ hasExpired: true });
+          if (get().userStores) void endSession({ reason: 'expired', email: user.email });
         },
       });
-      const userStores = await openUserStores({ user: session.user, services, api: authorizedApi });
-      set({ userStores, hasExpired: false });
+      const userStores = await openUserStores({ user, services, api: connection.api });
+      set({ userStores, isRestored, isEmailConfirmed: user.isEmailConfirmed });
       await language.getState().applyLocale(userStores.getSettings().locale);
     }
 
-    async function endSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {
-      get().userStores?.close();
-      set({ userStores: undefined, hasExpired });
+    async function endSession(lastEnding: SessionEnding): Promise<void> {
+      get().close();
+      set({ userStores: undefined, lastEnding });
       await removeStoredSession(services);
       await services.notifications.cancelAll();
     }
 
     return {
       userStores: undefined,
-      hasExpired: false,
+      isEmailConfirmed: false,
+      isRestored: false,
+      lastEnding: undefined,
       restoreSession: async () => {
         const session = await readStoredSession(services);
-        if (session) await openSession(session);
-        else await language.getState().applyLocale(language.getState().locale);
+        if (!session) return language.getState().applyLocale(language.getState().locale);
+        await openSession(session, true);
+        void get().refreshSession();
       },
       startSession: async (response) => {
         const session = { ...response, tokenReceivedAt: services.clock.now() };
         await writeStoredSession(services, session);
-        await openSession(session);
+        await openSession(session, false);
       },
+      refreshSession: async () => connection?.refresh(),
       signOut: async () => {
         const { userStores } = get();
         if (!userStores) return;
-        await endSession({ hasExpired: false });
-        await userStores.removeData();
         // Offline, the token is only forgotten; no copy of it remains to be used.
         logout(userStores.api).catch(() => undefined);
+        await Promise.all([endSession({ reason: 'signedOut' }), userStores.removeData()]);
+      },
+      deleteAccount: async () => {
+        const { userStores } = get();
+        if (!userStores) return;
+        await deleteAccount(userStores.api);
+        await Promise.all([endSession({ reason: 'accountDeleted' }), userStores.removeData()]);
+      },
+      close: () => {
+        connection?.close();
+        connection = undefined;
+        get().userStores?.close();
       },
     };
   });
