@@ -10,6 +10,7 @@ export interface FakeBiometrics extends Biometrics {
   /** The result of every following prompt. A promise keeps the prompt open until it resolves. */
   outcome: AuthenticationOutcome | Promise<AuthenticationOutcome>;
   prompts: AuthenticationPrompt[];
+  isAppSwitcherProtected: boolean;
 }
 
 export function createFakeBiometrics(): FakeBiometrics {
@@ -17,10 +18,15 @@ export function createFakeBiometrics(): FakeBiometrics {
     enrollment: 'biometrics',
     outcome: 'succeeded',
     prompts: [],
+    isAppSwitcherProtected: false,
     getEnrollment: () => Promise.resolve(fake.enrollment),
     authenticate(prompt) {
       fake.prompts.push(prompt);
       return Promise.resolve(fake.outcome);
+    },
+    setAppSwitcherProtection(isEnabled) {
+      fake.isAppSwitcherProtected = isEnabled;
+      return Promise.resolve();
     },
   };
   return fake;

@@ -16,5 +16,8 @@ export type AuthenticationOutcome = 'succeeded' | 'failed' | 'interrupted' | 'un
 
 export interface Biometrics {
   getEnrollment(): Promise<Enrollment>;
+  /** Never rejects. */
   authenticate(prompt: AuthenticationPrompt): Promise<AuthenticationOutcome>;
+  /** Has the system hide the app's content in the app switcher. Android also blocks screenshots. */
+  setAppSwitcherProtection(isEnabled: boolean): Promise<void>;
 }

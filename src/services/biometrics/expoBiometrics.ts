@@ -5,8 +5,17 @@ import {
   SecurityLevel,
   type LocalAuthenticationError,
 } from 'expo-local-authentication';
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
 
 import type { AuthenticationOutcome, Biometrics } from './biometrics';
+
+const MAX_BLUR_INTENSITY = 1;
 
 const OUTCOMES_BY_ERROR: Partial<Record<LocalAuthenticationError, AuthenticationOutcome>> = {
   app_cancel: 'interrupted',
@@ -27,12 +36,27 @@ export function createExpoBiometrics(): Biometrics {
     },
 
     async authenticate({ message, cancelLabel, isPasscodeAllowed }) {
-      const result = await authenticateAsync({
-        promptMessage: message,
-        cancelLabel,
-        disableDeviceFallback: !isPasscodeAllowed,
-      });
-      return result.success ? 'succeeded' : (OUTCOMES_BY_ERROR[result.error] ?? 'failed');
+      try {
+        const result = await authenticateAsync({
+          promptMessage: message,
+          cancelLabel,
+          disableDeviceFallback: !isPasscodeAllowed,
+        });
+        return result.success ? 'succeeded' : (OUTCOMES_BY_ERROR[result.error] ?? 'failed');
+      } catch {
+        // Android rejects when the app has no activity to show the prompt in.
+        return 'interrupted';
+      }
+    },
+
+    setAppSwitcherProtection(isEnabled) {
+      // Android takes its snapshot before JavaScript learns of the state change.
+      if (Platform.OS === 'android') {
+        return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+      }
+      return isEnabled
+        ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+        : disableAppSwitcherProtectionAsync();
     },
   };
 }

@@ -4,6 +4,8 @@ import {
   isEnrolledAsync,
   SecurityLevel,
 } from 'expo-local-authentication';
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
 
 import { createExpoBiometrics } from '../expoBiometrics';
 
@@ -12,6 +14,12 @@ jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
   isEnrolledAsync: jest.fn(),
+}));
+jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn(),
+  preventScreenCaptureAsync: jest.fn(),
+  disableAppSwitcherProtectionAsync: jest.fn(),
+  enableAppSwitcherProtectionAsync: jest.fn(),
 }));
 
 const prompt = { message: 'Unlock Sijil', cancelLabel: 'Cancel', isPasscodeAllowed: false };
@@ -49,6 +57,12 @@ describe('authenticate', () => {
     expect(await createExpoBiometrics().authenticate(prompt)).toBe('succeeded');
   });
 
+  it('returns interrupted when the native call rejects', async () => {
+    jest.mocked(authenticateAsync).mockRejectedValue(new Error('The activity is unavailable'));
+
+    expect(await createExpoBiometrics().authenticate(prompt)).toBe('interrupted');
+  });
+
   it.each([
     ['authentication_failed', 'failed'],
     ['user_cancel', 'failed'],
@@ -65,5 +79,20 @@ describe('authenticate', () => {
     jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error });
 
     expect(await createExpoBiometrics().authenticate(prompt)).toBe(expected);
+  });
+});
+
+describe('setAppSwitcherProtection', () => {
+  it.each([
+    ['android', true, 'preventScreenCaptureAsync'],
+    ['android', false, 'allowScreenCaptureAsync'],
+    ['ios', true, 'enableAppSwitcherProtectionAsync'],
+    ['ios', false, 'disableAppSwitcherProtectionAsync'],
+  ] as const)('on %s with isEnabled %s calls %s', async (platform, isEnabled, expected) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    await createExpoBiometrics().setAppSwitcherProtection(isEnabled);
+
+    expect(ScreenCapture[expected]).toHaveBeenCalledTimes(1);
   });
 });

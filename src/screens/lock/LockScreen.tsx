@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { BrandHeading } from '../../components/BrandHeading';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { isPasscodeOffered, type LockState } from '../../store/lockStore';
+import { spacing } from '../../theme';
+
+export function LockScreen({ lock }: { lock: LockState }) {
+  const { t } = useTranslation();
+  useAnnouncement(t('lock.title'));
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    // Without this listener, Android's back button would close the hidden screens.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Screen width="form" hasPattern>
+      <View style={styles.column}>
+        <BrandHeading title={t('lock.title')} message={t('lock.message')} />
+        <Button
+          icon="fingerprint"
+          label={t('lock.unlock')}
+          isLoading={lock.isPrompting}
+          onPress={() => void lock.unlock()}
+        />
+        <View style={styles.notice}>
+          {lock.failureCount > 0 && (
+            <Banner
+              tone="warning"
+              isAlert
+              message={t(isPasscodeOffered(lock) ? 'lock.usePasscode' : 'lock.failed')}
+            />
+          )}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 340,
+    gap: spacing.md,
+  },
+  // Reserved, so that the button stays under the thumb when the notice appears.
+  notice: { minHeight: 66 },
+});

@@ -1,0 +1,112 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Input } from '../../components/form/Input';
+import { Icon } from '../../components/Icon';
+import { ListGroupItem } from '../../components/ListGroupItem';
+import { useConfirm } from '../../components/overlay/useConfirm';
+import { Screen, useListContentStyle } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SettingsRow } from '../../components/SettingsRow';
+import { listRecentEntries } from '../../domain/entries';
+import { useLocale } from '../../hooks/useLanguage';
+import { useRecords } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+import { CURRENCY_NAMES } from '../../i18n/currencyNames';
+import type { RootScreenProps } from '../../navigation/routes';
+import { spacing, useLayout } from '../../theme';
+import { searchCurrencies } from './currencySearch';
+import { useSaveSettings } from './useSaveSettings';
+
+export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>) {
+  const { t } = useTranslation();
+  const { gutter } = useLayout();
+  const contentStyle = useListContentStyle();
+  const locale = useLocale();
+  const { deviceLocale } = useServices();
+  const { currency } = useSettings();
+  const changeCurrency = useChangeCurrency();
+  const [firstCodes] = useState([currency, deviceLocale.currency]);
+  const [query, setQuery] = useState('');
+  const codes = searchCurrencies(query, firstCodes);
+
+  async function selectCurrency(code: string) {
+    if (code === currency || (await changeCurrency(code))) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      layout="fixed"
+      width="form"
+      header={
+        <ScreenHeader title={t('settings.currency.title')} onClose={() => navigation.goBack()} />
+      }
+    >
+      <View style={{ paddingHorizontal: gutter, paddingBottom: spacing.md }}>
+        <Input
+          icon="magnifying-glass"
+          label={t('settings.currency.search')}
+          placeholder={t('settings.currency.search')}
+          autoCorrect={false}
+          returnKeyType="search"
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <FlashList
+        data={codes}
+        keyExtractor={(code) => code}
+        contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: code, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === codes.length - 1}>
+            <SettingsRow
+              role="radio"
+              aria-checked={code === currency}
+              label={CURRENCY_NAMES[code]?.[locale] ?? code}
+              value={code}
+              trailing={<Icon name="check" color={code === currency ? 'accent' : 'transparent'} />}
+              onPress={() => void selectCurrency(code)}
+            />
+          </ListGroupItem>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="coins"
+            title={t('settings.currency.noMatchTitle')}
+            message={t('settings.currency.noMatchMessage')}
+            action={{ label: t('settings.currency.clearSearch'), onPress: () => setQuery('') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+/** The returned function reports whether the currency changed. It asks first when amounts exist. */
+function useChangeCurrency(): (currency: string) => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const previous = useSettings().currency;
+  const saveSettings = useSaveSettings();
+  const hasEntries = useRecords((state) =>
+    [...state.histories.values()].some((history) => listRecentEntries(history, 1).length > 0),
+  );
+
+  return async (currency) => {
+    const isConfirmed =
+      !hasEntries ||
+      (await confirm({
+        title: t('settings.currency.confirmTitle', { currency }),
+        message: t('settings.currency.confirmMessage', { currency, previous }),
+        confirmLabel: t('settings.currency.confirm'),
+      }));
+    return isConfirmed && saveSettings({ currency });
+  };
+}
