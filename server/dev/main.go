@@ -47,6 +47,7 @@ func run() error {
 		Logger:     slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Now:        time.Now,
 		Stores:     fakes.NewStores(),
+		Photos:     fakes.NewPhotoOptions("dev/photos"),
 		Middleware: []gin.HandlerFunc{allowAllOrigins()},
 	}
 

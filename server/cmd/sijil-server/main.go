@@ -49,7 +49,7 @@ func serve(ctx context.Context) error {
 		Now:            time.Now,
 		TrustedProxies: settings.TrustedProxies,
 	}
-	for _, configure := range []func(context.Context, *app.Dependencies) error{configureAccounts, configureStores} {
+	for _, configure := range []func(context.Context, *app.Dependencies) error{configureAccounts, configureStores, configurePhotos} {
 		if err := configure(ctx, &dependencies); err != nil {
 			return err
 		}

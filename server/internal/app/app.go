@@ -16,6 +16,7 @@ import (
 	"sijil/server/internal/httpapi"
 	"sijil/server/internal/jobs"
 	"sijil/server/internal/live"
+	"sijil/server/internal/photo"
 	"sijil/server/internal/ratelimit"
 	"sijil/server/internal/recordsync"
 )
@@ -30,6 +31,7 @@ type Dependencies struct {
 	Middleware     []gin.HandlerFunc
 	Accounts       account.Options
 	Stores         entitlement.Stores
+	Photos         photo.Options
 }
 
 // App is an assembled server.
@@ -37,6 +39,7 @@ type App struct {
 	Router   *gin.Engine
 	Accounts *account.Service
 	Sync     *recordsync.Service
+	Photos   *photo.Service
 
 	logger *slog.Logger
 	// Each worker runs until its context is canceled, and then returns nil.
@@ -71,6 +74,9 @@ func New(dependencies Dependencies) (*App, error) {
 	}
 	runner.Register(entitlements.PeriodicJobs()...)
 
+	photos := &photo.Service{Options: dependencies.Photos, Pool: dependencies.Pool, Notify: hub.Publish, Now: dependencies.Now}
+	runner.Register(photos.PeriodicJobs()...)
+
 	records := recordsync.NewService(dependencies.Pool, dependencies.Now, hub.Publish)
 
 	router, err := httpapi.NewRouter(httpapi.Dependencies{
@@ -79,6 +85,7 @@ func New(dependencies Dependencies) (*App, error) {
 		Accounts:       accounts,
 		Entitlements:   entitlements,
 		Sync:           records,
+		Photos:         photos,
 		Live:           hub,
 		TrustedProxies: dependencies.TrustedProxies,
 		Middleware:     dependencies.Middleware,
@@ -89,6 +96,7 @@ func New(dependencies Dependencies) (*App, error) {
 	return &App{
 		Accounts: accounts,
 		Sync:     records,
+		Photos:   photos,
 		Router:   router,
 		logger:   dependencies.Logger,
 		workers:  []func(context.Context) error{hub.Run, runner.Run},

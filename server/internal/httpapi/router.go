@@ -15,6 +15,7 @@ import (
 	"sijil/server/internal/apperror"
 	"sijil/server/internal/entitlement"
 	"sijil/server/internal/live"
+	"sijil/server/internal/photo"
 	"sijil/server/internal/recordsync"
 )
 
@@ -25,6 +26,7 @@ type Dependencies struct {
 	Accounts     *account.Service
 	Entitlements *entitlement.Service
 	Sync         *recordsync.Service
+	Photos       *photo.Service
 	Live         *live.Hub
 	// TrustedProxies are the only peers whose X-Forwarded-For header counts.
 	TrustedProxies []netip.Prefix
@@ -58,6 +60,7 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 	h.addHealthRoutes(public)
 	h.addAccountRoutes(public, authenticated)
 	h.addEntitlementRoutes(public, authenticated)
+	h.addPhotoRoutes(authenticated)
 	h.addSyncRoutes(authenticated)
 	// A live connection outlasts RequestTimeout, and its first message carries the token.
 	router.GET("/sync/live", h.openLiveConnection)

@@ -64,6 +64,7 @@ func start(tb testing.TB, pool *pgxpool.Pool, redisServer *miniredis.Miniredis, 
 		Logger: slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Now:    clock.Now,
 		Stores: fakes.NewStores(),
+		Photos: fakes.NewPhotoOptions(tb.TempDir()),
 		Pool:   pool,
 		Redis:  redisClient,
 	}
