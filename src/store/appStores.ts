@@ -30,7 +30,7 @@ export async function openAppStores(services: Services, i18n: I18n): Promise<App
     session,
     close() {
       calendar.getState().close();
-      session.getState().userStores?.close();
+      session.getState().close();
     },
   };
 }
