@@ -49,6 +49,14 @@ export function sumMonthToDateCents(records: VehicleRecords, today: CalendarDate
   return sumCostCents(records, { from: getMonthStart(today), to: today });
 }
 
+export function sumYearToDateCents(
+  records: VehicleRecords,
+  today: CalendarDate,
+  table: EntryTable,
+): number {
+  return sumCostCents(records, { from: `${today.slice(0, 4)}-01-01`, to: today }, [table]);
+}
+
 export function sumLifetimeCents(records: VehicleRecords): number {
   return ENTRY_TABLES.reduce(
     (cents, table) => cents + sumEntryCents(listEntries(records, table)),

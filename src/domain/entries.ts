@@ -12,6 +12,10 @@ export type Entry<Table extends EntryTable = EntryTable> = {
   [Key in Table]: { table: Key; record: RecordByTable[Key] };
 }[Table];
 
+export function getEntryId(entry: Entry): string {
+  return entry.record.id;
+}
+
 export function getEntryDate(entry: Entry): CalendarDate {
   return entry.table === 'modifications' ? entry.record.installedDate : entry.record.date;
 }

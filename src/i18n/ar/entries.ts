@@ -93,7 +93,6 @@ export const entries = {
   missingTitle: 'هذا السجل لم يعد موجودًا',
   missingMessage: 'لقد حُذف، وربما تم ذلك من جهاز آخر.',
   summary: {
-    notEnoughData: 'البيانات غير كافية',
     thisYear: '{{currency}} هذا العام',
     allTime: '{{currency}} إجمالًا',
     count: {
@@ -149,8 +148,7 @@ export const entries = {
   location: {
     use: 'استخدام موقعي الحالي',
     locating: 'جارٍ تحديد الموقع…',
-    saved: 'أُضيف الموقع',
-    remove: 'إزالة الموقع',
+    remove: 'إزالة الموقع {{coordinates}}',
     denied: 'الوصول إلى الموقع متوقف، لذلك لم يُضف أي موقع.',
     unavailable: 'تعذّر تحديد موقعك. تأكد من تشغيل خدمة الموقع ثم أعد المحاولة.',
     openSettings: 'فتح الإعدادات',
@@ -158,6 +156,7 @@ export const entries = {
   reminder: {
     label: 'إعادة ضبط تذكير',
     none: 'بدون',
+    option: 'إعادة ضبط {{title}}',
     hint: 'حفظ هذه الصيانة يُنهي التذكير.',
     repeatHint: 'حفظ هذه الصيانة يبدأ الدورة التالية للتذكير.',
   },

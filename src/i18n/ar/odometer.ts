@@ -5,8 +5,7 @@ export const odometer = {
   outOfOrder: 'راجع القيمة',
   lastReading: 'آخر قراءة {{distance}}',
   lowerThanEarlier: 'القراءة أقل من سجل سابق',
-  conflictingRecord: '{{source}} · {{date}} · {{distance}}',
-  openRecord: 'فتح ذلك السجل',
+  openRecord: 'فتح السجل',
   saveAnyway: 'حفظ على أي حال',
   correct: 'تصحيح القراءة',
   confirm: {

@@ -93,7 +93,6 @@ export const entries = {
   missingTitle: 'This record no longer exists',
   missingMessage: 'It was deleted, possibly on another device.',
   summary: {
-    notEnoughData: 'Not enough data',
     thisYear: '{{currency}} this year',
     allTime: '{{currency}} in total',
     count: {
@@ -149,8 +148,7 @@ export const entries = {
   location: {
     use: 'Use current location',
     locating: 'Finding location…',
-    saved: 'Location added',
-    remove: 'Remove location',
+    remove: 'Remove location {{coordinates}}',
     denied: 'Location access is off, so no location was added.',
     unavailable: 'Could not find your location. Check that location is on and try again.',
     openSettings: 'Open settings',
@@ -158,6 +156,7 @@ export const entries = {
   reminder: {
     label: 'Reset reminder',
     none: 'None',
+    option: 'Reset {{title}}',
     hint: 'Saving this service marks the reminder as done.',
     repeatHint: 'Saving this service starts the reminder’s next interval.',
   },

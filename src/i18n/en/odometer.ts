@@ -5,8 +5,7 @@ export const odometer = {
   outOfOrder: 'Check value',
   lastReading: 'Last reading {{distance}}',
   lowerThanEarlier: 'Reading lower than earlier record',
-  conflictingRecord: '{{source}} · {{date}} · {{distance}}',
-  openRecord: 'Open that record',
+  openRecord: 'Open record',
   saveAnyway: 'Save anyway',
   correct: 'Correct it',
   confirm: {

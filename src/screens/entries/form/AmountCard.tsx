@@ -1,0 +1,134 @@
+import { useState } from 'react';
+import type { FieldPath, FieldValues } from 'react-hook-form';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { formatNumberText } from '../../../components/form/NumberField';
+import { useField, type FieldProps } from '../../../components/form/useField';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useFormat } from '../../../hooks/useFormat';
+import { useIsRightToLeft } from '../../../hooks/useIsRightToLeft';
+import { useServices } from '../../../hooks/useServices';
+import { radii, spacing, typography, useTheme, type Tone } from '../../../theme';
+
+/** That of the `display` text variant, which reserves the input's width. */
+const MAX_FONT_SCALE = 1.3;
+const MAX_INPUT_LENGTH = 13;
+
+interface AmountCardProps<Input extends FieldValues, Output> extends FieldProps<Input, Output> {
+  tone: Tone;
+  autoFocus?: boolean;
+  nextField?: FieldPath<NoInfer<Input>>;
+  onChangeText?: () => void;
+  onBlur?: () => void;
+}
+
+/** The large amount field at the top of an entry form. */
+export function AmountCard<Input extends FieldValues, Output>({
+  form,
+  name,
+  label,
+  tone,
+  autoFocus,
+  nextField,
+  onChangeText,
+  onBlur,
+}: AmountCardProps<Input, Output>) {
+  const { colors, tints, isDark } = useTheme();
+  const format = useFormat();
+  const isRightToLeft = useIsRightToLeft();
+  const { decimalSeparator } = useServices().deviceLocale;
+  const { frameRef, inputRef, error, isReadOnly, ...field } = useField(form, name);
+  const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error && `${label}: ${error}`);
+
+  const text: string = isFocused
+    ? field.value
+    : formatNumberText(field.value, 'amount', decimalSeparator);
+  const placeholder = format.formatAmount(0);
+  const focusColor = isFocused ? colors[tone] : colors.transparent;
+
+  return (
+    <View
+      ref={frameRef}
+      collapsable={false}
+      style={[
+        styles.card,
+        { backgroundColor: tints[tone], borderColor: error ? colors.danger : focusColor },
+      ]}
+    >
+      <View style={styles.labelLine}>
+        <Text variant="label" color="textSecondary">
+          {label}
+        </Text>
+        {!isReadOnly && <Icon name="pen" size={14} color={tone} />}
+      </View>
+      <View style={styles.amountLine}>
+        <Text aria-hidden variant="display" numberOfLines={1} style={styles.widthSpacer}>
+          {text || placeholder}
+        </Text>
+        <Text variant="bodyStrong" color={tone}>
+          {format.currencyLabel}
+        </Text>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          accessibilityHint={error}
+          value={text}
+          placeholder={placeholder}
+          placeholderTextColor={colors.controlBorder}
+          selectionColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          inputMode="decimal"
+          maxLength={MAX_INPUT_LENGTH}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          readOnly={isReadOnly}
+          autoFocus={autoFocus}
+          selectTextOnFocus
+          returnKeyType={nextField ? 'next' : 'done'}
+          submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={nextField && (() => form.setFocus(nextField))}
+          onChangeText={(typedText) => {
+            field.onChange(typedText);
+            onChangeText?.();
+          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            field.onBlur();
+            onBlur?.();
+          }}
+          // Unlike Text, TextInput aligns by physical side.
+          style={[
+            styles.input,
+            { color: colors[tone], textAlign: isRightToLeft ? 'right' : 'left' },
+          ]}
+        />
+      </View>
+      {error !== undefined && (
+        <Text role="alert" variant="caption" color="danger">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg, borderRadius: radii.card, borderWidth: 1 },
+  labelLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  amountLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  // The input covers the line. This invisible copy of its text positions the currency after it.
+  widthSpacer: { opacity: 0, flexShrink: 1 },
+  input: {
+    ...StyleSheet.absoluteFill,
+    width: '100%',
+    padding: 0,
+    fontFamily: typography.display.fontFamily,
+    fontSize: typography.display.fontSize,
+    writingDirection: 'ltr',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen, type FormDeletion } from '../../../components/form/FormScreen';
+import { ReadOnlyNotice } from '../../../components/pro/ReadOnlyNotice';
+import { RejectionNotice } from '../../../components/sync/RejectionNotice';
+import { listDeletionChanges } from '../../../domain/deletion';
+import type { DatedInput } from '../../../domain/entryForms';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsVehicleReadOnly } from '../../../hooks/useEntitlement';
+import { useSaveChanges } from '../../../hooks/useRecords';
+import { getRecordKind } from '../recordKinds';
+import type { RecordEditor } from './useRecordEditor';
+
+interface RecordFormProps<Input extends DatedInput, Fields> {
+  editor: RecordEditor<Input, Fields>;
+  children: ReactNode;
+}
+
+/** The title, notices, Save and Delete that the forms of all kinds share. */
+export function RecordForm<Input extends DatedInput, Fields>({
+  editor,
+  children,
+}: RecordFormProps<Input, Fields>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const saveChanges = useSaveChanges();
+  const { table, history, recordId, stored } = editor.target;
+  const { vehicle } = history;
+  const isReadOnly = useIsVehicleReadOnly(vehicle.id);
+
+  const { name } = getRecordKind(table, vehicle);
+  const storedMode = isReadOnly ? 'view' : 'edit';
+  const deletion: FormDeletion = {
+    label: t(`entries.kinds.${name}.delete`),
+    confirmation: {
+      title: t(`entries.kinds.${name}.deleteQuestion`),
+      message: t('entries.deleteWarning'),
+    },
+    onDelete: () => saveChanges(listDeletionChanges(history, table, recordId)),
+  };
+
+  return (
+    <FormProvider {...editor.form}>
+      <FormScreen
+        form={editor.form}
+        title={t(`entries.kinds.${name}.${stored ? storedMode : 'add'}`)}
+        subtitle={vehicle.nickname}
+        isReadOnly={isReadOnly}
+        hasOtherChanges={editor.hasPhotoChanges}
+        onSave={editor.saveRecord}
+        deletion={stored && !isReadOnly ? deletion : undefined}
+      >
+        <ReadOnlyNotice vehicleId={vehicle.id} />
+        <RejectionNotice recordId={stored?.id} onDiscarded={() => navigation.goBack()} />
+        {children}
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,75 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { ListGroupItem } from '../../../components/ListGroupItem';
+import { useListContentStyle } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { getMonthKey } from '../../../domain/dates';
+import { buildMonthList, isMonthHeader, type MonthListItem } from '../../../domain/monthList';
+import type { CalendarDate } from '../../../domain/records';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePullToRefresh } from '../../../hooks/useSync';
+import { useTheme } from '../../../theme';
+
+/** Keeping the position would push a row that is added at the top out of sight. */
+const POSITION_OPTIONS = { disabled: true };
+
+interface MonthListProps<Row> {
+  /** Oldest first. */
+  rows: readonly Row[];
+  getId: (row: Row) => string;
+  /** Must be a stable function. */
+  getDate: (row: Row) => CalendarDate;
+  renderRow: (row: Row) => ReactElement;
+  formatSubtotal?: (rows: readonly Row[]) => string;
+  header?: ReactElement;
+}
+
+/** A virtualised list, newest first, with one card for each month. Pulling it syncs. */
+export function MonthList<Row extends object>({
+  rows,
+  getId,
+  getDate,
+  renderRow,
+  formatSubtotal,
+  header,
+}: MonthListProps<Row>) {
+  const format = useFormat();
+  const { colors } = useTheme();
+  const contentStyle = useListContentStyle();
+  const pullToRefresh = usePullToRefresh();
+  const items = useMemo(() => buildMonthList(rows, getDate), [rows, getDate]);
+
+  function isRowAt(index: number): boolean {
+    const item = items[index];
+    return item !== undefined && !isMonthHeader(item);
+  }
+
+  function renderItem({ item, index }: ListRenderItemInfo<MonthListItem<Row>>) {
+    if (isMonthHeader(item)) {
+      const title = format.formatMonth(getMonthKey(item.monthStart));
+      return <SectionHeader title={title} value={formatSubtotal?.(item.rows)} />;
+    }
+    return (
+      <ListGroupItem isFirst={!isRowAt(index - 1)} isLast={!isRowAt(index + 1)}>
+        {renderRow(item)}
+      </ListGroupItem>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => (isMonthHeader(item) ? item.monthStart : getId(item))}
+      getItemType={(item) => (isMonthHeader(item) ? 'month' : 'row')}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={POSITION_OPTIONS}
+      refreshControl={<RefreshControl {...pullToRefresh} tintColor={colors.textSecondary} />}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipGroup } from '../../components/ChipGroup';
+import { Input } from '../../components/form/Input';
+import { IconButton } from '../../components/IconButton';
+import { FIELD_LIMITS } from '../../domain/fieldLimits.gen';
+import { ENTRY_TABLES, type EntryTable, type Vehicle } from '../../domain/records';
+import { spacing, useLayout } from '../../theme';
+import type { TimelineFilter } from './useTimelineEntries';
+
+const ALL = 'all';
+
+interface TimelineFiltersProps {
+  vehicles: readonly Vehicle[];
+  filter: TimelineFilter;
+  onChange: (change: Partial<TimelineFilter>) => void;
+}
+
+export function TimelineFilters({ vehicles, filter, onChange }: TimelineFiltersProps) {
+  const { t } = useTranslation();
+  const { gutter } = useLayout();
+  const clearButton = (
+    <IconButton
+      icon="xmark"
+      color="textSecondary"
+      label={t('timeline.clearSearch')}
+      onPress={() => onChange({ query: '' })}
+    />
+  );
+
+  return (
+    <View style={[styles.filters, { paddingHorizontal: gutter }]}>
+      <Input
+        label={t('timeline.search')}
+        placeholder={t('timeline.searchPlaceholder')}
+        icon="magnifying-glass"
+        value={filter.query}
+        onChangeText={(query) => onChange({ query })}
+        maxLength={FIELD_LIMITS.ShortText.maxLength}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        trailing={filter.query !== '' && clearButton}
+      />
+      <View>
+        {vehicles.length > 1 && (
+          <ChipGroup
+            isScrollable
+            label={t('timeline.vehicleFilter')}
+            options={[
+              { value: ALL, label: t('timeline.allVehicles') },
+              ...vehicles.map(({ id, nickname }) => ({ value: id, label: nickname })),
+            ]}
+            value={filter.vehicleId ?? ALL}
+            onChange={(value) => onChange({ vehicleId: value === ALL ? undefined : value })}
+          />
+        )}
+        <ChipGroup<EntryTable | typeof ALL>
+          isScrollable
+          label={t('timeline.kindFilter')}
+          options={[
+            { value: ALL, label: t('timeline.allKinds') },
+            ...ENTRY_TABLES.map((table) => ({
+              value: table,
+              label: t(`entries.tables.${table}`),
+            })),
+          ]}
+          value={filter.table ?? ALL}
+          onChange={(value) => onChange({ table: value === ALL ? undefined : value })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.sm },
+});

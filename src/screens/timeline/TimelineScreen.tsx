@@ -1,0 +1,84 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { ENTRY_TABLES } from '../../domain/records';
+import { useRecords, useVehicles } from '../../hooks/useRecords';
+import type { HomeTabParams } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { EntryList } from '../entries/list/EntryList';
+import { EmptyTimeline } from './EmptyTimeline';
+import { TimelineFilters } from './TimelineFilters';
+import { useTimelineEntries, type TimelineFilter } from './useTimelineEntries';
+
+export function TimelineScreen({ route }: BottomTabScreenProps<HomeTabParams, 'Timeline'>) {
+  const { t } = useTranslation();
+  const vehicles = useVehicles();
+  const hasEntries = useRecords(({ histories }) =>
+    [...histories.values()].some((history) =>
+      ENTRY_TABLES.some((table) => history[table].length > 0),
+    ),
+  );
+  const [filter, setFilter] = useTimelineFilter(route.params);
+  const entries = useTimelineEntries(useDeferredValue(filter));
+
+  if (!hasEntries) return <EmptyTimeline />;
+
+  const header = (
+    <>
+      <ScreenHeader title={t('timeline.title')} />
+      <TimelineFilters
+        vehicles={vehicles}
+        filter={filter}
+        onChange={(change) => setFilter({ ...filter, ...change })}
+      />
+    </>
+  );
+  return (
+    <Screen edges={['top']} header={header} layout={entries.length > 0 ? 'fixed' : 'scroll'}>
+      {entries.length > 0 ? (
+        <EntryList
+          // A new vehicle or kind starts at the top of the list.
+          key={`${filter.vehicleId}/${filter.table}`}
+          entries={entries}
+          header={<SyncBanner style={styles.banner} />}
+          isMixedList
+          showsVehicleName={vehicles.length > 1 && filter.vehicleId === undefined}
+        />
+      ) : (
+        <EmptyState
+          icon="magnifying-glass"
+          tone="neutral"
+          title={t('timeline.noMatchesTitle')}
+          message={t('timeline.noMatchesMessage')}
+          action={{ label: t('timeline.clearFilters'), onPress: () => setFilter({ query: '' }) }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Navigating here with a vehicle resets the filter to it. A deleted vehicle selects all. */
+function useTimelineFilter(params: HomeTabParams['Timeline']) {
+  const vehicles = useVehicles();
+  const [filter, setFilter] = useState<TimelineFilter>({ query: '', ...params });
+  const [appliedParams, setAppliedParams] = useState(params);
+  if (params !== appliedParams) {
+    setAppliedParams(params);
+    if (params?.vehicleId) setFilter({ query: '', vehicleId: params.vehicleId });
+  }
+  const validFilter = useMemo(
+    () => ({ ...filter, vehicleId: vehicles.find(({ id }) => id === filter.vehicleId)?.id }),
+    [filter, vehicles],
+  );
+  return [validFilter, setFilter] as const;
+}
+
+const styles = StyleSheet.create({
+  banner: { marginTop: spacing.sm },
+});
