@@ -12,30 +12,42 @@ interface UndoableSave {
   message: string;
 }
 
-/** For a save outside a form. A toast offers Undo, or reports that the write failed. */
-export function useSaveWithUndo(): (save: UndoableSave) => boolean {
+/** The returned function runs a write to the device, and shows a toast if it throws. */
+export function useTryWrite(): (write: () => void) => boolean {
   const { t } = useTranslation();
   const showToast = useToast();
-  const saveChanges = useSaveChanges();
-
-  function trySave(changes: readonly RecordChange[]): boolean {
+  return (write) => {
     try {
-      saveChanges(changes);
+      write();
       return true;
     } catch {
       playHaptic('error');
       showToast({ message: t('common.saveFailed') });
       return false;
     }
-  }
+  };
+}
 
+/** The returned function shows a toast whose Undo saves `undoChanges`. */
+export function useUndoOffer(): (message: string, undoChanges: readonly RecordChange[]) => void {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const saveChanges = useSaveChanges();
+  const tryWrite = useTryWrite();
+  return (message, undoChanges) => {
+    const onPress = () => tryWrite(() => saveChanges(undoChanges));
+    showToast({ message, action: { label: t('common.undo'), onPress } });
+  };
+}
+
+/** For a save outside a form. A toast offers Undo, or reports that the write failed. */
+export function useSaveWithUndo(): (save: UndoableSave) => void {
+  const saveChanges = useSaveChanges();
+  const tryWrite = useTryWrite();
+  const offerUndo = useUndoOffer();
   return ({ changes, undoChanges, message }) => {
-    if (!trySave(changes)) return false;
+    if (!tryWrite(() => saveChanges(changes))) return;
     playHaptic('save');
-    showToast({
-      message,
-      action: { label: t('common.undo'), onPress: () => trySave(undoChanges) },
-    });
-    return true;
+    offerUndo(message, undoChanges);
   };
 }

@@ -1,23 +1,27 @@
 import { getEntryDate } from '../entries';
 import { memoizeByReference } from '../memoize';
 import type { OdometerPoint } from '../odometer';
-import type { CalendarDate, RecordChange, RecordWrite, VehicleHistory } from '../records';
-import { withReminderChanges } from '../reminders/serviceLink';
+import type { VehicleHistory } from '../records';
 import { findDuplicates, type DuplicateFinding } from './duplicates';
 import { findMissedFills, type MissedFillFinding } from './missedFills';
 import { findOdometerErrors, type OdometerFinding } from './odometerErrors';
 
 export type Finding = DuplicateFinding | OdometerFinding | MissedFillFinding;
 
-function getFindingDate(finding: Finding): CalendarDate {
+/** The record that a finding is about. */
+export function getFindingRecord(finding: Finding): Omit<OdometerPoint, 'value'> {
   switch (finding.kind) {
-    case 'duplicate':
-      return getEntryDate(finding.duplicate);
+    case 'duplicate': {
+      const { table, record } = finding.duplicate;
+      return { table, recordId: record.id, date: getEntryDate(finding.duplicate) };
+    }
     case 'outOfOrder':
     case 'extraDigit':
-      return finding.point.date;
-    case 'missedFill':
-      return finding.interval.closingFill.date;
+      return finding.point;
+    case 'missedFill': {
+      const { id, date } = finding.interval.closingFill;
+      return { table: 'fuelEntries', recordId: id, date };
+    }
   }
 }
 
@@ -32,55 +36,8 @@ export const checkRecords = memoizeByReference((history: VehicleHistory): readon
     ...duplicates,
     ...odometerErrors.filter(({ point }) => !duplicateIds.has(point.recordId)),
     ...findMissedFills(history.fuelEntries, suspectOdometers),
-  ].sort((first, second) => Date.parse(getFindingDate(second)) - Date.parse(getFindingDate(first)));
+  ].sort(
+    (first, second) =>
+      Date.parse(getFindingRecord(second).date) - Date.parse(getFindingRecord(first).date),
+  );
 });
-
-function buildOdometerWrites(
-  history: VehicleHistory,
-  { table, recordId }: OdometerPoint,
-  odometer: number,
-): RecordWrite[] {
-  function updateRecord<Item extends { id: string }>(
-    records: readonly Item[],
-    fields: Partial<Item>,
-  ) {
-    return records.filter(({ id }) => id === recordId).map((record) => ({ ...record, ...fields }));
-  }
-
-  switch (table) {
-    case 'vehicles':
-      return [{ table, record: { ...history.vehicle, startOdometer: odometer } }];
-    case 'odometerReadings':
-      return updateRecord(history[table], { value: odometer }).map((record) => ({ table, record }));
-    case 'fuelEntries':
-      return updateRecord(history[table], { odometer }).map((record) => ({ table, record }));
-    case 'serviceEntries':
-      return updateRecord(history[table], { odometer }).map((record) => ({ table, record }));
-    case 'expenseEntries':
-      return updateRecord(history[table], { odometer }).map((record) => ({ table, record }));
-    case 'modifications':
-      return updateRecord(history[table], { odometer }).map((record) => ({ table, record }));
-  }
-}
-
-/** A value that is out of order has no such fix: only the user knows the right value or date. */
-export function buildFix(
-  history: VehicleHistory,
-  finding: Exclude<Finding, { kind: 'outOfOrder' }>,
-): RecordChange[] {
-  switch (finding.kind) {
-    case 'duplicate': {
-      const { table, record } = finding.duplicate;
-      return withReminderChanges(history, [{ table, deletedId: record.id }]);
-    }
-    case 'extraDigit':
-      return withReminderChanges(
-        history,
-        buildOdometerWrites(history, finding.point, finding.suggestedValue),
-      );
-    case 'missedFill':
-      return [
-        { table: 'fuelEntries', record: { ...finding.interval.closingFill, hasMissedFill: true } },
-      ];
-  }
-}

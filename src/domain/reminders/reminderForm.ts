@@ -5,6 +5,7 @@ import { FIELD_LIMITS } from '../fieldLimits.gen';
 import {
   createOptionalIntegerSchema,
   dateSchema,
+  odometerSchema,
   optionalOdometerSchema,
   titleSchema,
 } from '../fieldSchemas';
@@ -27,6 +28,9 @@ const fieldsSchema = z.object({
   notify: z.boolean(),
 });
 
+export const completionSchema = z.object({ date: dateSchema, odometer: odometerSchema });
+
+export type CompletionFormValues = z.input<typeof completionSchema>;
 export type ReminderFormValues = z.input<typeof fieldsSchema>;
 export type ReminderFields = z.output<typeof fieldsSchema>;
 

@@ -7,6 +7,7 @@ export const recordsCheck = {
   summary_many: '{{count}} سجلًا تحتاج إلى مراجعة. لن يتغير شيء إلا باختيارك.',
   summary_other: '{{count}} سجل تحتاج إلى مراجعة. لن يتغير شيء إلا باختيارك.',
   clean: {
+    reviewed: 'لم يبقَ ما يحتاج إلى مراجعة',
     title: 'لا توجد مشكلات',
     message: 'بحثنا عن السجلات المكررة وأخطاء العدّاد والتعبئات الفائتة.',
   },
@@ -17,17 +18,8 @@ export const recordsCheck = {
   restoreDismissed_many: 'إظهار {{count}} ملاحظةً متجاهَلة',
   restoreDismissed_other: 'إظهار {{count}} ملاحظة متجاهَلة',
   dismiss: 'تجاهل',
-  open: 'فتح السجل',
   fixed: 'حُدّث السجل',
   deleted: 'حُذفت النسخة المكررة',
-  source: {
-    vehicles: 'قراءة العدّاد الأولى',
-    odometerReadings: 'قراءة عدّاد',
-    fuelEntries: 'وقود',
-    serviceEntries: 'صيانة',
-    expenseEntries: 'مصروف',
-    modifications: 'تعديل',
-  },
   duplicate: {
     title: 'سجل مكرر على الأرجح',
     explanation:

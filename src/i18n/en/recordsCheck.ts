@@ -3,23 +3,15 @@ export const recordsCheck = {
   summary_one: '{{count}} record looks wrong. Nothing changes unless you choose it.',
   summary_other: '{{count}} records look wrong. Nothing changes unless you choose it.',
   clean: {
+    reviewed: 'Nothing left to review',
     title: 'No problems found',
     message: 'Sijil looked for duplicates, odometer typos and missed fill-ups.',
   },
   restoreDismissed_one: 'Show {{count}} dismissed finding',
   restoreDismissed_other: 'Show {{count}} dismissed findings',
   dismiss: 'Dismiss',
-  open: 'Open record',
   fixed: 'Record updated',
   deleted: 'Duplicate deleted',
-  source: {
-    vehicles: 'Starting odometer',
-    odometerReadings: 'Odometer reading',
-    fuelEntries: 'Fuel',
-    serviceEntries: 'Service',
-    expenseEntries: 'Expense',
-    modifications: 'Modification',
-  },
   duplicate: {
     title: 'Likely duplicate',
     explanation:

@@ -1,0 +1,73 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { VehicleHistory } from '../../domain/records';
+import { useIsPro } from '../../hooks/useEntitlement';
+import { useReminderAssessment } from '../../hooks/useReminderAssessment';
+import { spacing, useLayout } from '../../theme';
+import { ConsumptionCard } from '../analytics/ConsumptionCard';
+import { AlertCard } from './AlertCard';
+import { ComingUp } from './ComingUp';
+import { CostSummary } from './CostSummary';
+import { HealthCard } from './HealthCard';
+import { OdometerCard } from './OdometerCard';
+import { RecentEntries } from './RecentEntries';
+import { RecordLinks } from './RecordLinks';
+
+/** Larger text needs the full width of a tablet. */
+const TWO_COLUMN_MAX_FONT_SCALE = 1.3;
+
+export function OverviewCards({ history }: { history: VehicleHistory }) {
+  const { isTablet } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const isPro = useIsPro();
+  const assessment = useReminderAssessment(history);
+  const { vehicle } = history;
+  const alerts = assessment.open.filter(({ nearest }) => nearest.status !== 'upcoming');
+
+  const condition = (
+    <>
+      <HealthCard assessment={assessment} />
+      {alerts.map((alert) => (
+        <AlertCard key={alert.reminder.id} openReminder={alert} unit={vehicle.unit} />
+      ))}
+      <OdometerCard history={history} />
+    </>
+  );
+  const activity = (
+    <>
+      <CostSummary history={history} />
+      <RecentEntries history={history} />
+      {isTablet && isPro && <ConsumptionCard history={history} />}
+    </>
+  );
+  const comingUp = <ComingUp vehicle={vehicle} open={assessment.open} />;
+  const links = <RecordLinks vehicleId={vehicle.id} />;
+
+  if (!isTablet || fontScale > TWO_COLUMN_MAX_FONT_SCALE) {
+    return (
+      <>
+        {condition}
+        {activity}
+        {comingUp}
+        {links}
+      </>
+    );
+  }
+  return (
+    <View style={styles.columns}>
+      <View style={styles.column}>
+        {condition}
+        {comingUp}
+      </View>
+      <View style={styles.column}>
+        {activity}
+        {links}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: spacing.lg },
+  column: { flex: 1, gap: spacing.md },
+});

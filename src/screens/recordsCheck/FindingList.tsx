@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ReadOnlyNotice } from '../../components/pro/ReadOnlyNotice';
+import { useListContentStyle } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import type { VehicleHistory } from '../../domain/records';
+import { checkRecords, getFindingRecord, type Finding } from '../../domain/recordsCheck/findings';
+import { useDismissedFindings } from '../../hooks/useDismissedFindings';
+import { useVisibleRows } from '../../hooks/usePendingDeletions';
+import { useTryWrite } from '../../hooks/useSaveWithUndo';
+import { spacing } from '../../theme';
+import { FindingCard } from './FindingCard';
+
+const CARD_HEIGHT = 180;
+const NO_FINDINGS: readonly Finding[] = [];
+
+const getRecordId = (finding: Finding) => getFindingRecord(finding).recordId;
+
+export function FindingList({ history }: { history: VehicleHistory }) {
+  const { t } = useTranslation();
+  const contentStyle = useListContentStyle();
+  const tryWrite = useTryWrite();
+  const { dismissedIds, saveDismissedIds } = useDismissedFindings(history.vehicle.id);
+  // The check runs after the first frame, which the skeleton fills.
+  const findings = useVisibleRows(dismissedIds ? checkRecords(history) : NO_FINDINGS, getRecordId);
+
+  if (!dismissedIds) {
+    return (
+      <View style={contentStyle}>
+        <Skeleton heights={[CARD_HEIGHT, CARD_HEIGHT]} />
+      </View>
+    );
+  }
+
+  const activeFindings = findings.filter(({ id }) => !dismissedIds.includes(id));
+  const dismissedCount = findings.length - activeFindings.length;
+  return (
+    <FlatList
+      data={activeFindings}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <View style={styles.card}>
+          <FindingCard
+            finding={item}
+            history={history}
+            onDismiss={() => tryWrite(() => saveDismissedIds([...dismissedIds, item.id]))}
+          />
+        </View>
+      )}
+      contentContainerStyle={[contentStyle, styles.content]}
+      ListHeaderComponent={
+        activeFindings.length > 0 ? (
+          <View style={styles.header}>
+            <ReadOnlyNotice vehicleId={history.vehicle.id} />
+            <Text color="textSecondary">
+              {t('recordsCheck.summary', { count: activeFindings.length })}
+            </Text>
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="circle-check"
+          tone="success"
+          title={t(dismissedCount > 0 ? 'recordsCheck.clean.reviewed' : 'recordsCheck.clean.title')}
+          message={t('recordsCheck.clean.message')}
+        />
+      }
+      ListFooterComponent={
+        dismissedCount > 0 ? (
+          <Button
+            variant="link"
+            label={t('recordsCheck.restoreDismissed', { count: dismissedCount })}
+            onPress={() => tryWrite(() => saveDismissedIds([]))}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  card: { marginBottom: spacing.md },
+});

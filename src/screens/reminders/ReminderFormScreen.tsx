@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { FormScreen, type FormDeletion } from '../../components/form/FormScreen';
+import { SwitchField } from '../../components/form/SwitchField';
+import { TextField } from '../../components/form/TextField';
+import { ReadOnlyNotice } from '../../components/pro/ReadOnlyNotice';
+import { RejectionNotice } from '../../components/sync/RejectionNotice';
+import type { Reminder, ReminderCategory, VehicleHistory } from '../../domain/records';
+import { listTemplateCategories } from '../../domain/reminders/templates';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
+import { useUndoableDelete } from '../../hooks/usePendingDeletions';
+import type { RootScreenProps } from '../../navigation/routes';
+import { CATEGORY_ICONS } from './reminderAppearance';
+import { ReminderLoader } from './ReminderLoader';
+import { ReminderSummary } from './ReminderSummary';
+import { ScheduleFields } from './ScheduleFields';
+import { useReminderEditor } from './useReminderEditor';
+
+export function ReminderFormScreen({ route: { params } }: RootScreenProps<'ReminderForm'>) {
+  return (
+    <ReminderLoader key={params.recordId} vehicleId={params.vehicleId} reminderId={params.recordId}>
+      {(history, stored) => (
+        <ReminderForm history={history} stored={stored} initialCategory={params.category} />
+      )}
+    </ReminderLoader>
+  );
+}
+
+interface ReminderFormProps {
+  history: VehicleHistory;
+  stored: Reminder | undefined;
+  initialCategory: ReminderCategory | undefined;
+}
+
+function ReminderForm({ history, stored, initialCategory }: ReminderFormProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const deleteWithUndo = useUndoableDelete();
+  const { form, applyTemplate, saveReminder } = useReminderEditor(history, stored, initialCategory);
+  const { vehicle } = history;
+  const isReadOnly = useIsVehicleReadOnly(vehicle.id);
+  const storedMode = isReadOnly ? 'view' : 'edit';
+  const categories = new Set<ReminderCategory>([
+    ...listTemplateCategories(vehicle),
+    stored?.category ?? 'other',
+    'other',
+  ]);
+
+  const deletion: FormDeletion | undefined = stored && {
+    label: t('reminders.form.delete'),
+    onDelete: () =>
+      deleteWithUndo({
+        table: 'reminders',
+        vehicleId: vehicle.id,
+        recordId: stored.id,
+        message: t('reminders.deleted'),
+      }),
+  };
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(`reminders.form.heading.${stored ? storedMode : 'add'}`)}
+      subtitle={vehicle.nickname}
+      isReadOnly={isReadOnly}
+      onSave={saveReminder}
+      deletion={isReadOnly ? undefined : deletion}
+    >
+      <ReadOnlyNotice vehicleId={vehicle.id} />
+      <RejectionNotice recordId={stored?.id} onDiscarded={() => navigation.goBack()} />
+      {stored && (
+        <ReminderSummary history={history} reminderId={stored.id} hasActions={!isReadOnly} />
+      )}
+      <ChoiceField
+        form={form}
+        name="category"
+        label={t('reminders.form.category')}
+        options={[...categories].map((value) => ({
+          value,
+          label: t(`reminders.category.${value}`),
+          icon: CATEGORY_ICONS[value],
+        }))}
+        onChange={applyTemplate}
+      />
+      <TextField form={form} name="title" label={t('reminders.form.title')} />
+      <ScheduleFields form={form} history={history} />
+      <SwitchField
+        form={form}
+        name="notify"
+        icon="bell"
+        label={t('reminders.form.notify')}
+        description={t('reminders.form.notifyDescription')}
+      />
+    </FormScreen>
+  );
+}
