@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { components } from '../../src/api/schema.gen';
 import type { RecordByTable, TableName, User } from '../../src/domain/records';
+import { nodeAxios } from './nodeAxios';
 import { getSharedServer } from './sharedServer';
 
 type Schemas = components['schemas'];
@@ -30,13 +31,15 @@ export function createTestEmail(): string {
 }
 
 async function requestJson<Body>(path: string, token?: string, body?: object): Promise<Body> {
-  const response = await fetch(getSharedServer().apiUrl + path, {
+  const response = await nodeAxios.request<Body>({
     method: body ? 'POST' : 'GET',
-    headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${token ?? ''}` },
-    body: body && JSON.stringify(body),
+    url: getSharedServer().apiUrl + path,
+    headers: { Authorization: `Bearer ${token ?? ''}` },
+    data: body,
+    validateStatus: null,
   });
-  if (!response.ok) throw new Error(`${path}: ${response.status} ${await response.text()}`);
-  return (await response.json()) as Body;
+  if (response.status >= 400) throw new Error(`${path}: ${JSON.stringify(response.data)}`);
+  return response.data;
 }
 
 /** Writes records as another device of the account would. Throws unless all are applied. */

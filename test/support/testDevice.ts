@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type AxiosAdapter, AxiosError, type AxiosStatic } from 'axios';
+import { type AxiosAdapter, AxiosError } from 'axios';
 import NodeWebSocket from 'ws';
 
 import { createDevAppConfig } from '../../dev/appConfig';
@@ -8,12 +8,10 @@ import { createFakes } from '../../dev/fakes/createFakes';
 import { createFakeKeyValueStorage } from '../../dev/fakes/fakeKeyValueStorage';
 import { NativeDirectionProvider } from '../../src/services/platform/NativeDirectionProvider';
 import type { Services } from '../../src/services/services';
+import { nodeAxios } from './nodeAxios';
 import { getSharedServer } from './sharedServer';
 
-// The React Native build of axios has no transport that works in Node.
-const sendHttpRequest = jest
-  .requireActual<AxiosStatic>('axios/dist/node/axios.cjs')
-  .getAdapter('http');
+const sendHttpRequest = nodeAxios.getAdapter('http');
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 

@@ -83,7 +83,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingVertical: spacing.lg,
     borderRadius: radii.card,
-    backgroundColor: colors.background,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
   wideAction: { flexBasis: '45%' },
 }));
