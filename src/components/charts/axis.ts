@@ -15,6 +15,8 @@ export interface AxisLabel {
 
 const MAX_INTERVAL_COUNT = 3;
 const STEP_MULTIPLIERS = [1, 2, 5];
+/** Keeps a value that is on a tick from adding another through floating-point error. */
+const ROUNDING_TOLERANCE = 1e-6;
 
 /** Returns round ticks that enclose the values, at least `minStep` apart. */
 export function createValueAxis(minValue: number, maxValue: number, minStep: number): ValueAxis {
@@ -22,8 +24,8 @@ export function createValueAxis(minValue: number, maxValue: number, minStep: num
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = (STEP_MULTIPLIERS.find((value) => value * magnitude >= roughStep) ?? 10) * magnitude;
 
-  let firstIndex = Math.floor(minValue / step);
-  let lastIndex = Math.ceil(maxValue / step);
+  let firstIndex = Math.floor(minValue / step + ROUNDING_TOLERANCE);
+  let lastIndex = Math.ceil(maxValue / step - ROUNDING_TOLERANCE);
   if (firstIndex === lastIndex) {
     firstIndex = Math.max(firstIndex - 1, 0);
     lastIndex += 1;
