@@ -1,0 +1,26 @@
+import { normalizeSearchText } from '../../search';
+import type { SourceVehicle } from '../sourceFile';
+
+export interface VehicleCollector {
+  /** Returns the key of the vehicle that `cells` names, and adds the vehicle if it is new. */
+  addVehicle(cells: SourceVehicle['cells']): string;
+  listVehicles(): SourceVehicle[];
+}
+
+/** Names that differ only in case, spacing or diacritics mean the same vehicle. */
+export function toVehicleKey(name: string): string {
+  return normalizeSearchText(name).replace(/\s+/g, ' ');
+}
+
+/** Collects the vehicles of a format that repeats the vehicle's name on every row. */
+export function createVehicleCollector(): VehicleCollector {
+  const vehicles = new Map<string, SourceVehicle>();
+  return {
+    addVehicle(cells) {
+      const key = toVehicleKey(cells.nickname ?? '');
+      if (!vehicles.has(key)) vehicles.set(key, { key, cells });
+      return key;
+    },
+    listVehicles: () => [...vehicles.values()],
+  };
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HeroCard } from '../../../components/HeroCard';
+import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/useFormat';
+import { spacing } from '../../../theme';
+import type { ImportStep } from '../importSteps';
+import { useImportWording } from '../useImportWording';
+
+export function SummaryCard({ source, plans, summary }: ImportStep<'preview'>) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormat();
+  const { describeRecordCount, joinTexts } = useImportWording();
+  const { dateRange } = summary;
+  const route = [
+    t('importing.preview.source', { format: t(`importing.format.${source.format}`) }),
+    t('importing.preview.destination', {
+      vehicles: joinTexts(plans.map(({ vehicle }) => vehicle.nickname)),
+    }),
+  ];
+  return (
+    <HeroCard watermark="file-import">
+      <Text variant="caption" color="onHero" numberOfLines={3}>
+        {route.join(' · ')}
+      </Text>
+      <Text role="heading" variant="title" color="onHero">
+        {describeRecordCount(summary.recordCount)}
+      </Text>
+      {dateRange && (
+        <Text color="onHero">
+          {t('importing.preview.dateRange', {
+            from: formatDate(dateRange.from),
+            to: formatDate(dateRange.to),
+          })}
+        </Text>
+      )}
+      <View accessible style={styles.total}>
+        <Text variant="caption" color="onHero">
+          {t('importing.preview.totalCost')}
+        </Text>
+        <Text variant="heading" color="onHero">
+          {formatMoney(summary.totalCents)}
+        </Text>
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { marginTop: spacing.md },
+});

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { describeImportError } from '../../../i18n/importMessages';
+import { StepScreen } from '../StepScreen';
+import type { StepProps } from '../useImportFlow';
+
+export function RefusalStep({ step, flow }: StepProps<'refusal'>) {
+  const { t } = useTranslation();
+  const message = describeImportError(t, step.error);
+  useAnnouncement(message);
+  return (
+    <StepScreen
+      flow={flow}
+      footer={
+        <Button
+          icon="file-csv"
+          label={t('importing.pick.chooseAnother')}
+          onPress={flow.chooseFile}
+        />
+      }
+    >
+      <EmptyState
+        icon="triangle-exclamation"
+        tone="danger"
+        title={t('importing.refusalTitle')}
+        message={message}
+      />
+    </StepScreen>
+  );
+}
