@@ -44,7 +44,8 @@ export function createReminderSchema(dueRequiredMessage: string) {
   return fieldsSchema.refine(
     ({ dueDate, dueOdometer, repeatMonths, repeatDistance }) =>
       (dueDate ?? dueOdometer ?? repeatMonths ?? repeatDistance) !== undefined,
-    { path: ['dueDate'], message: dueRequiredMessage },
+    // Without `when`, an error in another field would hide this one.
+    { path: ['dueDate'], message: dueRequiredMessage, when: () => true },
   );
 }
 

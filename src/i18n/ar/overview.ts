@@ -25,8 +25,10 @@ export const overview = {
   recent: 'الأحدث',
   comingUp: 'المواعيد القادمة',
   firstReminder: { title: 'أضف تذكيرًا', subtitle: 'اعرف موعد الصيانة قبل فواته' },
-  firstFillUp: { title: 'سجّل أول تعبئة', subtitle: 'تعبئتان كاملتان تكفيان لحساب الاستهلاك' },
-  firstCharge: { title: 'سجّل أول شحنة', subtitle: 'شحنتان كاملتان تكفيان لحساب الاستهلاك' },
+  firstEntry: {
+    fuel: { title: 'سجّل أول تعبئة', subtitle: 'تعبئتان كاملتان تكفيان لحساب الاستهلاك' },
+    charge: { title: 'سجّل أول شحنة', subtitle: 'شحنتان كاملتان تكفيان لحساب الاستهلاك' },
+  },
   records: 'السجلات',
   odometerHistory: 'سجل العدّاد',
   recordsCheck: 'فحص السجلات',

@@ -66,7 +66,7 @@ export const reminders = {
     heading: { add: 'إضافة تذكير', edit: 'تعديل التذكير', view: 'التذكير' },
     category: 'النوع',
     title: 'العنوان',
-    dueHint: 'الآن {{odometer}}. إن حدّدت تاريخًا أيضًا يُعتمد الأسبق.',
+    dueHint: 'الآن {{odometer}}. يُعتمد الأسبق من التاريخ والعدّاد.',
     dueDate: 'تاريخ الاستحقاق',
     dueOdometer: 'عند قراءة العدّاد',
     dueRequired: 'حدّد تاريخًا أو قراءة عدّاد أو كليهما',

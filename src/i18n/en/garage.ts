@@ -6,10 +6,6 @@ export const garage = {
     message: 'Keep its services, fill-ups and costs together, and know what is due next.',
     import: 'Import from another app',
   },
-  notLoaded: {
-    title: 'Your vehicles haven’t loaded yet',
-    message: 'They will appear here as soon as Sijil can connect.',
-  },
   odometer: 'Odometer',
   noReminders: 'No reminders set',
   archived: 'Archived',

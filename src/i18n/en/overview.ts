@@ -17,13 +17,15 @@ export const overview = {
   recent: 'Recent',
   comingUp: 'Coming up',
   firstReminder: { title: 'Set a reminder', subtitle: 'Know what is due before it is late' },
-  firstFillUp: {
-    title: 'Log your first fill-up',
-    subtitle: 'Two full tanks give your consumption',
-  },
-  firstCharge: {
-    title: 'Log your first charge',
-    subtitle: 'Two full charges give your consumption',
+  firstEntry: {
+    fuel: {
+      title: 'Log your first fill-up',
+      subtitle: 'Two full tanks give your consumption',
+    },
+    charge: {
+      title: 'Log your first charge',
+      subtitle: 'Two full charges give your consumption',
+    },
   },
   records: 'Records',
   odometerHistory: 'Odometer history',

@@ -7,7 +7,7 @@ export const reminders = {
   completed: 'Completed',
   empty: {
     title: 'No reminders yet',
-    message: 'Pick one to start, and Sijil will tell you before it is due.',
+    message: 'Pick one, and Sijil tells you when it is due.',
   },
   permission: {
     message: 'Notifications are off, so reminders show only in the app.',
@@ -58,7 +58,7 @@ export const reminders = {
     heading: { add: 'Add reminder', edit: 'Edit reminder', view: 'Reminder' },
     category: 'Type',
     title: 'Title',
-    dueHint: 'Now {{odometer}}. With a date too, the first one reached counts.',
+    dueHint: 'Now {{odometer}}. Whichever comes first counts.',
     dueDate: 'Due date',
     dueOdometer: 'Due odometer',
     dueRequired: 'Set a due date, a due odometer or both',

@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAddVehicle } from '../../hooks/useEntitlement';
 import { useRecords } from '../../hooks/useRecords';
-import { usePullToRefresh, useSync } from '../../hooks/useSync';
+import { usePullToRefresh } from '../../hooks/useSync';
 import { EmptyGarage } from './EmptyGarage';
 import { VehicleGrid } from './VehicleGrid';
 
@@ -14,14 +14,13 @@ export function GarageScreen() {
   const addVehicle = useAddVehicle();
   const pullToRefresh = usePullToRefresh();
   const hasVehicles = useRecords((state) => state.vehicles.length > 0);
-  const hasCompletedFirstSync = useSync((state) => state.hasCompletedFirstSync);
 
   return (
     <Screen
       edges={['top']}
       width="wide"
       layout={hasVehicles ? 'fixed' : 'scroll'}
-      hasPattern={!hasVehicles && hasCompletedFirstSync}
+      hasPattern={!hasVehicles}
       pullToRefresh={pullToRefresh}
       header={
         <ScreenHeader title={t('garage.title')}>

@@ -26,7 +26,11 @@ export function NextReminderLine({ next, unit }: NextReminderLineProps) {
     <View style={styles.line}>
       <Icon name={next ? 'bell' : 'bell-slash'} size={14} color={color} />
       <View style={[styles.texts, !isCompact && styles.sideBySide]}>
-        <Text color={next ? 'text' : 'textSecondary'} numberOfLines={1} style={styles.title}>
+        <Text
+          color={next ? 'text' : 'textSecondary'}
+          numberOfLines={1}
+          style={!isCompact && styles.title}
+        >
           {next?.reminder.title ?? t('garage.noReminders')}
         </Text>
         {next && (
@@ -45,8 +49,7 @@ const styles = StyleSheet.create({
   sideBySide: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useVisibleRows } from '../../hooks/usePendingDeletions';
 import { EntryRow } from '../entries/EntryRow';
+import { getFuelKind } from '../entries/recordKinds';
 
 const RECENT_COUNT = 3;
 
@@ -19,23 +20,22 @@ const getEntryId = ({ record }: Entry) => record.id;
 export function RecentEntries({ history }: { history: VehicleHistory }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id: vehicleId, fuelType } = history.vehicle;
+  const vehicleId = history.vehicle.id;
   const isReadOnly = useIsVehicleReadOnly(vehicleId);
   const recentEntries = useMemo(() => listRecentEntries(history, RECENT_COUNT), [history]);
   const entries = useVisibleRows(recentEntries, getEntryId);
 
   if (recentEntries.length === 0) {
     if (isReadOnly) return null;
-    const isElectric = fuelType === 'electric';
-    const prompt = isElectric ? 'firstCharge' : 'firstFillUp';
+    const { name, icon, tone, route } = getFuelKind(history.vehicle);
     return (
       <ListGroup title={t('overview.recent')}>
         <ListRow
-          icon={isElectric ? 'charging-station' : 'gas-pump'}
-          tone="fuel"
-          title={t(`overview.${prompt}.title`)}
-          subtitle={t(`overview.${prompt}.subtitle`)}
-          onPress={() => navigation.navigate('FuelForm', { vehicleId })}
+          icon={icon}
+          tone={tone}
+          title={t(`overview.firstEntry.${name}.title`)}
+          subtitle={t(`overview.firstEntry.${name}.subtitle`)}
+          onPress={() => navigation.navigate(route, { vehicleId })}
         />
       </ListGroup>
     );

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { MAX_HEALTH_SCORE } from '../../domain/reminders/health';
 import { useTheme, type Tone } from '../../theme';
 
-const SIZE = 96;
+const SIZE = 104;
 const STROKE_WIDTH = 9;
 const CENTER = SIZE / 2;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;

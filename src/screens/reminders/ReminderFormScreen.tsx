@@ -12,7 +12,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useUndoableDelete } from '../../hooks/usePendingDeletions';
 import type { RootScreenProps } from '../../navigation/routes';
-import { CATEGORY_ICONS } from './reminderAppearance';
 import { ReminderLoader } from './ReminderLoader';
 import { ReminderSummary } from './ReminderSummary';
 import { ScheduleFields } from './ScheduleFields';
@@ -80,7 +79,6 @@ function ReminderForm({ history, stored, initialCategory }: ReminderFormProps) {
         options={[...categories].map((value) => ({
           value,
           label: t(`reminders.category.${value}`),
-          icon: CATEGORY_ICONS[value],
         }))}
         onChange={applyTemplate}
       />

@@ -3,7 +3,7 @@ import type { Reminder, ReminderCategory, ReminderStatus } from '../../domain/re
 import type { HealthLevel } from '../../domain/reminders/health';
 import type { Tone } from '../../theme';
 
-export const CATEGORY_ICONS: Record<ReminderCategory, IconName> = {
+const CATEGORY_ICONS: Record<ReminderCategory, IconName> = {
   oil: 'oil-can',
   tyres: 'arrows-rotate',
   brakes: 'compact-disc',

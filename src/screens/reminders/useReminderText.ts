@@ -40,7 +40,7 @@ export function useReminderText(unit: DistanceUnit) {
 
   function appendDate(text: string, point: DuePoint): string {
     if (point.kind === 'date') {
-      const isCounted = point.remainingDays <= MAX_COUNTED_DAYS;
+      const isCounted = point.remainingDays > 0 && point.remainingDays <= MAX_COUNTED_DAYS;
       return isCounted ? `${text} · ${formatShortDate(point.dueDate)}` : text;
     }
     if (!point.forecastDate) return text;
