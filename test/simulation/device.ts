@@ -9,11 +9,16 @@ import {
 } from '../../dev/fakes/fakePlatform';
 import { ApiError } from '../../src/api/apiError';
 import { type ApiClient, authorizeApiClient } from '../../src/api/client';
-import type { RecordChange } from '../../src/domain/records';
+import type { ChildTable, RecordChange } from '../../src/domain/records';
+import { type SyncRecord, TABLE_NAMES } from '../../src/domain/recordTable';
 import { openUserRecords, type UserRecords } from '../../src/store/userRecords';
 import type { Account } from './account';
 
-/** Decides the fate of a request. It calls `send` to let the request reach the server. */
+export const CHILD_TABLES = TABLE_NAMES.filter(
+  (table): table is ChildTable => table !== 'settings' && table !== 'vehicles',
+);
+
+/** Wraps a request. It calls `send` to let the request reach the server. */
 export type RequestInterceptor = <Body>(
   config: AxiosRequestConfig,
   send: () => Promise<Body>,
@@ -84,6 +89,16 @@ export class Device {
 
   runSync() {
     return this.syncState.requestSync();
+  }
+
+  /** Every record that a screen can show, by id. */
+  indexVisibleRecords(): Map<string, SyncRecord> {
+    const { settings, vehicles, histories } = this.records;
+    const children = [...histories.values()].flatMap((history) =>
+      CHILD_TABLES.flatMap<SyncRecord>((table) => history[table]),
+    );
+    const records = [...(settings ? [settings] : []), ...vehicles, ...children];
+    return new Map(records.map((record) => [record.id, record]));
   }
 
   private getUserRecords(): UserRecords {

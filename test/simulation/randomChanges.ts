@@ -9,18 +9,8 @@ import {
   buildServiceEntry,
   buildVehicle,
 } from '../builders';
-import type { Device } from './device';
+import { CHILD_TABLES, type Device } from './device';
 import type { Random } from './random';
-
-export const CHILD_TABLES: readonly ChildTable[] = [
-  'odometerReadings',
-  'serviceEntries',
-  'fuelEntries',
-  'expenseEntries',
-  'modifications',
-  'reminders',
-  'attachments',
-];
 
 /** `serial` goes into one field, so that no two writes have the same content. */
 function buildChildWrite(

@@ -3,7 +3,7 @@ import { openUserStorage } from '../../src/services/storage/userStorage';
 import { startTestServer, type TestServer } from '../support/testServer';
 import type { Account } from './account';
 import type { Device } from './device';
-import { listVisibleRecords, Simulation } from './simulation';
+import { Simulation } from './simulation';
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 10);
@@ -28,7 +28,7 @@ async function expectFilesToEqual(device: Device, expected: SyncRecord[]) {
   await device.launch();
 
   expect(await openUserStorage(device, device.account.userId).queue.read()).toEqual([]);
-  expect(indexById(listVisibleRecords(device))).toEqual(indexById(expected));
+  expect(Object.fromEntries(device.indexVisibleRecords())).toEqual(indexById(expected));
 }
 
 async function expectConvergence(simulation: Simulation, account: Account) {

@@ -1,12 +1,12 @@
+import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { components } from '../../src/api/schema.gen';
 import { isRejected, type Operation } from '../../src/domain/operations';
-import type { SyncRecord } from '../../src/domain/recordTable';
 import { type Account, registerAccount } from './account';
 import { createNetworkError, Device, type RequestInterceptor } from './device';
 import { createRandom, type Random } from './random';
-import { CHILD_TABLES, pickChange } from './randomChanges';
+import { pickChange } from './randomChanges';
 import { WriteLog } from './writeLog';
 
 const DEVICE_COUNT = 3;
@@ -15,14 +15,6 @@ const LOSS_PROBABILITY = 0.02;
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const CLOCK_OFFSETS_MS = [0, 0, 4 * MINUTE_MS, -4 * MINUTE_MS, 3 * DAY_MS, -3 * DAY_MS];
-
-export function listVisibleRecords({ records }: Device): SyncRecord[] {
-  const histories = [...records.histories.values()];
-  const children = histories.flatMap((history) =>
-    CHILD_TABLES.flatMap<SyncRecord>((table) => history[table]),
-  );
-  return [...(records.settings ? [records.settings] : []), ...records.vehicles, ...children];
-}
 
 /**
  * Three devices and two accounts under seeded random actions and faults. Rounds run concurrently
@@ -135,7 +127,14 @@ export class Simulation {
   }
 
   private launch(device: Device, account = device.account) {
-    return this.attempt(() => device.launch(account));
+    return this.attempt(async () => {
+      await device.launch(account);
+      const vanished = this.getLog(account).findVanishedWrites(
+        device,
+        device.indexVisibleRecords(),
+      );
+      assert.equal(vanished.length, 0, `missing after a relaunch: ${JSON.stringify(vanished)}`);
+    });
   }
 
   private scheduleFileFault(device: Device) {
@@ -146,13 +145,14 @@ export class Simulation {
   /** Signing out removes the files. With unsynced changes the switch is one after a 401. */
   private async switchAccount(device: Device) {
     if (device.records.unsyncedChanges.length === 0 && this.random.nextBoolean(0.5)) {
+      this.getLog(device.account).addSignOut(device);
       await this.attempt(() => device.signOut());
     }
     await this.launch(device, this.accounts[this.random.nextBoolean(0.7) ? 0 : 1]);
   }
 
   private saveChanges(device: Device) {
-    const visible = new Map(listVisibleRecords(device).map((record) => [record.id, record]));
+    const visible = device.indexVisibleRecords();
     const changes = Array.from({ length: 1 + this.random.nextInteger(2) }, () =>
       pickChange(device, this.random, ++this.serial),
     );

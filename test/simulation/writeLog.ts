@@ -14,6 +14,8 @@ interface SavedWrite {
   replaced: SyncRecord | undefined;
   wasApplied: boolean;
   wasDiscarded: boolean;
+  /** The device's files were removed after the save. */
+  wasSignedOut: boolean;
 }
 
 /** The server can add fields with defaults, so this compares the fields of `saved`. */
@@ -30,7 +32,7 @@ export class WriteLog {
   private readonly writes: SavedWrite[] = [];
 
   addSave(device: Device, { id, record }: Operation, replaced: SyncRecord | undefined) {
-    const flags = { wasApplied: false, wasDiscarded: false };
+    const flags = { wasApplied: false, wasDiscarded: false, wasSignedOut: false };
     this.writes.push({ device, operationId: id, record, replaced, ...flags });
   }
 
@@ -48,6 +50,25 @@ export class WriteLog {
 
   addDiscard(device: Device, recordId: string) {
     for (const write of this.listWrites(recordId)) write.wasDiscarded ||= write.device === device;
+  }
+
+  addSignOut(device: Device) {
+    for (const write of this.writes) write.wasSignedOut ||= write.device === device;
+  }
+
+  /** The device's own writes that it no longer shows, although nobody deleted or replaced them. */
+  findVanishedWrites(device: Device, visible: ReadonlyMap<string, SyncRecord>): SyncRecord[] {
+    const hasDeletion = (id: string) =>
+      this.listWrites(id).some(({ record }) => isTombstone(record));
+    const hasVanished = ({ record, replaced }: SavedWrite) => {
+      const shown = visible.get(record.id);
+      if (shown) return replaced !== undefined && hasSameContent(replaced, shown);
+      return !hasDeletion(record.id) && !('vehicleId' in record && !visible.has(record.vehicleId));
+    };
+    return this.writes
+      .filter((write) => write.device === device && !write.wasDiscarded && !write.wasSignedOut)
+      .filter(hasVanished)
+      .map(({ record }) => record);
   }
 
   /** Requires every device to have synced this account. Returns one message per violation. */
