@@ -12,6 +12,7 @@ const FORBIDDEN_LAYERS = {
   api: [...UI_LAYERS, 'store', 'services'],
   services: [...UI_LAYERS, 'store'],
   store: UI_LAYERS,
+  documents: ['screens', 'hooks', 'store', 'services', 'api'],
   hooks: ['screens'],
   components: ['screens', 'store', 'api'],
   screens: [],
