@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { registerApp } from './src/registerApp';
 import { createStoreBilling } from './src/services/billing/storeBilling';
-import { createDeviceServices } from './src/services/createDeviceServices';
+import { createDeviceServices } from './src/createDeviceServices';
 import { createNativeGoogleSignIn } from './src/services/googleSignIn/nativeGoogleSignIn';
 
 const buildSettingsSchema = z.object({

@@ -1,4 +1,4 @@
-import { createDeviceServices } from '../src/services/createDeviceServices';
+import { createDeviceServices } from '../src/createDeviceServices';
 import type { Services } from '../src/services/services';
 import { createDevAppConfig } from './appConfig';
 import { createFakeBilling } from './fakes/fakeBilling';

@@ -16,10 +16,10 @@ interface LanguageState {
 
 export type LanguageStore = StoreApi<LanguageState>;
 
-type LanguageServices = Pick<Services, 'keyValueStorage' | 'layoutDirection' | 'deviceLocale'>;
-
 /** The language last used on this device, or else the device's own. */
-export async function readDeviceLanguage(services: LanguageServices): Promise<Locale> {
+export async function readDeviceLanguage(
+  services: Pick<Services, 'keyValueStorage' | 'deviceLocale'>,
+): Promise<Locale> {
   const storedLocale = await services.keyValueStorage.getItem(LOCALE_KEY);
   return storedLocale === 'en' || storedLocale === 'ar'
     ? storedLocale
@@ -27,7 +27,7 @@ export async function readDeviceLanguage(services: LanguageServices): Promise<Lo
 }
 
 export function createLanguageStore(
-  { keyValueStorage, layoutDirection }: LanguageServices,
+  { keyValueStorage, layoutDirection }: Pick<Services, 'keyValueStorage' | 'layoutDirection'>,
   i18n: I18n,
   initialLocale: Locale,
 ): LanguageStore {

@@ -1,14 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import { createExpoBiometrics } from './biometrics/expoBiometrics';
-import { NativeDatePicker } from './datePicker/NativeDatePicker';
-import { createExpoDocumentPicker } from './documentPicker/expoDocumentPicker';
-import { createExpoLocation } from './location/expoLocation';
-import { createExpoNotifications } from './notifications/expoNotifications';
-import { expoPhotoFiles } from './photos/expoPhotoFiles';
-import { expoPhotoPicker } from './photos/expoPhotoPicker';
-import { NativeDirectionProvider } from './platform/NativeDirectionProvider';
+import { createExpoBiometrics } from './services/biometrics/expoBiometrics';
+import { NativeDatePicker } from './components/form/NativeDatePicker';
+import { createExpoDocumentPicker } from './services/documentPicker/expoDocumentPicker';
+import { createExpoLocation } from './services/location/expoLocation';
+import { createExpoNotifications } from './services/notifications/expoNotifications';
+import { expoPhotoFiles } from './services/photos/expoPhotoFiles';
+import { expoPhotoPicker } from './services/photos/expoPhotoPicker';
+import { NativeDirectionProvider } from './services/platform/NativeDirectionProvider';
 import {
   appStateLifecycle,
   createNetInfoNetwork,
@@ -17,11 +17,11 @@ import {
   readDeviceLocale,
   systemClock,
   systemLinks,
-} from './platform/nativePlatform';
-import type { AppConfig } from './platform/platform';
-import type { Services } from './services';
-import { createExpoSharing } from './sharing/expoSharing';
-import { createExpoFileStorage } from './storage/expoFileStorage';
+} from './services/platform/nativePlatform';
+import type { AppConfig } from './services/platform/platform';
+import type { Services } from './services/services';
+import { createExpoSharing } from './services/sharing/expoSharing';
+import { createExpoFileStorage } from './services/storage/expoFileStorage';
 
 /** The real adapters that need no native code beyond Expo's own. */
 export function createDeviceServices(
