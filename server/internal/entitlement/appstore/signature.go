@@ -41,7 +41,11 @@ type signedClaims struct {
 	SignedDate int64 `json:"signedDate"`
 }
 
+// signingTime is when the certificates must be valid. As in Apple's library, it defaults to now.
 func (c signedClaims) signingTime() time.Time {
+	if c.SignedDate == 0 {
+		return time.Now()
+	}
 	return time.UnixMilli(c.SignedDate)
 }
 
