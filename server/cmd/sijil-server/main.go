@@ -6,6 +6,7 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"os"
@@ -41,18 +42,17 @@ func run(arguments []string) error {
 
 func serve(ctx context.Context) error {
 	settings, err := config.Load[config.Server]()
-	if err != nil {
-		return err
-	}
 	dependencies := app.Dependencies{
 		Logger:         slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Now:            time.Now,
 		TrustedProxies: settings.TrustedProxies,
 	}
 	for _, configure := range []func(context.Context, *app.Dependencies) error{configureAccounts, configureStores, configurePhotos} {
-		if err := configure(ctx, &dependencies); err != nil {
-			return err
-		}
+		err = errors.Join(err, configure(ctx, &dependencies))
+	}
+	// One failed start names every setting that is missing.
+	if err != nil {
+		return err
 	}
 
 	if dependencies.Redis, err = database.NewRedisClient(settings.RedisURL); err != nil {

@@ -4,9 +4,12 @@ package devdb
 import (
 	"cmp"
 	"context"
+	"crypto/rand"
 	"errors"
 	"fmt"
+	"net/url"
 	"os"
+	"strings"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -28,9 +31,20 @@ func URL() string {
 	return cmp.Or(os.Getenv("DATABASE_URL"), defaultURL)
 }
 
-// CreateIfAbsent creates the database that url names unless it exists.
-func CreateIfAbsent(ctx context.Context, url string) error {
-	config, err := pgx.ParseConfig(url)
+// NewTemporaryURL returns the address of a database with a random name on the same server. The
+// caller creates and drops it.
+func NewTemporaryURL() (string, error) {
+	address, err := url.Parse(URL())
+	if err != nil {
+		return "", errors.New("DATABASE_URL is not a URL")
+	}
+	address.Path = "sijil_temporary_" + strings.ToLower(rand.Text())
+	return address.String(), nil
+}
+
+// CreateIfAbsent creates the database that databaseURL names unless it exists.
+func CreateIfAbsent(ctx context.Context, databaseURL string) error {
+	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
@@ -52,9 +66,9 @@ func CreateIfAbsent(ctx context.Context, url string) error {
 	return err
 }
 
-// Drop removes the database that url names and ends its connections.
-func Drop(ctx context.Context, url string) error {
-	config, err := pgx.ParseConfig(url)
+// Drop removes the database that databaseURL names and ends its connections.
+func Drop(ctx context.Context, databaseURL string) error {
+	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return fmt.Errorf("parse DATABASE_URL: %w", err)
 	}

@@ -22,12 +22,18 @@ func handle(handler func(*gin.Context) error) gin.HandlerFunc {
 	}
 }
 
-func respondWithError(c *gin.Context, err error) {
+// recordError classifies err, hands it to the request log and sets Retry-After. It sends no body.
+func recordError(c *gin.Context, err error) *apperror.Error {
 	coded := classifyError(err)
 	c.Errors = append(c.Errors, &gin.Error{Err: coded})
 	if coded.RetryAfter > 0 {
 		c.Header("Retry-After", strconv.Itoa(int(math.Ceil(coded.RetryAfter.Seconds()))))
 	}
+	return coded
+}
+
+func respondWithError(c *gin.Context, err error) {
+	coded := recordError(c, err)
 	c.AbortWithStatusJSON(coded.HTTPStatus(), apitypes.ErrorBody{
 		Code:       coded.Code,
 		Message:    coded.Message,

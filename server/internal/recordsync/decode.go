@@ -2,6 +2,7 @@ package recordsync
 
 import (
 	"errors"
+	"io"
 	"time"
 	"unicode/utf8"
 
@@ -46,7 +47,7 @@ func decodeOperations(body []byte, now time.Time) ([]operation, error) {
 	if errors.Is(err, errTooManyOperations) {
 		return nil, apperror.Invalid("operations has more than %d items", maxOperationCount)
 	}
-	if err != nil || operations == nil || decoder.Next() != jx.Invalid {
+	if err != nil || operations == nil || !errors.Is(decoder.Skip(), io.EOF) {
 		return nil, apperror.Invalid("the request body is not a JSON object with an operations array")
 	}
 	return operations, nil

@@ -19,6 +19,9 @@ import (
 // vehicle limit holds under concurrent pushes.
 const lockUserSQL = "SELECT sync_version FROM users WHERE id = $1 FOR NO KEY UPDATE"
 
+// limitLockSQL lets PostgreSQL release the lock of an instance that vanished with its connection open.
+const limitLockSQL = "SELECT set_config('idle_in_transaction_session_timeout', '60s', true), set_config('statement_timeout', '60s', true)"
+
 // lockAndLoadState locks the user's row, then reads every record that operations can depend on.
 func lockAndLoadState(ctx context.Context, tx pgx.Tx, userID uuid.UUID, operations []operation, now time.Time) (*pushState, error) {
 	state := newPushState(userID)
@@ -26,6 +29,7 @@ func lockAndLoadState(ctx context.Context, tx pgx.Tx, userID uuid.UUID, operatio
 
 	batch := &pgx.Batch{}
 	batch.Queue(useIndexesSQL)
+	batch.Queue(limitLockSQL)
 	batch.Queue(lockUserSQL, userID).QueryRow(func(row pgx.Row) error { return row.Scan(&state.newestVersion) })
 	if err := tx.SendBatch(ctx, batch).Close(); errors.Is(err, pgx.ErrNoRows) {
 		return nil, newAccountDeletedError()

@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"sijil/server/internal/apitypes"
 )
@@ -50,6 +51,12 @@ func (c Client) NewUser() User {
 	return User{Client: c.WithToken(session.Token), ID: session.User.ID, Email: email}
 }
 
+// On returns a copy of the client that sends its requests to the server at baseURL.
+func (c Client) On(baseURL string) Client {
+	c.BaseURL = baseURL
+	return c
+}
+
 // WithToken returns a copy of the client that sends token.
 func (c Client) WithToken(token string) Client {
 	c.Token = token
@@ -73,8 +80,34 @@ func (c Client) Post(path string, body any) Response {
 // Send sends any request. header and body may be nil.
 func (c Client) Send(method, path string, header http.Header, body []byte) Response {
 	c.tb.Helper()
-	request, err := http.NewRequestWithContext(c.tb.Context(), method, c.BaseURL+path, bytes.NewReader(body))
+	response, err := c.trySend(method, path, header, body)
 	require.NoError(c.tb, err)
+	return response
+}
+
+// PostAsync sends body as JSON in the background. The returned function waits for the response, and
+// returns an error if the connection failed.
+func (c Client) PostAsync(path string, body any) (wait func() (Response, error)) {
+	c.tb.Helper()
+	encoded, err := json.Marshal(body)
+	require.NoError(c.tb, err)
+	var response Response
+	var group errgroup.Group
+	group.Go(func() (err error) {
+		response, err = c.trySend(http.MethodPost, path, nil, encoded)
+		return err
+	})
+	return func() (Response, error) {
+		err := group.Wait()
+		return response, err
+	}
+}
+
+func (c Client) trySend(method, path string, header http.Header, body []byte) (Response, error) {
+	request, err := http.NewRequestWithContext(c.tb.Context(), method, c.BaseURL+path, bytes.NewReader(body))
+	if err != nil {
+		return Response{}, err
+	}
 	if header != nil {
 		request.Header = header.Clone()
 	}
@@ -82,14 +115,17 @@ func (c Client) Send(method, path string, header http.Header, body []byte) Respo
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
 	httpResponse, err := c.httpClient.Do(request)
-	require.NoError(c.tb, err)
+	if err != nil {
+		return Response{}, err
+	}
 	defer httpResponse.Body.Close()
 	responseBody, err := io.ReadAll(httpResponse.Body)
-	require.NoError(c.tb, err)
+	if err != nil {
+		return Response{}, err
+	}
 
 	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody, tb: c.tb}
-	validateResponse(c.tb, request, response)
-	return response
+	return response, validateResponse(request, response)
 }
 
 // Decode requires status 200 and returns the JSON body.

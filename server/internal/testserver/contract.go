@@ -1,6 +1,7 @@
 package testserver
 
 import (
+	"errors"
 	"fmt"
 	"net/http"
 	"sync"
@@ -41,14 +42,17 @@ func Contract(tb testing.TB) *openapi3.T {
 	return loaded.document
 }
 
-// validateResponse fails the test if the contract has the request's route and response differs from it.
-func validateResponse(tb testing.TB, request *http.Request, response Response) {
-	tb.Helper()
+// validateResponse returns an error if the contract has the request's route and response differs from it.
+func validateResponse(request *http.Request, response Response) error {
 	loaded, err := loadContract()
-	require.NoError(tb, err)
-	route, pathParams, err := loaded.router.FindRoute(request)
 	if err != nil {
-		return
+		return err
+	}
+	route, pathParams, err := loaded.router.FindRoute(request)
+	if _, isUnknownRoute := errors.AsType[*routers.RouteError](err); isUnknownRoute {
+		return nil
+	} else if err != nil {
+		return err
 	}
 	input := &openapi3filter.ResponseValidationInput{
 		RequestValidationInput: &openapi3filter.RequestValidationInput{Request: request, PathParams: pathParams, Route: route},
@@ -56,5 +60,5 @@ func validateResponse(tb testing.TB, request *http.Request, response Response) {
 		Header:                 response.Header,
 		Options:                &openapi3filter.Options{IncludeResponseStatus: true},
 	}
-	require.NoError(tb, openapi3filter.ValidateResponse(tb.Context(), input.SetBodyBytes(response.Body)))
+	return openapi3filter.ValidateResponse(request.Context(), input.SetBodyBytes(response.Body))
 }
