@@ -22,9 +22,8 @@ export function listTimelineEntries(
   table?: EntryTable,
 ): Entry[] {
   const tables = table ? [table] : ENTRY_TABLES;
-  return histories
-    .flatMap((history) => tables.flatMap((name) => listEntries(history, name)))
-    .sort(compareEntries);
+  const lists = histories.flatMap((history) => tables.map((name) => listEntries(history, name)));
+  return ([] as Entry[]).concat(...lists).sort(compareEntries);
 }
 
 /** Keeps the entries whose labels and text contain every word of `query`. */
@@ -33,33 +32,54 @@ export function searchEntries(
   query: string,
   labels: EntryLabels,
 ): readonly Entry[] {
-  return parseSearchTerms(query).reduce((matches, term) => {
-    const tables = findMatchingKeys(labels.tables, term);
-    const serviceTypes = findMatchingKeys(labels.serviceTypes, term);
-    const categories = findMatchingKeys(labels.expenseCategories, term);
-    return matches.filter(
-      (entry) =>
-        tables.has(entry.table) ||
-        (entry.table === 'serviceEntries' && serviceTypes.has(entry.record.type)) ||
-        (entry.table === 'expenseEntries' && categories.has(entry.record.category)) ||
-        getSearchText(entry.record).includes(term),
-    );
-  }, entries);
-}
-
-function findMatchingKeys(labels: Record<string, string>, term: string): Set<string> {
-  const matches = Object.entries(labels).filter(([, label]) =>
-    normalizeSearchText(label).includes(term),
+  return parseSearchTerms(query).reduce(
+    (matches, term) => matches.filter(createEntryMatcher(term, labels)),
+    entries,
   );
-  return new Set(matches.map(([key]) => key));
 }
 
-type SearchableRecord = { id: string } & Partial<
-  Record<'station' | 'provider' | 'part' | 'notes' | 'description', string>
->;
+function createEntryMatcher(term: string, labels: EntryLabels): (entry: Entry) => boolean {
+  const matchesName = createNameMatcher(term);
+  const matchesDetails = (record: RecordWithDetails) =>
+    (record.notes ?? record.description) !== undefined && normalizeDetails(record).includes(term);
 
-const getSearchText = memoizeByReference((record: SearchableRecord) => {
-  const name = record.station ?? record.provider ?? record.part ?? '';
-  const details = record.notes ?? record.description ?? '';
-  return normalizeSearchText(`${name}\n${details}`);
-});
+  function matchesOwnName({ table, record }: Entry): boolean {
+    switch (table) {
+      case 'fuelEntries':
+        return matchesName(record.station);
+      case 'serviceEntries':
+        return matchesName(labels.serviceTypes[record.type]) || matchesName(record.provider);
+      case 'expenseEntries':
+        return matchesName(labels.expenseCategories[record.category]);
+      case 'modifications':
+        return matchesName(record.part);
+    }
+  }
+
+  return (entry) =>
+    matchesName(labels.tables[entry.table]) ||
+    matchesOwnName(entry) ||
+    matchesDetails(entry.record);
+}
+
+/** Labels, stations and providers repeat, so each distinct name is normalized once. */
+function createNameMatcher(term: string): (name: string | undefined) => boolean {
+  const resultsByName = new Map<string, boolean>();
+  return (name = '') => {
+    let isMatch = resultsByName.get(name);
+    if (isMatch === undefined) {
+      isMatch = normalizeSearchText(name).includes(term);
+      resultsByName.set(name, isMatch);
+    }
+    return isMatch;
+  };
+}
+
+interface RecordWithDetails {
+  notes?: string;
+  description?: string;
+}
+
+const normalizeDetails = memoizeByReference((record: RecordWithDetails) =>
+  normalizeSearchText(record.notes ?? record.description ?? ''),
+);

@@ -124,7 +124,7 @@ export const entries = {
   fuel: {
     station: 'Station',
     full: 'Full tank',
-    fullHint: 'Consumption is measured between full tanks',
+    fullHint: 'Two full tanks give your consumption',
     partialHint: 'Counts toward your next full tank',
     consumptionHint: '{{consumption}} since the last full tank',
     missed: 'Missed a fill-up',

@@ -32,7 +32,8 @@ export function EntryRow({ entry, isMixedList = false, showsVehicleName = false 
   const { tone, route } = getRecordKind(entry.table);
   const description = describeEntry(entry, { history, isMixedList, t, format });
   const distance = odometer === undefined ? '' : format.formatDistance(odometer, vehicle.unit);
-  const facts = [format.formatDayAndMonth(getEntryDate(entry)), description.measure ?? distance];
+  const formatDate = isMixedList ? format.formatShortDate : format.formatDayAndMonth;
+  const facts = [formatDate(getEntryDate(entry)), description.measure ?? distance];
   const userTexts = [showsVehicleName ? vehicle.nickname : '', description.note ?? '']
     .filter(Boolean)
     .map((text) => format.isolateUserText(text.replace(/\s+/g, ' ')));

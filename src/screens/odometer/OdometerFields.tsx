@@ -14,6 +14,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
 import { ConflictLink } from './ConflictLink';
+import { useFormatDifference } from './useFormatDifference';
 import type { OdometerGuard } from './useOdometerGuard';
 
 interface OdometerFieldsProps {
@@ -34,6 +35,7 @@ export function OdometerFields({
 }: OdometerFieldsProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const formatDifference = useFormatDifference();
   const today = useToday();
   const form = useFormContext<DatedInput>();
   const [odometer, date] = useWatch({ control: form.control, name: ['odometer', 'date'] });
@@ -52,8 +54,7 @@ export function OdometerFields({
     if (lastValue === undefined) return undefined;
     const text = t('odometer.lastReading', { distance: format.formatDistance(lastValue, unit) });
     if (value === undefined || value <= lastValue) return text;
-    const increase = format.isolateLeftToRight(`+${format.formatNumber(value - lastValue)}`);
-    return `${text} · ${increase} ${t(`units.distance.${unit}`)}`;
+    return `${text} · ${formatDifference(value - lastValue, unit)}`;
   }
   const hint = isRefused ? undefined : describeLastReading();
 

@@ -8,12 +8,14 @@ import type { OdometerHistoryRow } from '../../domain/odometerHistory';
 import type { Vehicle } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { DeletableRow } from '../entries/list/DeletableRow';
+import { useFormatDifference } from './useFormatDifference';
 import { usePointSource } from './usePointSource';
 
 /** Opens the record that holds the value. Only a manual reading can be swiped away. */
 export function OdometerRow({ row, vehicle }: { row: OdometerHistoryRow; vehicle: Vehicle }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const formatDifference = useFormatDifference();
   const { point, distance, isOutOfOrder } = row;
   const { label, icon, tone, openRecord } = usePointSource(point, vehicle);
 
@@ -31,8 +33,8 @@ export function OdometerRow({ row, vehicle }: { row: OdometerHistoryRow; vehicle
       detail={
         <>
           {distance !== undefined && distance !== 0 && (
-            <Text variant="caption" color="textSecondary" isLeftToRight>
-              {`${distance > 0 ? '+' : '−'}${format.formatNumber(Math.abs(distance))}`}
+            <Text variant="caption" color="textSecondary">
+              {formatDifference(distance, vehicle.unit)}
             </Text>
           )}
           <SyncMarkLabel recordId={point.recordId} />

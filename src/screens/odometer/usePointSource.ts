@@ -14,8 +14,11 @@ interface PointSource {
   openRecord: () => void;
 }
 
-/** Describes the record that holds `point`. */
-export function usePointSource({ table, recordId }: OdometerPoint, vehicle: Vehicle): PointSource {
+/** Describes the record that holds an odometer value. */
+export function usePointSource(
+  { table, recordId }: Pick<OdometerPoint, 'table' | 'recordId'>,
+  vehicle: Vehicle,
+): PointSource {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const vehicleId = vehicle.id;

@@ -43,8 +43,7 @@ export function TimelineScreen({ route }: BottomTabScreenProps<HomeTabParams, 'T
     <Screen edges={['top']} header={header} layout={entries.length > 0 ? 'fixed' : 'scroll'}>
       {entries.length > 0 ? (
         <EntryList
-          // A new vehicle or kind starts at the top of the list.
-          key={`${filter.vehicleId}/${filter.table}`}
+          scrollResetKey={JSON.stringify(filter)}
           entries={entries}
           header={<SyncBanner style={styles.banner} />}
           isMixedList

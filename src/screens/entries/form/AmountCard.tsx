@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 
 import { formatNumberText } from '../../../components/form/NumberField';
 import { useField, type FieldProps } from '../../../components/form/useField';
@@ -50,8 +50,12 @@ export function AmountCard<Input extends FieldValues, Output>({
   const focusColor = isFocused ? colors[tone] : colors.transparent;
 
   return (
-    <View
+    <Pressable
       ref={frameRef}
+      // The whole card is the input's touch target, and no control of its own.
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => inputRef.current?.focus()}
       collapsable={false}
       style={[
         styles.card,
@@ -77,7 +81,7 @@ export function AmountCard<Input extends FieldValues, Output>({
           accessibilityHint={error}
           value={text}
           placeholder={placeholder}
-          placeholderTextColor={colors.controlBorder}
+          placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           inputMode="decimal"
@@ -111,7 +115,7 @@ export function AmountCard<Input extends FieldValues, Output>({
           {error}
         </Text>
       )}
-    </View>
+    </Pressable>
   );
 }
 

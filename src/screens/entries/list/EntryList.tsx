@@ -11,9 +11,10 @@ interface EntryListProps extends Omit<EntryRowProps, 'entry'> {
   /** Oldest first. */
   entries: readonly Entry[];
   header?: ReactElement;
+  scrollResetKey?: string;
 }
 
-export function EntryList({ entries, header, ...rowProps }: EntryListProps) {
+export function EntryList({ entries, header, scrollResetKey, ...rowProps }: EntryListProps) {
   const format = useFormat();
   return (
     <MonthList
@@ -21,6 +22,7 @@ export function EntryList({ entries, header, ...rowProps }: EntryListProps) {
       getId={getEntryId}
       getDate={getEntryDate}
       header={header}
+      scrollResetKey={scrollResetKey}
       formatSubtotal={(monthEntries) => format.formatMoney(sumEntryCents(monthEntries))}
       renderRow={(entry) => (
         <DeletableRow

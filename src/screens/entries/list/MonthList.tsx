@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { ListGroupItem } from '../../../components/ListGroupItem';
@@ -24,6 +24,8 @@ interface MonthListProps<Row> {
   renderRow: (row: Row) => ReactElement;
   formatSubtotal?: (rows: readonly Row[]) => string;
   header?: ReactElement;
+  /** The list scrolls to its top when this value changes. */
+  scrollResetKey?: string;
 }
 
 /** A virtualised list, newest first, with one card for each month. Pulling it syncs. */
@@ -34,12 +36,18 @@ export function MonthList<Row extends object>({
   renderRow,
   formatSubtotal,
   header,
+  scrollResetKey,
 }: MonthListProps<Row>) {
   const format = useFormat();
   const { colors } = useTheme();
   const contentStyle = useListContentStyle();
   const pullToRefresh = usePullToRefresh();
   const items = useMemo(() => buildMonthList(rows, getDate), [rows, getDate]);
+  const list = useRef<FlashListRef<MonthListItem<Row>>>(null);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function isRowAt(index: number): boolean {
     const item = items[index];
@@ -60,6 +68,7 @@ export function MonthList<Row extends object>({
 
   return (
     <FlashList
+      ref={list}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => (isMonthHeader(item) ? item.monthStart : getId(item))}

@@ -3,24 +3,30 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import type { ServiceInput } from '../../../domain/entryForms';
+import type { Reminder } from '../../../domain/records';
+import { isRepeating } from '../../../domain/reminders/completion';
 import type { FormTarget } from '../form/RecordLoader';
 
-/** Offers the vehicle's open reminders, and the one that the service is already linked to. */
+function isOpenMaintenance({ status, category }: Reminder): boolean {
+  return status !== 'done' && category !== 'insurance' && category !== 'registration';
+}
+
+/** Offers the open reminders that a service can reset, and the one that the service is already linked to. */
 export function ReminderLinkField({ target }: { target: FormTarget<'serviceEntries'> }) {
   const { t } = useTranslation();
   const form = useFormContext<ServiceInput>();
   const reminderId = useWatch({ control: form.control, name: 'reminderId' });
   const storedReminderId = target.stored?.reminderId;
+  const linkedIds = [storedReminderId, reminderId];
   const reminders = target.history.reminders
-    .filter(({ id, status }) => status !== 'done' || id === storedReminderId)
+    .filter((reminder) => linkedIds.includes(reminder.id) || isOpenMaintenance(reminder))
     .sort((first, second) => first.title.localeCompare(second.title));
   if (reminders.length === 0) return null;
 
   function describeEffect(): string | undefined {
     const reminder = reminders.find(({ id }) => id === reminderId);
     if (!reminder || reminderId === storedReminderId) return undefined;
-    const isRepeating = (reminder.repeatMonths ?? reminder.repeatDistance) !== undefined;
-    return t(isRepeating ? 'entries.reminder.repeatHint' : 'entries.reminder.hint');
+    return t(isRepeating(reminder) ? 'entries.reminder.repeatHint' : 'entries.reminder.hint');
   }
 
   return (
