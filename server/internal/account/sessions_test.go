@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/stretchr/testify/assert"
@@ -14,8 +13,6 @@ import (
 	"sijil/server/internal/app"
 	"sijil/server/internal/testserver"
 )
-
-const day = 24 * time.Hour
 
 func refreshToken(client testserver.Client) testserver.Client {
 	return client.WithToken(testserver.Decode[apitypes.TokenResponse](client.Post("/auth/refresh", nil)).Token)

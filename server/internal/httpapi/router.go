@@ -59,6 +59,7 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 
 	h.addHealthRoutes(public)
 	h.addAccountRoutes(public, authenticated)
+	h.addAccountPages(public)
 	h.addEntitlementRoutes(public, authenticated)
 	h.addPhotoRoutes(authenticated)
 	h.addSyncRoutes(authenticated)
