@@ -16,7 +16,7 @@ function createPlatformProject(platform, testMatch) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/mockLibraries.ts',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/configureQueries.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/configureTestingLibrary.ts'],
     moduleNameMapper: {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',

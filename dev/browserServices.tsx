@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import type {
   DirectionProviderComponent,
@@ -52,6 +53,8 @@ function connectFakeNetwork(network: FakeNetwork): void {
 }
 
 export function createBrowserServices(defaultApiUrl: string): Services {
+  // As on a phone, an inactive tab or screen leaves the view hierarchy.
+  enableScreens();
   const fakes = createFakes(localStorage);
   connectFakeNetwork(fakes.network);
   globalThis.sijilFakes = fakes;

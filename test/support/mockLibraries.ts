@@ -16,3 +16,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
+
+// This library takes a global Buffer to mean that TextDecoder is Node's, while Expo's reads only
+// UTF-8. Loading it without Buffer, as on a phone, selects the code that a phone runs.
+const nodeBuffer = Buffer;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual('@exodus/bytes/encoding-lite.js');
+Object.assign(globalThis, { Buffer: nodeBuffer });

@@ -31,7 +31,7 @@ export const STYLES = markup`
   dl div { width: 33.3%; padding: 4pt 6pt; }
   dd { margin: 0; font-weight: 600; overflow-wrap: anywhere; }
   dt, th, footer, .secondary { color: ${colors.textSecondary}; font-size: 9pt; }
-  table { width: 100%; border-collapse: collapse; }
+  table { width: 100%; border-spacing: 0; }
   tr, figure { break-inside: avoid; }
   th, td { padding: 5pt 6pt; text-align: start; vertical-align: top; }
   th { font-weight: 600; white-space: nowrap; border-bottom: 1.5pt solid ${colors.primary}; }
