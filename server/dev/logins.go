@@ -19,7 +19,7 @@ import (
 const (
 	demoEmail    = "demo@example.com"
 	emptyEmail   = "empty@example.com"
-	testPassword = "sijil-dev-password" //nolint:gosec // The README publishes this development login.
+	testPassword = "sijil-dev-password"
 )
 
 // createTestLogins adds whichever test login is missing. An advisory lock lets two processes start

@@ -36,7 +36,7 @@ func listBoundaryValues(schema *openapi3.Schema) []any {
 	case schema.Pattern != "":
 		return append(append(values, 1.0), patternSamples...)
 	case schema.MaxLength != nil:
-		length := int(*schema.MaxLength) //nolint:gosec // The contract's lengths are small.
+		length := int(*schema.MaxLength)
 		return append(values, "", strings.Repeat("🚗", length), strings.Repeat("a", length+1), 1.0)
 	case schema.Max != nil:
 		return append(values, *schema.Min-1, *schema.Min, *schema.Min+0.5, *schema.Max, *schema.Max+1, "1")

@@ -1,0 +1,2 @@
+// Package fakes holds the stand-ins for external services that development and tests inject.
+package fakes
