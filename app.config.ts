@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.sijil';
 const BRAND_AMBER = '#F59E0B';
@@ -48,7 +49,7 @@ function createGooglePlugins(iosClientId: string | undefined): NonNullable<ExpoC
   return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
 }
 
-export default function createConfig(): ExpoConfig {
+function createConfig(): ExpoConfig {
   const { GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID } = process.env;
   return {
     name: 'Sijil',
@@ -87,12 +88,13 @@ export default function createConfig(): ExpoConfig {
         monochromeImage: './assets/monochrome-icon.png',
         backgroundColor: BRAND_AMBER,
       },
+      // DETECT_SCREEN_CAPTURE stays: expo-screen-capture registers its callback at every launch.
       blockedPermissions: [
-        'android.permission.DETECT_SCREEN_CAPTURE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.READ_MEDIA_IMAGES',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.WRITE_EXTERNAL_STORAGE',
+        'com.google.android.c2dm.permission.RECEIVE',
       ],
     },
     plugins: [
@@ -137,3 +139,13 @@ export default function createConfig(): ExpoConfig {
     },
   };
 }
+
+/** All notifications are local, but expo-notifications adds the push entitlement. */
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
+export default () => removePushEntitlement(createConfig());
