@@ -1,4 +1,4 @@
-import type { DateRange } from '../dates';
+import { addMonths, type DateRange } from '../dates';
 import type { CalendarDate } from '../records';
 
 export type Granularity = 'day' | 'month' | 'year';
@@ -7,6 +7,7 @@ export type Granularity = 'day' | 'month' | 'year';
 export const BUCKET_KEY_LENGTHS: Record<Granularity, number> = { day: 10, month: 7, year: 4 };
 
 const MONTHS_PER_YEAR = 12;
+const LAST_DAY_OF_MONTH = 31;
 
 function toMonthIndex(date: CalendarDate): number {
   return Number(date.slice(0, 4)) * MONTHS_PER_YEAR + Number(date.slice(5, 7)) - 1;
@@ -32,9 +33,11 @@ export function listYearKeys(range: DateRange): string[] {
   return Array.from({ length: yearCount }, (_, offset) => String(firstYear + offset));
 }
 
-/** Returns the part of `range` that lies in the year `yearKey`. */
-export function clampToYear(range: DateRange, yearKey: string): DateRange {
-  const [firstDay, lastDay] = [`${yearKey}-01-01`, `${yearKey}-12-31`];
+/** Returns the part of `range` that lies in the month or year `key`. */
+export function clampToBucket(range: DateRange, key: string): DateRange {
+  const isYear = key.length === BUCKET_KEY_LENGTHS.year;
+  const firstDay = isYear ? `${key}-01-01` : `${key}-01`;
+  const lastDay = isYear ? `${key}-12-31` : addMonths(firstDay, 0, LAST_DAY_OF_MONTH);
   return {
     from: range.from > firstDay ? range.from : firstDay,
     to: range.to < lastDay ? range.to : lastDay,

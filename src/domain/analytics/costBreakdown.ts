@@ -1,6 +1,6 @@
-import { listEntriesInRange } from '../costs';
+import { listEntriesInRange, sumCostCents } from '../costs';
 import type { DateRange } from '../dates';
-import { getEntryCost, getEntryDate } from '../entries';
+import { FIELD_LIMITS } from '../fieldLimits.gen';
 import { toCents } from '../money';
 import {
   ENTRY_TABLES,
@@ -8,7 +8,7 @@ import {
   type ExpenseCategory,
   type VehicleHistory,
 } from '../records';
-import { BUCKET_KEY_LENGTHS, countMonths, listMonthKeys, listYearKeys } from './buckets';
+import { clampToBucket, countMonths, listMonthKeys, listYearKeys } from './buckets';
 
 /** More bars than this are too narrow to touch on a phone, so a longer range is shown by year. */
 const MAX_MONTH_BUCKETS = 25;
@@ -43,33 +43,34 @@ export function calculateCostBreakdown(
 ): CostBreakdown {
   const granularity = countMonths(range) <= MAX_MONTH_BUCKETS ? 'month' : 'year';
   const keys = granularity === 'month' ? listMonthKeys(range) : listYearKeys(range);
-  const keyLength = BUCKET_KEY_LENGTHS[granularity];
-  const bucketsByKey = new Map(keys.map((key) => [key, { key, ...createZeroCosts() }]));
-  const totals = createZeroCosts();
+  const buckets = keys.map((key) => ({ key, ...sumCosts(histories, clampToBucket(range, key)) }));
 
+  const totals = createZeroCosts();
+  for (const bucket of buckets) {
+    totals.totalCents += bucket.totalCents;
+    for (const table of ENTRY_TABLES) totals.centsByTable[table] += bucket.centsByTable[table];
+    for (const category of FIELD_LIMITS.ExpenseCategory.enum) {
+      totals.centsByExpenseCategory[category] += bucket.centsByExpenseCategory[category];
+    }
+  }
+  return { ...totals, granularity, buckets };
+}
+
+function sumCosts(histories: readonly VehicleHistory[], range: DateRange): Costs {
+  const costs = createZeroCosts();
   for (const history of histories) {
     for (const table of ENTRY_TABLES) {
-      for (const entry of listEntriesInRange(history, table, range)) {
-        const cents = toCents(getEntryCost(entry));
-        const category = entry.table === 'expenseEntries' ? entry.record.category : undefined;
-        const bucket = bucketsByKey.get(getEntryDate(entry).slice(0, keyLength));
-        if (bucket) addCost(bucket, table, category, cents);
-        addCost(totals, table, category, cents);
+      const cents = sumCostCents(history, range, [table]);
+      costs.centsByTable[table] += cents;
+      costs.totalCents += cents;
+    }
+    for (const { table, record } of listEntriesInRange(history, 'expenseEntries', range)) {
+      if (table === 'expenseEntries') {
+        costs.centsByExpenseCategory[record.category] += toCents(record.amount);
       }
     }
   }
-  return { ...totals, granularity, buckets: [...bucketsByKey.values()] };
-}
-
-function addCost(
-  costs: Costs,
-  table: EntryTable,
-  category: ExpenseCategory | undefined,
-  cents: number,
-): void {
-  costs.totalCents += cents;
-  costs.centsByTable[table] += cents;
-  if (category) costs.centsByExpenseCategory[category] += cents;
+  return costs;
 }
 
 /** Returns the change in whole percent, or undefined when the previous period had no cost. */

@@ -1,33 +1,57 @@
-import type { DateRange } from '../dates';
-import { getStartPoint } from '../odometer';
+import { countLeading } from '../binarySearch';
+import { addDays, countDaysBetween, type DateRange } from '../dates';
+import { getStartPoint, type OdometerPoint } from '../odometer';
 import type { CalendarDate, VehicleHistory } from '../records';
 
+type Point = Pick<OdometerPoint, 'date' | 'value'>;
+
 /**
- * Returns the distance, in the vehicle's unit, from the highest odometer value before `range` to
- * the highest in it. Without an earlier record, it counts from the lowest known value.
+ * Returns the distance driven in `range`, in the vehicle's unit. The distance between two readings
+ * is spread evenly over the days between them, so consecutive ranges add up.
  */
 export function calculateDistanceInRange(history: VehicleHistory, range: DateRange): number {
-  const start = getStartPoint(history.vehicle);
-  let highestBefore: number | undefined;
-  let highestInRange = 0;
-  let lowest = start.value;
+  const opening = estimateOdometer(history, addDays(range.from, -1));
+  return Math.max(estimateOdometer(history, range.to) - opening, 0);
+}
 
-  // One pass over the tables is several times faster than sorting them into odometer points.
-  function includeValue(date: CalendarDate, value: number | undefined) {
-    if (value === undefined || date > range.to) return;
-    if (value < lowest) lowest = value;
-    if (date >= range.from) {
-      if (value > highestInRange) highestInRange = value;
-    } else if (highestBefore === undefined || value > highestBefore) {
-      highestBefore = value;
+/** Returns the value at the end of `date`: constant before the first reading and after the last. */
+function estimateOdometer(history: VehicleHistory, date: CalendarDate): number {
+  const { fuelEntries, serviceEntries, expenseEntries, modifications, odometerReadings } = history;
+  const points = [
+    getStartPoint(history.vehicle),
+    ...findAdjacentPoints(odometerReadings, date, (reading) => reading),
+    ...findAdjacentPoints(modifications, date, (record) => ({
+      date: record.installedDate,
+      value: record.odometer,
+    })),
+    ...[fuelEntries, serviceEntries, expenseEntries].flatMap((records) =>
+      findAdjacentPoints<{ date: CalendarDate; odometer?: number }>(records, date, (record) => ({
+        date: record.date,
+        value: record.odometer,
+      })),
+    ),
+  ].sort((first, second) => first.value - second.value || first.date.localeCompare(second.date));
+
+  const previous = points.filter((point) => point.date <= date).at(-1);
+  const next = points.find((point) => point.date > date && point.value >= (previous?.value ?? 0));
+  if (!previous || !next) return (previous ?? next)?.value ?? 0;
+
+  const share = countDaysBetween(previous.date, date) / countDaysBetween(previous.date, next.date);
+  return Math.round(previous.value + share * (next.value - previous.value));
+}
+
+/** Returns the last odometer value up to `date` and the first after it, of sorted `records`. */
+function findAdjacentPoints<Item extends object>(
+  records: readonly Item[],
+  date: CalendarDate,
+  toPoint: (record: Item) => { date: CalendarDate; value: number | undefined },
+): Point[] {
+  const index = countLeading(records, (record) => toPoint(record).date <= date);
+  return [records.slice(0, index).reverse(), records.slice(index)].flatMap((side) => {
+    for (const record of side) {
+      const point = toPoint(record);
+      if (point.value !== undefined) return [{ date: point.date, value: point.value }];
     }
-  }
-
-  includeValue(start.date, start.value);
-  for (const reading of history.odometerReadings) includeValue(reading.date, reading.value);
-  for (const record of history.modifications) includeValue(record.installedDate, record.odometer);
-  for (const records of [history.fuelEntries, history.serviceEntries, history.expenseEntries]) {
-    for (const record of records) includeValue(record.date, record.odometer);
-  }
-  return Math.max(highestInRange - (highestBefore ?? lowest), 0);
+    return [];
+  });
 }

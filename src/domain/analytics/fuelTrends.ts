@@ -1,65 +1,58 @@
-import { countLeading } from '../binarySearch';
 import {
   calculateConsumption,
   listConsumptionIntervals,
   sumFuelUsage,
-  type FuelUsage,
+  type ConsumptionInterval,
 } from '../consumption';
 import type { DateRange } from '../dates';
-import type { CalendarDate, DistanceUnit, VehicleHistory } from '../records';
+import type { DistanceUnit, FuelEntry, VehicleHistory } from '../records';
 import { KILOMETRES_PER_MILE, LITRES_PER_UNIT, type VehicleUnits } from '../units';
-import { BUCKET_KEY_LENGTHS, type Granularity } from './buckets';
-
-/** More points than this are too close to touch on a phone. */
-const MAX_POINT_COUNT = 60;
-
-export interface TrendPoint {
-  /** The key of a bucket of the trend's granularity. */
-  key: string;
-  value: number;
-}
-
-export interface Trend {
-  granularity: Granularity;
-  /** Oldest first. A bucket without data has no point. */
-  points: TrendPoint[];
-  /** Weighted over the whole range, not the mean of the points. */
-  average: number | undefined;
-}
-
-interface Dated {
-  date: CalendarDate;
-}
-
-function sliceRange<Item extends object>(
-  items: readonly Item[],
-  getDate: (item: Item) => CalendarDate,
-  range: DateRange,
-): Item[] {
-  return items.slice(
-    countLeading(items, (item) => getDate(item) < range.from),
-    countLeading(items, (item) => getDate(item) <= range.to),
-  );
-}
+import { buildTrend, sliceRange, type Ratio, type Series, type Trend } from './trend';
 
 function getDistanceFactor(from: DistanceUnit, to: DistanceUnit): number {
   if (from === to) return 1;
   return to === 'km' ? Number(KILOMETRES_PER_MILE) : 1 / Number(KILOMETRES_PER_MILE);
 }
 
-/** Returns the intervals that close in `range`, with their distances in `unit`. */
-export function listUsageInRange(
+/** Microlitres over distance in `unit`. An interval has the date of its closing fill. */
+function createUsageSeries(
+  history: VehicleHistory,
+  unit: DistanceUnit,
+): Series<ConsumptionInterval> {
+  const distanceFactor = getDistanceFactor(history.vehicle.unit, unit);
+  return {
+    items: listConsumptionIntervals(history.fuelEntries),
+    getDate: ({ closingFill }) => closingFill.date,
+    sumItems(intervals) {
+      const { microlitres, distance } = sumFuelUsage(intervals);
+      return { numerator: microlitres, denominator: distance * distanceFactor };
+    },
+  };
+}
+
+function toConsumption({ numerator, denominator }: Ratio, units: VehicleUnits): number | undefined {
+  return calculateConsumption({ microlitres: numerator, distance: denominator }, units.consumption);
+}
+
+/** Cost over litres, from the stored prices, since a total can include a discount or rounding. */
+function sumPurchases(fills: readonly FuelEntry[]): Ratio {
+  let numerator = 0;
+  let denominator = 0;
+  for (const fill of fills) {
+    const litres = Number(fill.litres);
+    numerator += litres * Number(fill.pricePerLitre);
+    denominator += litres;
+  }
+  return { numerator, denominator };
+}
+
+export function calculateConsumptionInRange(
   history: VehicleHistory,
   range: DateRange,
-  unit: DistanceUnit,
-): (FuelUsage & Dated)[] {
-  const factor = getDistanceFactor(history.vehicle.unit, unit);
-  const intervals = listConsumptionIntervals(history.fuelEntries);
-  return sliceRange(intervals, ({ closingFill }) => closingFill.date, range).map((interval) => ({
-    date: interval.closingFill.date,
-    distance: interval.distance * factor,
-    microlitres: interval.microlitres,
-  }));
+  units: VehicleUnits,
+): number | undefined {
+  const series = createUsageSeries(history, units.distance);
+  return toConsumption(series.sumItems(sliceRange(series, range)), units);
 }
 
 /** `histories` are all electric or all not. */
@@ -68,10 +61,8 @@ export function calculateConsumptionTrend(
   range: DateRange,
   units: VehicleUnits,
 ): Trend {
-  return buildTrend(
-    histories.map((history) => listUsageInRange(history, range, units.distance)),
-    (usages) => calculateConsumption(sumFuelUsage(usages), units.consumption),
-  );
+  const series = histories.map((history) => createUsageSeries(history, units.distance));
+  return buildTrend(series, range, (ratio) => toConsumption(ratio, units));
 }
 
 /** Prices per `units.volume`, weighted by volume. `histories` are all electric or all not. */
@@ -81,57 +72,12 @@ export function calculateUnitPriceTrend(
   units: VehicleUnits,
 ): Trend {
   const litresPerUnit = Number(LITRES_PER_UNIT[units.volume]);
-  const purchasesByVehicle = histories.map((history) =>
-    sliceRange(history.fuelEntries, ({ date }) => date, range).map((fill) => ({
-      date: fill.date,
-      litres: Number(fill.litres),
-      pricePerLitre: Number(fill.pricePerLitre),
-    })),
+  const series = histories.map(({ fuelEntries }): Series<FuelEntry> => ({
+    items: fuelEntries,
+    getDate: ({ date }) => date,
+    sumItems: sumPurchases,
+  }));
+  return buildTrend(series, range, ({ numerator, denominator }) =>
+    denominator > 0 ? (numerator / denominator) * litresPerUnit : undefined,
   );
-  return buildTrend(purchasesByVehicle, (purchases) => {
-    let litres = 0;
-    let cost = 0;
-    for (const purchase of purchases) {
-      litres += purchase.litres;
-      cost += purchase.litres * purchase.pricePerLitre;
-    }
-    return litres > 0 ? (cost / litres) * litresPerUnit : undefined;
-  });
-}
-
-/**
- * Uses the finest granularity that fits `MAX_POINT_COUNT`. Several vehicles start at months, since
- * their daily figures would alternate on one line.
- */
-function buildTrend<Sample extends Dated>(
-  samplesByVehicle: readonly Sample[][],
-  calculateValue: (samples: readonly Sample[]) => number | undefined,
-): Trend {
-  const samples = samplesByVehicle.flat();
-  const isOneVehicle = samplesByVehicle.filter(({ length }) => length > 0).length <= 1;
-  const candidates: Granularity[] = isOneVehicle ? ['day', 'month'] : ['month'];
-  const granularity = candidates.find((candidate) => fitsPointLimit(samples, candidate)) ?? 'year';
-
-  const keyLength = BUCKET_KEY_LENGTHS[granularity];
-  const samplesByKey = new Map<string, Sample[]>();
-  for (const sample of samples) {
-    const key = sample.date.slice(0, keyLength);
-    const group = samplesByKey.get(key);
-    if (group) group.push(sample);
-    else samplesByKey.set(key, [sample]);
-  }
-
-  const points = [...samplesByKey]
-    .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
-    .flatMap(([key, group]) => {
-      const value = calculateValue(group);
-      return value === undefined ? [] : [{ key, value }];
-    });
-  return { granularity, points, average: calculateValue(samples) };
-}
-
-function fitsPointLimit(samples: readonly Dated[], granularity: Granularity): boolean {
-  const keyLength = BUCKET_KEY_LENGTHS[granularity];
-  const keys = new Set<string>();
-  return samples.every(({ date }) => keys.add(date.slice(0, keyLength)).size <= MAX_POINT_COUNT);
 }

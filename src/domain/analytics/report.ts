@@ -1,4 +1,3 @@
-import { calculateConsumption, sumFuelUsage } from '../consumption';
 import { divideCostByDistance, sumCostCents } from '../costs';
 import type { DateRange } from '../dates';
 import type { DistanceUnit, Vehicle, VehicleHistory } from '../records';
@@ -12,10 +11,10 @@ import { calculateDistanceInRange } from './distance';
 import {
   calculateConsumptionTrend,
   calculateUnitPriceTrend,
-  listUsageInRange,
-  type Trend,
+  calculateConsumptionInRange,
 } from './fuelTrends';
 import type { ReportPeriod } from './periods';
+import type { Trend } from './trend';
 
 /** The trends of the vehicles that burn fuel, or of those that charge. */
 export interface EnergyReport {
@@ -106,13 +105,12 @@ function summarizeVehicle(
   const totalCents = sumCostCents(history, range);
   const ownDistance = calculateDistanceInRange(history, range);
   const distance = convertDistance(ownDistance, vehicle.unit, units.distance);
-  const usage = sumFuelUsage(listUsageInRange(history, range, units.distance));
   return {
     vehicle,
     units,
     totalCents,
     distance,
     costPerDistance: divideCostByDistance(totalCents, distance),
-    consumption: calculateConsumption(usage, units.consumption),
+    consumption: calculateConsumptionInRange(history, range, units),
   };
 }

@@ -25,6 +25,7 @@ export const analytics = {
   cost: {
     total: 'إجمالي التكلفة',
     charging: 'الشحن',
+    comparedWith: 'عن الفترة السابقة',
     change: '{{percent}}٪',
     increase: 'أعلى بنسبة {{percent}}٪ من الفترة {{period}}',
     decrease: 'أقل بنسبة {{percent}}٪ من الفترة {{period}}',

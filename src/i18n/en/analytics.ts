@@ -19,6 +19,7 @@ export const analytics = {
   cost: {
     total: 'Total cost',
     charging: 'Charging',
+    comparedWith: 'vs previous',
     change: '{{percent}}%',
     increase: '{{percent}}% more than in {{period}}',
     decrease: '{{percent}}% less than in {{period}}',

@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { COST_TONES, CostLegend } from './CostLegend';
+import { PeriodChange } from './PeriodChange';
+import { useBucketLabels } from './useBucketLabels';
+import type { BucketSelection } from './useBucketSelection';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { StackedBarChart } from '../../components/charts/StackedBarChart';
 import { Text } from '../../components/Text';
-import { clampToYear } from '../../domain/analytics/buckets';
+import { clampToBucket } from '../../domain/analytics/buckets';
 import type { CostBucket } from '../../domain/analytics/costBreakdown';
 import type { ReportPeriod } from '../../domain/analytics/periods';
 import type { AnalyticsReport } from '../../domain/analytics/report';
@@ -13,10 +17,6 @@ import type { DateRange } from '../../domain/dates';
 import { ENTRY_TABLES } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
-import { COST_TONES, CostLegend } from './CostLegend';
-import { PeriodChange } from './PeriodChange';
-import { useBucketLabels } from './useBucketLabels';
-import type { BucketSelection } from './useBucketSelection';
 
 interface CostCardProps {
   report: AnalyticsReport;
@@ -41,16 +41,16 @@ export function CostCard({ report, period, selection, onSelectRange }: CostCardP
 
   return (
     <Card style={styles.card}>
-      <View>
-        <Text role="heading" variant="caption" color="textSecondary">
-          {caption}
-        </Text>
-        <View style={styles.totalLine}>
+      <View style={styles.header}>
+        <View>
+          <Text role="heading" variant="caption" color="textSecondary">
+            {caption}
+          </Text>
           <Text variant="title">{total}</Text>
-          {!selectedBucket && percentChange !== undefined && period.previousRange && (
-            <PeriodChange percentChange={percentChange} previousRange={period.previousRange} />
-          )}
         </View>
+        {!selectedBucket && percentChange !== undefined && period.previousRange && (
+          <PeriodChange percentChange={percentChange} previousRange={period.previousRange} />
+        )}
       </View>
       <StackedBarChart
         bars={costs.buckets.map(({ key, centsByTable }, index) => ({
@@ -84,7 +84,7 @@ export function CostCard({ report, period, selection, onSelectRange }: CostCardP
             <Button
               variant="link"
               label={t('analytics.cost.showMonths', { year: selectedBucket.key })}
-              onPress={() => onSelectRange(clampToYear(period.range, selectedBucket.key))}
+              onPress={() => onSelectRange(clampToBucket(period.range, selectedBucket.key))}
             />
           )}
         </View>
@@ -95,10 +95,9 @@ export function CostCard({ report, period, selection, onSelectRange }: CostCardP
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  totalLine: {
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },

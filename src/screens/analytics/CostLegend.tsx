@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { ENTRY_TABLES, type EntryTable } from '../../domain/records';
@@ -13,6 +13,11 @@ export const COST_TONES: Record<EntryTable, Tone> = {
   modifications: 'modification',
 };
 
+const CHARACTER_WIDTH = 7;
+const SWATCH_SPACE = 22;
+/** The inner width of a card on the narrowest phone. */
+const NARROWEST_CARD_WIDTH = 250;
+
 interface CostLegendProps {
   centsByTable: Record<EntryTable, number>;
   isElectric: boolean;
@@ -22,17 +27,30 @@ export function CostLegend({ centsByTable, isElectric }: CostLegendProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const items = ENTRY_TABLES.map((table) => ({
+    table,
+    name: t(
+      isElectric && table === 'fuelEntries' ? 'analytics.cost.charging' : `entries.tables.${table}`,
+    ),
+    amount: format.formatAmount(centsByTable[table]),
+  }));
+  // One minimum width for all items keeps them in two aligned columns, or in one when two do not fit.
+  const maxLength = Math.max(...items.map(({ name, amount }) => name.length + amount.length));
+  const minWidth = Math.min(
+    maxLength * CHARACTER_WIDTH * fontScale + SWATCH_SPACE,
+    NARROWEST_CARD_WIDTH,
+  );
+
   return (
     <View style={styles.legend}>
-      {ENTRY_TABLES.map((table) => (
-        <View key={table} accessible style={styles.item}>
+      {items.map(({ table, name, amount }) => (
+        <View key={table} accessible style={[styles.item, { minWidth }]}>
           <View style={[styles.swatch, { backgroundColor: colors[COST_TONES[table]] }]} />
           <Text variant="caption" style={styles.name}>
-            {isElectric && table === 'fuelEntries'
-              ? t('analytics.cost.charging')
-              : t(`entries.tables.${table}`)}
+            {name}
           </Text>
-          <Text variant="label">{format.formatAmount(centsByTable[table])}</Text>
+          <Text variant="label">{amount}</Text>
         </View>
       ))}
     </View>
@@ -41,8 +59,7 @@ export function CostLegend({ centsByTable, isElectric }: CostLegendProps) {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
-  // Two items share a line while both fit.
-  item: { flexDirection: 'row', alignItems: 'center', gap: 6, flexGrow: 1, minWidth: '46%' },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 6, flexGrow: 1, flexBasis: '40%' },
   swatch: { width: 9, height: 9, borderRadius: radii.pill },
   name: { flexGrow: 1 },
 });

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
+import { Text } from '../../components/Text';
 import type { DateRange } from '../../domain/dates';
 import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme';
 
 const TRENDS = {
   increase: { tone: 'warning', icon: 'arrow-up' },
@@ -27,8 +29,20 @@ export function PeriodChange({ percentChange, previousRange }: PeriodChangeProps
     to: format.formatDate(previousRange.to),
   });
   return (
-    <View accessible role="img" aria-label={t(`analytics.cost.${trend}`, { percent, period })}>
+    <View
+      accessible
+      role="img"
+      aria-label={t(`analytics.cost.${trend}`, { percent, period })}
+      style={styles.change}
+    >
+      <Text variant="small" color="textSecondary">
+        {t('analytics.cost.comparedWith')}
+      </Text>
       <Badge {...TRENDS[trend]} label={t('analytics.cost.change', { percent })} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  change: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.sm },
+});

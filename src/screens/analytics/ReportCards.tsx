@@ -28,6 +28,19 @@ export function ReportCards({ report, period, onSelectRange }: ReportCardsProps)
   const { formatBucket } = useBucketLabels(costs.granularity, costs.buckets);
   const hasColumns = isTablet && !isCompact;
 
+  // Fuel or charging without data is left out, unless that leaves no chart to explain.
+  const reportsWithData = report.energyReports.filter(
+    ({ unitPrice }) => unitPrice.points.length > 0,
+  );
+  const energyReports = reportsWithData.length > 0 ? reportsWithData : report.energyReports;
+
+  const expensesCard = (
+    <ExpenseCategoriesCard
+      costs={selectedBucket ?? costs}
+      caption={selectedBucket && formatBucket(selectedBucket.key)}
+    />
+  );
+
   return (
     <View style={[styles.cards, hasColumns && styles.columns]}>
       <View style={[styles.cards, hasColumns && styles.column]}>
@@ -39,18 +52,16 @@ export function ReportCards({ report, period, onSelectRange }: ReportCardsProps)
         />
         <DistanceStats report={report} />
         {report.vehicleSummaries.length > 1 && <VehicleComparisonCard report={report} />}
-        <ExpenseCategoriesCard
-          costs={selectedBucket ?? costs}
-          caption={selectedBucket && formatBucket(selectedBucket.key)}
-        />
+        {hasColumns && expensesCard}
       </View>
       <View style={[styles.cards, hasColumns && styles.column]}>
-        {report.energyReports.map(({ units, consumption, unitPrice }) => (
+        {energyReports.map(({ units, consumption, unitPrice }) => (
           <Fragment key={units.volume}>
             <ConsumptionTrendCard trend={consumption} units={units} />
             <UnitPriceTrendCard trend={unitPrice} units={units} />
           </Fragment>
         ))}
+        {!hasColumns && expensesCard}
       </View>
     </View>
   );

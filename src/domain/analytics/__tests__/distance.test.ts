@@ -13,11 +13,17 @@ function buildHistoryWithReadings(createdAt: string, readings: Record<string, nu
 }
 
 describe('calculateDistanceInRange', () => {
-  it('counts from the last reading before the range to the last in it', () => {
-    const readings = { '2026-02-27': 2000, '2026-03-20': 2900, '2026-04-01': 3500 };
-    expect(calculateDistanceInRange(buildHistoryWithReadings('2026-01-05', readings), MARCH)).toBe(
-      900,
-    );
+  it('spreads the distance between two readings evenly over their days', () => {
+    const history = buildHistoryWithReadings('2026-01-05', {
+      '2026-02-18': 2000,
+      '2026-04-10': 7100,
+    });
+    expect(calculateDistanceInRange(history, MARCH)).toBe(3100);
+  });
+
+  it('gives a short range only its share of a long gap', () => {
+    const history = buildHistoryWithReadings('2025-03-31', { '2026-03-31': 37_500 });
+    expect(calculateDistanceInRange(history, MARCH)).toBe(3100);
   });
 
   it('counts from the starting odometer of a vehicle added in the range', () => {
@@ -28,12 +34,12 @@ describe('calculateDistanceInRange', () => {
   it('counts records that are older than the day the vehicle was added', () => {
     const history = buildHistoryWithReadings('2026-09-05', {
       '2026-03-02': 100,
-      '2026-03-20': 350,
+      '2026-03-31': 350,
     });
     expect(calculateDistanceInRange(history, MARCH)).toBe(250);
   });
 
-  it('is zero without a reading in the range', () => {
+  it('is zero after the last reading', () => {
     const history = buildHistoryWithReadings('2026-01-05', { '2026-02-27': 2000 });
     expect(calculateDistanceInRange(history, MARCH)).toBe(0);
   });

@@ -1,5 +1,5 @@
 import { buildFuelEntry, buildHistory, buildModification } from '../../../../test/builders';
-import { clampToYear } from '../buckets';
+import { clampToBucket } from '../buckets';
 import { resolvePeriod } from '../periods';
 
 describe('resolvePeriod', () => {
@@ -35,9 +35,14 @@ describe('resolvePeriod', () => {
   });
 });
 
-describe('clampToYear', () => {
+describe('clampToBucket', () => {
   it('keeps the part of the range that lies in the year', () => {
     const range = { from: '2017-04-02', to: '2027-01-10' };
-    expect(clampToYear(range, '2017')).toEqual({ from: '2017-04-02', to: '2017-12-31' });
+    expect(clampToBucket(range, '2017')).toEqual({ from: '2017-04-02', to: '2017-12-31' });
+  });
+
+  it('ends a month on its last day', () => {
+    const range = { from: '2017-04-02', to: '2027-01-10' };
+    expect(clampToBucket(range, '2024-02')).toEqual({ from: '2024-02-01', to: '2024-02-29' });
   });
 });

@@ -11,7 +11,7 @@ function buildDrivenHistory(vehicle: Partial<Vehicle> = {}) {
   return buildHistory({
     vehicle: buildVehicle(vehicle),
     fuelEntries: [
-      buildFuelEntry({ date: '2026-06-20', odometer: 1000, total: '100.00' }),
+      buildFuelEntry({ date: '2026-06-30', odometer: 1000, total: '100.00' }),
       buildFuelEntry({ date: '2026-07-20', odometer: 1500, total: '80.00' }),
     ],
   });
