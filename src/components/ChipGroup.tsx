@@ -11,7 +11,7 @@ export interface ChipOption<Value extends string> {
   accessibilityLabel?: string;
 }
 
-interface ChipGroupProps<Value extends string> {
+export interface ChipGroupProps<Value extends string> {
   /** The name that screen readers announce for the group. */
   label: string;
   options: readonly ChipOption<Value>[];

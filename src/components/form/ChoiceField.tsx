@@ -1,6 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 
 import { ChipGroup, type ChipOption } from '../ChipGroup';
+import { SegmentedControl } from '../SegmentedControl';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
@@ -11,6 +12,8 @@ interface ChoiceFieldProps<
 > extends FieldProps<Input, Output> {
   options: readonly ChipOption<Value>[];
   hint?: string;
+  /** Shows a `SegmentedControl` instead of chips. */
+  isSegmented?: boolean;
   /** Called after the field has taken `value`. */
   onChange?: (value: Value) => void;
 }
@@ -21,12 +24,14 @@ export function ChoiceField<Input extends FieldValues, Output, Value extends str
   label,
   options,
   hint,
+  isSegmented = false,
   onChange,
 }: ChoiceFieldProps<Input, Output, Value>) {
   const { frameRef, ...field } = useField(form, name);
+  const Choices = isSegmented ? SegmentedControl : ChipGroup;
   return (
     <FieldFrame ref={frameRef} label={label} hint={hint} error={field.error}>
-      <ChipGroup<Value>
+      <Choices<Value>
         label={label}
         options={options}
         value={field.value}

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { Button } from '../Button';
 import { Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
 import { ModalFrame } from './ModalFrame';
 
 export interface ConfirmOptions {
@@ -24,7 +23,7 @@ export function ConfirmDialog({
   onAnswer,
 }: ConfirmOptions & { onAnswer: (isConfirmed: boolean) => void }) {
   const { t } = useTranslation();
-  useAnnouncement(title);
+  const styles = useStyles();
   return (
     <ModalFrame label={title} placement="center" maxWidth={400} onDismiss={() => onAnswer(false)}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -49,7 +48,7 @@ export function ConfirmDialog({
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: spacing.sm, padding: spacing.xl },
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { gap: spacing.sm, padding: spacing.xl, backgroundColor: colors.surface },
   buttons: { gap: spacing.sm, marginTop: spacing.md },
-});
+}));

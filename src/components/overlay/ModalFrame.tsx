@@ -1,10 +1,17 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, FadeInDown, SlideInDown } from 'react-native-reanimated';
+import Animated, {
+  FadeIn,
+  FadeInDown,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, sizes, spacing, TRANSITION_MS } from '../../theme';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface ModalFrameProps {
   label: string;
@@ -26,6 +33,7 @@ export function ModalFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAtBottom = placement === 'bottom';
+  useAnnouncement(label);
 
   const handleBackPress = useEffectEvent(() => {
     onDismiss();
@@ -39,7 +47,12 @@ export function ModalFrame({
 
   return (
     <View style={styles.fill} onAccessibilityEscape={onDismiss}>
-      <Animated.View aria-hidden entering={FadeIn.duration(TRANSITION_MS)} style={styles.scrim}>
+      <Animated.View
+        aria-hidden
+        entering={FadeIn.duration(TRANSITION_MS)}
+        exiting={FadeOut.duration(TRANSITION_MS)}
+        style={styles.scrim}
+      >
         <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.fill} />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
@@ -55,6 +68,7 @@ export function ModalFrame({
             aria-modal
             aria-label={label}
             entering={(isAtBottom ? SlideInDown : FadeInDown).duration(TRANSITION_MS)}
+            exiting={(isAtBottom ? SlideOutDown : FadeOut).duration(TRANSITION_MS)}
             style={[
               styles.panel,
               isAtBottom ? [styles.bottomPanel, { paddingBottom: insets.bottom }] : undefined,

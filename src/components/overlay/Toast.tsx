@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   createThemedStyles,
   darkTheme,
+  lightTheme,
+  useTheme,
   radii,
   sizes,
   spacing,
@@ -21,6 +23,7 @@ const DEFAULT_DURATION_MS = 5000;
 /** Clears the tab bar and the floating add button above it. */
 const BOTTOM_OFFSET = 144;
 
+/** Has the opposite theme's colours, so that it stands out from the cards under it. */
 export function Toast({
   message,
   action,
@@ -28,6 +31,7 @@ export function Toast({
   onHide,
 }: ToastOptions & { onHide: () => void }) {
   const styles = useStyles();
+  const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
 
@@ -39,7 +43,7 @@ export function Toast({
   return (
     <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <Animated.View entering={FadeInDown.duration(TRANSITION_MS)} style={styles.toast}>
-        <ThemeProvider preference="dark">
+        <ThemeProvider preference={isDark ? 'light' : 'dark'}>
           <Text role="alert" style={styles.message}>
             {message}
           </Text>
@@ -59,7 +63,7 @@ export function Toast({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   container: {
     position: 'absolute',
     start: spacing.lg,
@@ -76,7 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
-    backgroundColor: darkTheme.colors.border,
+    backgroundColor: (isDark ? lightTheme : darkTheme).colors.surface,
     boxShadow: `0 6px 20px -6px ${colors.scrim}`,
   },
   message: { flex: 1, paddingVertical: spacing.md },

@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { VehicleForm } from './vehicleFormSchema';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { TextField } from '../../components/form/TextField';
 import { FIELD_LIMITS } from '../../domain/fieldLimits.gen';
 import { CONSUMPTION_UNITS } from '../../domain/units';
 import { normalizeVin } from '../../domain/vehicle';
-import type { VehicleForm } from './vehicleFormSchema';
 
 /** The fuel units, which an electric vehicle does not choose, and the VIN. */
 export function VehicleExtraFields({ form }: { form: VehicleForm }) {
@@ -18,6 +18,7 @@ export function VehicleExtraFields({ form }: { form: VehicleForm }) {
         <>
           <ChoiceField
             form={form}
+            isSegmented
             name="volumeUnit"
             label={t('vehicles.fields.volumeUnit')}
             options={FIELD_LIMITS.VolumeUnit.enum.map((value) => ({
@@ -27,6 +28,7 @@ export function VehicleExtraFields({ form }: { form: VehicleForm }) {
           />
           <ChoiceField
             form={form}
+            isSegmented
             name="consumptionUnit"
             label={t('vehicles.fields.consumptionUnit')}
             options={CONSUMPTION_UNITS[unit].map((value) => ({

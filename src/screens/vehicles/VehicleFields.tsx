@@ -1,6 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { VehicleExtraFields } from './VehicleExtraFields';
+import type { VehicleForm } from './vehicleFormSchema';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField } from '../../components/form/NumberField';
@@ -10,8 +12,14 @@ import { normalizeDigits } from '../../domain/numberInput';
 import type { DistanceUnit } from '../../domain/records';
 import { getDefaultUnits } from '../../domain/units';
 import { useServices } from '../../hooks/useServices';
-import { VehicleExtraFields } from './VehicleExtraFields';
-import type { VehicleForm } from './vehicleFormSchema';
+
+const FUEL_TYPE_ICONS = {
+  petrol: 'gas-pump',
+  diesel: 'droplet',
+  hybrid: 'leaf',
+  electric: 'bolt',
+  lpg: 'fire-flame-simple',
+} as const;
 
 interface VehicleFieldsProps {
   form: VehicleForm;
@@ -85,6 +93,7 @@ export function VehicleFields({ form, startOdometerHint }: VehicleFieldsProps) {
       />
       <ChoiceField
         form={form}
+        isSegmented
         name="unit"
         label={t('vehicles.fields.unit')}
         options={FIELD_LIMITS.DistanceUnit.enum.map((value) => ({
@@ -95,11 +104,13 @@ export function VehicleFields({ form, startOdometerHint }: VehicleFieldsProps) {
       />
       <ChoiceField
         form={form}
+        isSegmented
         name="fuelType"
         label={t('vehicles.fields.fuelType')}
         options={FIELD_LIMITS.FuelType.enum.map((value) => ({
           value,
           label: t(`vehicles.fuelTypes.${value}`),
+          icon: FUEL_TYPE_ICONS[value],
         }))}
       />
       <VehicleExtraFields form={form} />
