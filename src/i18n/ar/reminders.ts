@@ -27,7 +27,7 @@ export const reminders = {
   status: { upcoming: 'قادم', dueSoon: 'مستحق قريبًا', overdue: 'متأخر', done: 'مكتمل' },
   action: {
     logService: 'تسجيل صيانة',
-    markDone: 'تم الإنجاز',
+    markDone: 'تأكيد الإنجاز',
     reopen: 'إعادة فتح',
     forReminder: '{{action}}: {{title}}',
   },
@@ -80,7 +80,7 @@ export const reminders = {
     delete: 'حذف التذكير',
   },
   complete: {
-    title: 'تسجيل الإنجاز',
+    title: 'تأكيد الإنجاز',
     nextDue: 'الموعد التالي: {{due}}',
     noRepeat: 'هذا التذكير لا يتكرر، وسينتقل إلى المكتملة.',
     beforeLast: 'آخر إنجاز أحدث من ذلك: {{date}}، {{odometer}}',

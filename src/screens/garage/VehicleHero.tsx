@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
@@ -9,10 +9,11 @@ import type { Vehicle } from '../../domain/records';
 import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useFormat } from '../../hooks/useFormat';
 import { useVehiclePhotoUri } from '../../hooks/usePhotos';
-import { spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 
 export function VehicleHero({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { isolateUserText } = useFormat();
   const photoUri = useVehiclePhotoUri(vehicle.id);
   const isReadOnly = useIsVehicleReadOnly(vehicle.id);
@@ -38,15 +39,19 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }) {
       <View style={styles.badges}>
         {vehicle.plate ? <PlateBadge plate={vehicle.plate} color="onHero" /> : null}
         {vehicle.archivedAt !== undefined && (
-          <Badge icon="box-archive" label={t('garage.archived')} />
+          <Badge icon="box-archive" label={t('garage.archived')} style={styles.stateBadge} />
         )}
-        {isReadOnly && <Badge icon="lock" tone="accent" label={t('garage.readOnly')} />}
+        {isReadOnly && (
+          <Badge icon="lock" tone="accent" label={t('garage.readOnly')} style={styles.stateBadge} />
+        )}
       </View>
     </HeroCard>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   hero: { flexGrow: 1, minHeight: 124, justifyContent: 'space-between', gap: spacing.md },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-});
+  // A tint has too little contrast on a gradient or a photo.
+  stateBadge: { backgroundColor: colors.scrim },
+}));

@@ -19,7 +19,7 @@ const TWO_COLUMN_MAX_FONT_SCALE = 1.3;
 export function OverviewCards({ history }: { history: VehicleHistory }) {
   const { isTablet } = useLayout();
   const { fontScale } = useWindowDimensions();
-  const isPro = useIsPro();
+  const hasChart = useIsPro() && isTablet;
   const assessment = useReminderAssessment(history);
   const { vehicle } = history;
   const alerts = assessment.open.filter(({ nearest }) => nearest.status !== 'upcoming');
@@ -37,7 +37,7 @@ export function OverviewCards({ history }: { history: VehicleHistory }) {
     <>
       <CostSummary history={history} />
       <RecentEntries history={history} />
-      {isTablet && isPro && <ConsumptionCard history={history} />}
+      {hasChart && <ConsumptionCard history={history} />}
     </>
   );
   const comingUp = <ComingUp vehicle={vehicle} open={assessment.open} />;
@@ -53,15 +53,17 @@ export function OverviewCards({ history }: { history: VehicleHistory }) {
       </>
     );
   }
+  // The links go into the shorter column.
   return (
     <View style={styles.columns}>
       <View style={styles.column}>
         {condition}
         {comingUp}
+        {hasChart && links}
       </View>
       <View style={styles.column}>
         {activity}
-        {links}
+        {!hasChart && links}
       </View>
     </View>
   );

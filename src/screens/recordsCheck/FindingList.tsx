@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -25,8 +26,12 @@ export function FindingList({ history }: { history: VehicleHistory }) {
   const contentStyle = useListContentStyle();
   const tryWrite = useTryWrite();
   const { dismissedIds, saveDismissedIds } = useDismissedFindings(history.vehicle.id);
-  // The check runs after the first frame, which the skeleton fills.
-  const findings = useVisibleRows(dismissedIds ? checkRecords(history) : NO_FINDINGS, getRecordId);
+  // The check reads every record, so it runs after the frame that answers a tap.
+  const checkedHistory = useDeferredValue(history);
+  const findings = useVisibleRows(
+    dismissedIds ? checkRecords(checkedHistory) : NO_FINDINGS,
+    getRecordId,
+  );
 
   if (!dismissedIds) {
     return (
