@@ -1,31 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSaveChanges } from './useRecords';
+import { useTryWrite } from './useTryWrite';
 import { useToast } from '../components/overlay/useToast';
 import type { RecordChange } from '../domain/records';
 import { playHaptic } from '../utils/haptics';
-import { useSaveChanges } from './useRecords';
 
 interface UndoableSave {
   changes: readonly RecordChange[];
   undoChanges: readonly RecordChange[];
   /** Shown beside Undo. */
   message: string;
-}
-
-/** The returned function runs a write to the device, and shows a toast if it throws. */
-export function useTryWrite(): (write: () => void) => boolean {
-  const { t } = useTranslation();
-  const showToast = useToast();
-  return (write) => {
-    try {
-      write();
-      return true;
-    } catch {
-      playHaptic('error');
-      showToast({ message: t('common.saveFailed') });
-      return false;
-    }
-  };
 }
 
 /** The returned function shows a toast whose Undo saves `undoChanges`. */

@@ -7,7 +7,7 @@ import { getDistanceStatus, STATUS_SEVERITY } from './status';
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 const MAX_SCHEDULED_COUNT = 60;
 const NOTIFICATION_HOUR = 9;
-export const ADVANCE_NOTICE_DAYS = 7;
+const ADVANCE_NOTICE_DAYS = 7;
 
 interface ReminderEvent {
   /** Derived from the reminder id, so that it is the same on every run. */

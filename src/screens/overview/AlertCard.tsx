@@ -1,32 +1,24 @@
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import type { DistanceUnit } from '../../domain/records';
 import type { OpenReminder } from '../../domain/reminders/assessment';
-import { getReminderIcon, STATUS_TONES } from '../reminders/reminderAppearance';
+import { ReminderStatusRow } from '../reminders/ReminderStatusRow';
 import { useReminderActions } from '../reminders/useReminderActions';
-import { useReminderText } from '../reminders/useReminderText';
 
 interface AlertCardProps {
   openReminder: OpenReminder;
   unit: DistanceUnit;
 }
 
-export function AlertCard({ openReminder: { reminder, nearest }, unit }: AlertCardProps) {
-  const { describeUrgencyWithDate } = useReminderText(unit);
-  const { openReminder, primaryAction } = useReminderActions(reminder);
-  const tone = STATUS_TONES[nearest.status];
-
+export function AlertCard({ openReminder, unit }: AlertCardProps) {
+  const { openForm, primaryAction } = useReminderActions(openReminder.reminder);
   return (
     <Card isPadded={false}>
-      <ListRow
-        icon={getReminderIcon(reminder)}
-        tone={tone}
-        title={reminder.title}
-        subtitle={describeUrgencyWithDate(nearest)}
-        subtitleColor={tone}
+      <ReminderStatusRow
+        openReminder={openReminder}
+        unit={unit}
         trailing={primaryAction && <Button variant="link" {...primaryAction} />}
-        onPress={openReminder}
+        onPress={openForm}
       />
     </Card>
   );

@@ -1,10 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { VehicleHistory } from '../../domain/records';
-import { useIsPro } from '../../hooks/useEntitlement';
-import { useReminderAssessment } from '../../hooks/useReminderAssessment';
-import { spacing, useLayout } from '../../theme';
-import { ConsumptionCard } from '../analytics/ConsumptionCard';
 import { AlertCard } from './AlertCard';
 import { ComingUp } from './ComingUp';
 import { CostSummary } from './CostSummary';
@@ -12,6 +7,11 @@ import { HealthCard } from './HealthCard';
 import { OdometerCard } from './OdometerCard';
 import { RecentEntries } from './RecentEntries';
 import { RecordLinks } from './RecordLinks';
+import type { VehicleHistory } from '../../domain/records';
+import { useIsPro } from '../../hooks/useEntitlement';
+import { useReminderAssessment } from '../../hooks/useReminderAssessment';
+import { spacing, useLayout } from '../../theme';
+import { ConsumptionCard } from '../analytics/ConsumptionCard';
 
 /** Larger text needs the full width of a tablet. */
 const TWO_COLUMN_MAX_FONT_SCALE = 1.3;

@@ -1,6 +1,9 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { NextDuePreview } from './NextDuePreview';
+import { ReminderLoader } from './ReminderLoader';
+import { ReminderSummary } from './ReminderSummary';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useZodForm } from '../../components/form/useZodForm';
 import { ReadOnlyNotice } from '../../components/pro/ReadOnlyNotice';
@@ -15,15 +18,12 @@ import { completionSchema } from '../../domain/reminders/reminderForm';
 import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useFormat } from '../../hooks/useFormat';
 import { useSaveChanges } from '../../hooks/useRecords';
+import { useUndoOffer } from '../../hooks/useSaveWithUndo';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
-import { useUndoOffer } from '../../hooks/useSaveWithUndo';
 import type { RootScreenProps } from '../../navigation/routes';
 import { OdometerFields } from '../odometer/OdometerFields';
 import { useOdometerGuard } from '../odometer/useOdometerGuard';
-import { NextDuePreview } from './NextDuePreview';
-import { ReminderLoader } from './ReminderLoader';
-import { ReminderSummary } from './ReminderSummary';
 
 export function CompleteReminderScreen({ route: { params } }: RootScreenProps<'CompleteReminder'>) {
   return (

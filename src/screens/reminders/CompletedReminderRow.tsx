@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { STATUS_TONES } from './reminderAppearance';
+import { useReminderActions } from './useReminderActions';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { SwipeableRow } from '../../components/SwipeableRow';
@@ -9,8 +11,6 @@ import { undoCompletion } from '../../domain/reminders/completion';
 import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useFormat } from '../../hooks/useFormat';
 import { useSaveWithUndo } from '../../hooks/useSaveWithUndo';
-import { STATUS_TONES } from './reminderAppearance';
-import { useReminderActions } from './useReminderActions';
 
 interface CompletedReminderRowProps {
   reminder: Reminder;
@@ -22,11 +22,11 @@ export function CompletedReminderRow({ reminder, onDelete }: CompletedReminderRo
   const { formatShortDate } = useFormat();
   const saveWithUndo = useSaveWithUndo();
   const isReadOnly = useIsVehicleReadOnly(reminder.vehicleId);
-  const { openReminder } = useReminderActions(reminder);
+  const { openForm } = useReminderActions(reminder);
   const { title, lastCompletedDate } = reminder;
   const reopenLabel = t('reminders.action.reopen');
 
-  const reopenReminder = () =>
+  const reopenForm = () =>
     saveWithUndo({
       changes: [{ table: 'reminders', record: undoCompletion(reminder) }],
       undoChanges: [{ table: 'reminders', record: reminder }],
@@ -51,11 +51,11 @@ export function CompletedReminderRow({ reminder, onDelete }: CompletedReminderRo
               variant="link"
               label={reopenLabel}
               accessibilityLabel={t('reminders.action.forReminder', { action: reopenLabel, title })}
-              onPress={reopenReminder}
+              onPress={reopenForm}
             />
           )
         }
-        onPress={openReminder}
+        onPress={openForm}
       />
     </SwipeableRow>
   );

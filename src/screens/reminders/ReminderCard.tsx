@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getReminderIcon, STATUS_TONES } from './reminderAppearance';
+import { useReminderActions } from './useReminderActions';
+import { useReminderText } from './useReminderText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -12,9 +15,6 @@ import { Text } from '../../components/Text';
 import type { DistanceUnit } from '../../domain/records';
 import type { OpenReminder } from '../../domain/reminders/assessment';
 import { sizes, spacing } from '../../theme';
-import { getReminderIcon, STATUS_TONES } from './reminderAppearance';
-import { useReminderActions } from './useReminderActions';
-import { useReminderText } from './useReminderText';
 
 interface ReminderCardProps {
   openReminder: OpenReminder;
@@ -44,7 +44,7 @@ export function ReminderCard({ openReminder, unit, onDelete }: ReminderCardProps
               <SyncMarkLabel recordId={reminder.id} />
             </>
           }
-          onPress={actions.openReminder}
+          onPress={actions.openForm}
         />
         <View style={styles.body}>
           <ProgressBar

@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { ReminderLoader } from './ReminderLoader';
+import { ReminderSummary } from './ReminderSummary';
+import { ScheduleFields } from './ScheduleFields';
+import { useReminderEditor } from './useReminderEditor';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen, type FormDeletion } from '../../components/form/FormScreen';
 import { SwitchField } from '../../components/form/SwitchField';
@@ -12,10 +16,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useUndoableDelete } from '../../hooks/usePendingDeletions';
 import type { RootScreenProps } from '../../navigation/routes';
-import { ReminderLoader } from './ReminderLoader';
-import { ReminderSummary } from './ReminderSummary';
-import { ScheduleFields } from './ScheduleFields';
-import { useReminderEditor } from './useReminderEditor';
 
 export function ReminderFormScreen({ route: { params } }: RootScreenProps<'ReminderForm'>) {
   return (

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ReminderStatusRow } from './ReminderStatusRow';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import type { VehicleHistory } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useReminderAssessment } from '../../hooks/useReminderAssessment';
 import { spacing } from '../../theme';
-import { getReminderIcon, STATUS_TONES } from './reminderAppearance';
-import { useReminderText } from './useReminderText';
 
 interface ReminderSummaryProps {
   history: VehicleHistory;
@@ -22,23 +20,14 @@ interface ReminderSummaryProps {
 export function ReminderSummary({ history, reminderId, hasActions = false }: ReminderSummaryProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { describeUrgencyWithDate } = useReminderText(history.vehicle.unit);
   const { open } = useReminderAssessment(history);
   const openReminder = open.find(({ reminder }) => reminder.id === reminderId);
   if (!openReminder) return null;
 
-  const { reminder, nearest } = openReminder;
-  const tone = STATUS_TONES[nearest.status];
-  const params = { vehicleId: reminder.vehicleId, reminderId };
+  const params = { vehicleId: history.vehicle.id, reminderId };
   return (
     <Card isPadded={false}>
-      <ListRow
-        icon={getReminderIcon(reminder)}
-        tone={tone}
-        title={reminder.title}
-        subtitle={describeUrgencyWithDate(nearest)}
-        subtitleColor={tone}
-      />
+      <ReminderStatusRow openReminder={openReminder} unit={history.vehicle.unit} />
       {hasActions && (
         <View style={styles.actions}>
           <Button

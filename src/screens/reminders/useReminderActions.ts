@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 
 interface ReminderActions {
-  openReminder: () => void;
+  openForm: () => void;
   /** Log service for workshop jobs, otherwise Mark done. Absent for a read-only vehicle. */
   primaryAction: (ButtonAction & { accessibilityLabel: string }) | undefined;
 }
@@ -21,7 +21,7 @@ export function useReminderActions(reminder: Reminder): ReminderActions {
   const label = t(isService ? 'reminders.action.logService' : 'reminders.action.markDone');
 
   return {
-    openReminder: () => navigation.navigate('ReminderForm', { vehicleId, recordId: reminderId }),
+    openForm: () => navigation.navigate('ReminderForm', { vehicleId, recordId: reminderId }),
     primaryAction: isReadOnly
       ? undefined
       : {
