@@ -92,7 +92,7 @@ func TestGoogleLoginRevokesCredentialsOfUnconfirmedRegistration(t *testing.T) {
 
 	requireSignedOut(registrant)
 	requireInvalidCredentials(login(server.Client, gmailAddress, testserver.Password))
-	requireInvalidToken(confirmReset(server.Client, resetLink, newPassword))
+	requireInvalidToken(confirmReset(server.Client, resetLink))
 }
 
 func TestGoogleLoginRequiresPasswordWithoutProofOfMailbox(t *testing.T) {
@@ -137,7 +137,7 @@ func TestResetUnlinksGoogleIdentityOfUnconfirmedAccount(t *testing.T) {
 	decodeSession(loginWithGoogle(server.Client, ownerEmail, nil))
 	server.inbox.Receive()
 
-	require.Equal(t, http.StatusNoContent, confirmReset(server.Client, server.requestResetLink(ownerEmail), newPassword).Status)
+	require.Equal(t, http.StatusNoContent, confirmReset(server.Client, server.requestResetLink(ownerEmail)).Status)
 
 	requirePasswordRequired(loginWithGoogle(server.Client, ownerEmail, nil))
 }

@@ -83,8 +83,9 @@ func requestReset(client testserver.Client, email string) testserver.Response {
 	return client.Post("/auth/reset", apitypes.PasswordResetRequest{Email: email})
 }
 
-func confirmReset(client testserver.Client, link *url.URL, password string) testserver.Response {
-	return client.Post("/auth/reset/confirm", apitypes.PasswordResetConfirmation{Token: link.Query().Get("token"), Password: password})
+// confirmReset sets newPassword with the token of link.
+func confirmReset(client testserver.Client, link *url.URL) testserver.Response {
+	return client.Post("/auth/reset/confirm", apitypes.PasswordResetConfirmation{Token: link.Query().Get("token"), Password: newPassword})
 }
 
 func getAccount(client testserver.Client) apitypes.User {

@@ -74,7 +74,7 @@ func TestResetClearsThePasswordLimit(t *testing.T) {
 	server, _, link := startReset(t)
 	failLogins(server.Client, ownerEmail, 10)
 
-	confirmReset(server.Client, link, newPassword)
+	confirmReset(server.Client, link)
 
 	assert.Equal(t, http.StatusOK, login(server.Client, ownerEmail, newPassword).Status)
 }

@@ -69,7 +69,8 @@ func (s *Service) insertMailRequest(ctx context.Context, db database.Querier, em
 }
 
 // DeliverPendingMail sends every mail that is due. A request is deleted only after its mail is
-// sent, so an SMTP outage or a crash leads to a retry.
+// sent, so an SMTP outage or a crash leads to a retry. A temporary failure ends the run, which keeps
+// a relay that hangs from occupying the workers of the other jobs.
 func (s *Service) DeliverPendingMail(ctx context.Context) error {
 	for {
 		request, err := s.claimMailRequest(ctx)
@@ -81,10 +82,10 @@ func (s *Service) DeliverPendingMail(ctx context.Context) error {
 		}
 		if err := s.sendMail(ctx, request); err != nil {
 			isFinal := errors.Is(err, mail.ErrRecipientRejected) || s.deps.Now().Sub(request.requestedAt) > maxMailRequestAge
-			s.deps.Logger.WarnContext(ctx, "mail not sent", "purpose", request.purpose, "is_final", isFinal, "error", err)
 			if !isFinal {
-				continue
+				return fmt.Errorf("send %s mail: %w", request.purpose, err)
 			}
+			s.deps.Logger.WarnContext(ctx, "mail dropped", "purpose", request.purpose, "error", err)
 		}
 		_, err = s.deps.Pool.Exec(ctx, "DELETE FROM mail_requests WHERE user_id = $1 AND id = $2", request.userID, request.id)
 		if err != nil {

@@ -43,7 +43,7 @@ func TestOpeningResetPageKeepsToken(t *testing.T) {
 
 	requirePage(t, server.Get(link.RequestURI()), http.StatusOK, "Choose a new password")
 
-	assert.Equal(t, http.StatusNoContent, confirmReset(server.Client, link, newPassword).Status)
+	assert.Equal(t, http.StatusNoContent, confirmReset(server.Client, link).Status)
 }
 
 func TestResetPageSendsNoReferrerAndForbidsFraming(t *testing.T) {
@@ -66,7 +66,7 @@ func TestResetPageShowsFieldErrorAndKeepsToken(t *testing.T) {
 		requirePage(t, server.submitForm(link.RequestURI(), form), http.StatusBadRequest, expectedText)
 	}
 
-	assert.Equal(t, http.StatusNoContent, confirmReset(server.Client, link, newPassword).Status)
+	assert.Equal(t, http.StatusNoContent, confirmReset(server.Client, link).Status)
 }
 
 func TestResetRevokesSessionsAndOtherLinks(t *testing.T) {
@@ -74,10 +74,10 @@ func TestResetRevokesSessionsAndOtherLinks(t *testing.T) {
 	server, owner, firstLink := startReset(t)
 	secondLink := server.requestResetLink(ownerEmail)
 
-	confirmReset(server.Client, firstLink, newPassword)
+	confirmReset(server.Client, firstLink)
 
 	requireSignedOut(owner)
-	requireInvalidToken(confirmReset(server.Client, secondLink, newPassword))
+	requireInvalidToken(confirmReset(server.Client, secondLink))
 }
 
 func TestResetTokenTakesEffectOnceUnderConcurrentUse(t *testing.T) {
@@ -87,7 +87,7 @@ func TestResetTokenTakesEffectOnceUnderConcurrentUse(t *testing.T) {
 
 	var group sync.WaitGroup
 	for index := range statuses {
-		group.Go(func() { statuses[index] = confirmReset(server.Client, link, newPassword).Status })
+		group.Go(func() { statuses[index] = confirmReset(server.Client, link).Status })
 	}
 	group.Wait()
 
@@ -101,7 +101,7 @@ func TestResetTokenExpiresAfterOneHour(t *testing.T) {
 	server.Clock.Advance(time.Hour)
 
 	requirePage(t, server.Get(link.RequestURI()), http.StatusBadRequest, "This link no longer works")
-	requireInvalidToken(confirmReset(server.Client, link, newPassword))
+	requireInvalidToken(confirmReset(server.Client, link))
 }
 
 func TestMailTokenIsStoredAsHash(t *testing.T) {
@@ -120,7 +120,7 @@ func TestConfirmationTokenServesNoOtherPurpose(t *testing.T) {
 	server := newMailServer(t)
 	_, link := server.registerOwner(ownerEmail)
 
-	requireInvalidToken(confirmReset(server.Client, link, newPassword))
+	requireInvalidToken(confirmReset(server.Client, link))
 	requirePage(t, server.submitForm("/account/deletion?"+link.RawQuery, nil), http.StatusBadRequest, "no longer works")
 }
 

@@ -75,7 +75,7 @@ var englishCatalog = catalog{
 	},
 }
 
-const arabicBillingWarning = "حذف الحساب لا يلغي اشتراك Pro. يستمر App Store أو Google Play في خصم الرسوم حتى تلغيه من هناك."
+const arabicBillingWarning = "حذف الحساب لا يلغي اشتراك سجلّ برو. يستمر App\u00a0Store أو Google\u00a0Play في خصم الرسوم حتى تلغيه من هناك."
 
 var arabicCatalog = catalog{
 	Direction:           "rtl",

@@ -51,6 +51,21 @@ type Page struct {
 	FieldError FieldError
 }
 
+// icon is a stroked path in a 24 by 24 box, and the CSS variable of its colour.
+type icon struct{ Tone, Path string }
+
+var (
+	successIcon = &icon{"success", "M5 12.5l4.5 4.5L19 7.5"}
+	mailIcon    = &icon{"accent", "M4 6h16v12H4zM4 7l8 6 8-6"}
+	alertIcon   = &icon{"danger", "M12 5v9M12 19v.01"}
+
+	iconsByName = map[Name]*icon{
+		ResetDone: successIcon, ConfirmationDone: successIcon, DeletionDone: successIcon,
+		DeletionRequested: mailIcon,
+		LinkInvalid:       alertIcon, RateLimited: alertIcon, ServerError: alertIcon,
+	}
+)
+
 //go:embed page.html.tmpl
 var templateSource string
 
@@ -74,6 +89,7 @@ func Render(page Page, locale apitypes.Locale, token string) ([]byte, error) {
 	var html bytes.Buffer
 	err := pageTemplate.Execute(&html, map[string]any{
 		"Page":             page,
+		"Icon":             iconsByName[page.Name],
 		"Locale":           locale,
 		"Catalog":          catalog,
 		"Texts":            catalog.Pages[page.Name],

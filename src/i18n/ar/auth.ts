@@ -1,5 +1,4 @@
 export const auth = {
-  appName: 'سجلّ',
   tagline: 'كل صيانة وتعبئة وتكلفة في مكان واحد',
   email: 'البريد الإلكتروني',
   password: 'كلمة المرور',

@@ -1,6 +1,6 @@
 export const settings = {
   title: 'الإعدادات',
-  proBadge: 'Pro',
+  proBadge: 'برو',
   sections: {
     display: 'العرض',
     privacy: 'الخصوصية والتنبيهات',
@@ -64,9 +64,8 @@ export const settings = {
   biometricLock: 'القفل بالبصمة',
   notifications: 'الإشعارات',
   notificationsOn: 'مفعّلة',
-  notificationsOff: 'متوقفة',
   enableNotifications: 'تفعيل الإشعارات',
-  notificationsOffDescription: 'دونها تظهر التذكيرات داخل التطبيق فقط',
+  notificationsOffDescription: 'متوقفة · تظهر التذكيرات داخل التطبيق فقط',
   import: 'استيراد',
   exportCsv: 'تصدير CSV',
   terms: 'شروط الاستخدام',
@@ -86,7 +85,7 @@ export const settings = {
     message:
       'سيُحذف حسابك مع كل مركباته وسجلاته وصوره من خوادمنا ومن هذا الجهاز. لا يمكن التراجع عن ذلك.',
     billingWarning:
-      'حذف الحساب لا يلغي اشتراك Pro. يستمر App Store أو Google Play في خصم الرسوم حتى تلغيه من هناك.',
+      'حذف الحساب لا يلغي اشتراك سجلّ برو. يستمر App\u00a0Store أو Google\u00a0Play في خصم الرسوم حتى تلغيه من هناك.',
     manageSubscription: 'إدارة الاشتراك',
     confirm: 'الحذف نهائيًا',
     cancel: 'الاحتفاظ بحسابي',

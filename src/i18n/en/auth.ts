@@ -1,5 +1,4 @@
 export const auth = {
-  appName: 'Sijil',
   tagline: 'Every service, fill-up and cost in one place',
   email: 'Email',
   password: 'Password',
@@ -13,7 +12,7 @@ export const auth = {
   accountDeleted: 'Your account and all its records have been deleted.',
   create: {
     title: 'Create your account',
-    message: 'Your records stay safe, and in step on all your devices',
+    message: 'Keep your records safe on all your devices',
     passwordHint: 'At least {{minimum}} characters',
     agreement: 'By creating an account you agree to our',
   },

@@ -51,7 +51,7 @@ function SyncProgress() {
 
 function SyncFailure({ cause }: { cause: string }) {
   const { t } = useTranslation();
-  const isSyncing = useSync((state) => state.phase === 'syncing');
+  const isSyncing = useSync((state) => state.phase === 'syncing' && !state.isOffline);
   const requestSync = useSync((state) => state.requestSync);
   useAnnouncement(cause);
 

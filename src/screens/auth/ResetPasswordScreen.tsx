@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { Banner } from '../../components/Banner';
@@ -10,10 +10,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { TextField } from '../../components/form/TextField';
 import { useZodForm } from '../../components/form/useZodForm';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { useAuthentication } from '../../hooks/useAuthentication';
 import type { AuthScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
 import { AuthLayout } from './AuthLayout';
 import { EMAIL_INPUT } from './credentialInputs';
 import { createEmailSchema } from './credentialSchemas';
@@ -64,9 +66,15 @@ export function ResetPasswordScreen({ navigation, route }: AuthScreenProps<'Rese
           action={{ label: t('auth.reset.backToSignIn'), onPress: () => navigation.popToTop() }}
           secondaryAction={{ label: t('auth.reset.again'), onPress: () => setRecipient(undefined) }}
         >
-          <Banner icon="envelope" message={recipient} />
+          <Text variant="bodyStrong" isCentered isLeftToRight style={styles.recipient}>
+            {recipient}
+          </Text>
         </EmptyState>
       )}
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  recipient: { marginTop: -spacing.md, marginBottom: spacing.md },
+});

@@ -47,7 +47,11 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
         </ScreenHeader>
       }
     >
-      <BrandHeading titleVariant="display" title={t('auth.appName')} message={t('auth.tagline')} />
+      <BrandHeading
+        titleVariant="display"
+        title={t('navigation.appName')}
+        message={t('auth.tagline')}
+      />
       <SessionEndingNotice />
       <TextField
         {...EMAIL_INPUT}

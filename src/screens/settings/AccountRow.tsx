@@ -19,7 +19,14 @@ export function AccountRow() {
     <View accessible style={styles.row}>
       <IconCircle icon="user" />
       <View style={styles.description}>
-        <Text variant="bodyStrong" isLeftToRight numberOfLines={1} ellipsizeMode="middle">
+        <Text
+          variant="bodyStrong"
+          isLeftToRight
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+          ellipsizeMode="middle"
+        >
           {email}
         </Text>
         <Text variant="caption" color={summary.color}>

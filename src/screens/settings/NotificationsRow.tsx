@@ -15,7 +15,6 @@ export function NotificationsRow() {
         icon="bell-slash"
         label={t('settings.enableNotifications')}
         description={t('settings.notificationsOffDescription')}
-        value={t('settings.notificationsOff')}
         onPress={() => void enable()}
       />
     );

@@ -1,0 +1,102 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { launchSettings, signIn } from '../../../../test/accountFlows';
+import { buildVehicle } from '../../../../test/builders';
+import { pressButton, pressControl, relaunchApp } from '../../../../test/renderApp';
+import { getTokenStatus } from '../../../../test/support/accountActions';
+import type { TestDevice } from '../../../../test/support/testDevice';
+
+const records = { vehicles: [buildVehicle()] };
+
+const findSignInButton = () => screen.findByRole('button', { name: 'Sign in' });
+
+async function waitUntilUserDataIsRemoved({ files, secureStorage }: TestDevice) {
+  await waitFor(() =>
+    expect([...files.contents.keys(), ...secureStorage.items.keys()]).toEqual([]),
+  );
+}
+
+async function launchWithUnsyncedChange() {
+  const { device } = await launchSettings();
+  act(() => device.network.setOnline(false));
+  await pressButton('Theme, System');
+  await pressControl('radio', 'Dark');
+  return device;
+}
+
+describe('sign out', () => {
+  it('removes the files and the token from the device', async () => {
+    const { device } = await launchSettings({ records });
+
+    await pressButton('Sign out');
+
+    await findSignInButton();
+    await waitUntilUserDataIsRemoved(device);
+  });
+
+  it('revokes the token on the server', async () => {
+    const { account } = await launchSettings();
+
+    await pressButton('Sign out');
+
+    await waitFor(async () => expect(await getTokenStatus(account)).toBe(401));
+  });
+
+  it('keeps an unsynced change when the user declines', async () => {
+    await launchWithUnsyncedChange();
+
+    await pressButton('Sign out');
+    await pressButton('Stay signed in');
+
+    expect(screen.getByText('1 change waiting to sync')).toBeVisible();
+  });
+
+  it('works offline once the user accepts losing an unsynced change', async () => {
+    const device = await launchWithUnsyncedChange();
+
+    await pressButton('Sign out');
+    await pressButton('Sign out anyway');
+
+    await waitUntilUserDataIsRemoved(device);
+    await relaunchApp(device);
+    expect(await findSignInButton()).toBeVisible();
+  });
+});
+
+describe('delete account', () => {
+  async function deleteAccount() {
+    await pressButton('Delete account');
+    await pressButton('Delete permanently');
+  }
+
+  it('removes the account from the server and the device', async () => {
+    const { account, device } = await launchSettings({ records });
+
+    await deleteAccount();
+
+    await screen.findByText('Your account and all its records have been deleted.');
+    await waitUntilUserDataIsRemoved(device);
+    await signIn(account.email);
+    expect(await screen.findByText('Wrong password')).toBeVisible();
+  });
+
+  it('warns a subscriber that billing continues, and links to the store', async () => {
+    const { device } = await launchSettings({ tier: 'pro' });
+
+    await pressButton('Delete account');
+    expect(screen.getByText(/keeps billing you/)).toBeOnTheScreen();
+    await pressButton('Manage subscription');
+
+    expect(device.links.openedUrls).toEqual(['https://apps.apple.com/account/subscriptions']);
+  });
+
+  it('keeps the account and shows the error offline', async () => {
+    const { account, device } = await launchSettings();
+    act(() => device.network.setOnline(false));
+
+    await deleteAccount();
+
+    expect(await screen.findByText('No connection – try again')).toBeOnTheScreen();
+    expect(await getTokenStatus(account)).toBe(200);
+  });
+});
