@@ -1,4 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { App } from '../src/App';
 import { writeStoredSession } from '../src/services/session/storedSession';
@@ -12,13 +13,19 @@ import { createTestDevice, type TestDevice } from './support/testDevice';
 /** Launches the app on `device`. A reload for a new layout direction restarts it, as on a phone. */
 export function launchApp(device: TestDevice = createTestDevice()): TestDevice {
   let launchCount = 0;
+  // The outer view outlives a reload, so that a query in progress keeps its root.
+  const createRoot = () => (
+    <View>
+      <App key={launchCount} services={{ ...device }} />
+    </View>
+  );
   device.layoutDirection.reloadWithDirection = (isRightToLeft) => {
     device.layoutDirection = { ...device.layoutDirection, isRightToLeft };
     launchCount += 1;
-    screen.rerender(<App key={launchCount} services={{ ...device }} />);
+    screen.rerender(createRoot());
     return Promise.resolve();
   };
-  render(<App key={launchCount} services={{ ...device }} />);
+  render(createRoot());
   return device;
 }
 

@@ -32,7 +32,9 @@ export function createTestDevice() {
       reloadWithDirection: (_isRightToLeft: boolean) => Promise.resolve(),
     },
     httpAdapter,
-    openWebSocket: (url: string) => new NodeWebSocket(url) as NodeWebSocket & WebSocket,
+    // Unlike a phone's WebSocket, this one throws an error event that has no listener.
+    openWebSocket: (url: string) =>
+      new NodeWebSocket(url).on('error', () => undefined) as NodeWebSocket & WebSocket,
     keyValueStorage: createFakeKeyValueStorage(),
     secureStorage: createFakeKeyValueStorage(),
     DirectionProvider: NativeDirectionProvider,
