@@ -1,7 +1,10 @@
-import type { Operation } from '../domain/operations';
-import type { TableName } from '../domain/records';
+import type { AxiosRequestConfig } from 'axios';
+
+import { ApiError } from './apiError';
 import type { ApiClient } from './client';
 import type { components } from './schema.gen';
+import type { Operation } from '../domain/operations';
+import type { TableName } from '../domain/records';
 
 type Schemas = components['schemas'];
 
@@ -11,12 +14,24 @@ export type PullPage = Schemas['PullResponse'];
 
 export const MAX_PUSH_OPERATIONS = 1000;
 
+/** A captive portal or a proxy can answer 200 with a page of its own, which counts as no response. */
+async function requestWithField<Body>(
+  api: ApiClient,
+  field: keyof Body & string,
+  config: AxiosRequestConfig,
+) {
+  const body = await api.request<Body | null>(config);
+  if (body?.[field] === undefined)
+    throw new ApiError('NETWORK', `response of ${config.url} lacks ${field}`);
+  return body;
+}
+
 export async function pushOperations(
   api: ApiClient,
   operations: readonly Operation[],
   signal?: AbortSignal,
 ): Promise<OperationResult[]> {
-  const { results } = await api.request<Schemas['PushResponse']>({
+  const { results } = await requestWithField<Schemas['PushResponse']>(api, 'results', {
     method: 'POST',
     url: '/sync/push',
     data: { operations },
@@ -26,7 +41,7 @@ export async function pushOperations(
 }
 
 export function fetchSyncStatus(api: ApiClient, signal?: AbortSignal): Promise<SyncStatus> {
-  return api.request({ url: '/sync/status', signal });
+  return requestWithField<SyncStatus>(api, 'cursors', { url: '/sync/status', signal });
 }
 
 export function pullPage(
@@ -34,7 +49,7 @@ export function pullPage(
   params: { table: TableName; since: string | undefined },
   signal?: AbortSignal,
 ): Promise<PullPage> {
-  return api.request({ url: '/sync', params, signal });
+  return requestWithField<PullPage>(api, 'records', { url: '/sync', params, signal });
 }
 
 export function getLiveUrl(apiUrl: string): string {

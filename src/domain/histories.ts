@@ -1,6 +1,6 @@
 import { memoizeByReference } from './memoize';
-import { getGroup, type RecordTables, ROOT_GROUP } from './recordTable';
 import type { ChildTable, Vehicle, VehicleHistory, VehicleRecords } from './records';
+import { getGroup, type RecordTables, ROOT_GROUP } from './recordTable';
 
 const sortByCreation = memoizeByReference((vehicles: readonly Vehicle[]) =>
   [...vehicles].sort((first, second) =>

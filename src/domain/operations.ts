@@ -1,3 +1,4 @@
+import type { RejectionCode, TableName } from './records';
 import {
   applyRecords,
   findStoredVersions,
@@ -7,7 +8,6 @@ import {
   type SyncRecord,
   TABLE_NAMES,
 } from './recordTable';
-import type { RejectionCode, TableName } from './records';
 
 /** One queued write or deletion. */
 export interface Operation {

@@ -5,8 +5,8 @@ import {
   isVehicleDeletion,
   type Operation,
 } from './operations';
-import { isTombstone, type RecordTables } from './recordTable';
 import type { RejectionCode } from './records';
+import { isTombstone, type RecordTables } from './recordTable';
 
 /** The server's answers by operation id: a rejection code, or `undefined` for an acknowledgement. */
 export type PushOutcomes = ReadonlyMap<string, RejectionCode | undefined>;

@@ -1,8 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { SyncState } from '../store/syncStore';
 import { useUserStores } from './useUserStores';
+import type { SyncState } from '../store/syncStore';
+
+export type { SyncState };
 
 export function useSync<Selected>(selector: (state: SyncState) => Selected): Selected {
   return useStore(useUserStores().sync, selector);

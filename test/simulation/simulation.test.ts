@@ -1,9 +1,9 @@
-import { isTombstone, type SyncRecord } from '../../src/domain/recordTable';
-import { openUserStorage } from '../../src/services/storage/userStorage';
-import { startTestServer, type TestServer } from '../support/testServer';
 import type { Account } from './account';
 import type { Device } from './device';
 import { Simulation } from './simulation';
+import { isTombstone, type SyncRecord } from '../../src/domain/recordTable';
+import { openUserStorage } from '../../src/services/storage/userStorage';
+import { startTestServer, type TestServer } from '../support/testServer';
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 10);
@@ -47,6 +47,7 @@ test.each(seeds)('three devices converge without a lost write, seed %i', async (
   try {
     await simulation.runSteps();
     for (const account of simulation.accounts) await expectConvergence(simulation, account);
+    expect(simulation.serverErrors).toEqual([]);
   } finally {
     simulation.stop();
   }

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { components } from '../../src/api/schema.gen';
-import { isRejected, type Operation } from '../../src/domain/operations';
 import { type Account, registerAccount } from './account';
 import { createNetworkError, Device, type RequestInterceptor } from './device';
 import { createRandom, type Random } from './random';
 import { pickChange } from './randomChanges';
 import { WriteLog } from './writeLog';
+import { ApiError } from '../../src/api/apiError';
+import type { components } from '../../src/api/schema.gen';
+import { isRejected, type Operation } from '../../src/domain/operations';
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 120;
@@ -22,6 +23,8 @@ const CLOCK_OFFSETS_MS = [0, 0, 4 * MINUTE_MS, -4 * MINUTE_MS, 3 * DAY_MS, -3 * 
  */
 export class Simulation {
   readonly devices: Device[];
+  /** No fault is injected into the server, so any 5xx response is a defect. */
+  readonly serverErrors: string[] = [];
   private readonly logs = new Map<Account, WriteLog>();
   private readonly random: Random;
   private lossProbability = LOSS_PROBABILITY;
@@ -83,13 +86,7 @@ export class Simulation {
     const { random } = this;
     return [
       [40, (device) => this.saveChanges(device)],
-      [
-        8,
-        () =>
-          this.devices
-            .filter((device) => device.isRunning)
-            .map((device) => this.saveChanges(device)),
-      ],
+      [5, () => this.saveSimultaneously()],
       [14, (device) => device.runSync()],
       [8, (device) => device.network.setOnline(random.nextBoolean(0.65))],
       [4, (device) => (device.clock.offsetMs = random.pickItem(CLOCK_OFFSETS_MS))],
@@ -108,7 +105,12 @@ export class Simulation {
       const operations = (config.data as { operations: Operation[] } | undefined)?.operations ?? [];
       if (random.nextBoolean(this.lossProbability)) throw createNetworkError();
       log.addPush(device, operations);
-      const body = await send();
+      const body = await send().catch((error: unknown) => {
+        if (error instanceof ApiError && (error.status ?? 0) >= 500) {
+          this.serverErrors.push(`${config.url}: ${error.code}`);
+        }
+        throw error;
+      });
       log.addPush(device, operations, (body as components['schemas']['PushResponse']).results);
       if (random.nextBoolean(this.lossProbability)) throw createNetworkError();
       return body;
@@ -175,6 +177,13 @@ export class Simulation {
           this.getLog(device.account).addSave(device, operation, visible.get(id));
       }
     });
+  }
+
+  /** Waits until no round runs, so that the devices' pushes reach the server together. */
+  private async saveSimultaneously() {
+    const listRunning = () => this.devices.filter((device) => device.isRunning);
+    await Promise.all(listRunning().map((device) => device.runSync()));
+    await Promise.all(listRunning().map(async (device) => this.saveChanges(device)));
   }
 
   private async resolveRejection(device: Device) {

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { RecordChange } from '../../src/domain/records';
 import { getUserDirectory } from '../../src/services/storage/userStorage';
 import { buildFuelEntry, buildVehicle, VEHICLE_ID } from '../builders';
-import { startTestServer, type TestServer } from '../support/testServer';
 import { registerAccount } from './account';
 import { createNetworkError, type Device } from './device';
 import { createDeviceLauncher, listOdometers, writeFuel } from './scenarioHelpers';
+import { startTestServer, type TestServer } from '../support/testServer';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -74,6 +74,31 @@ test('a lost push response leads to no duplicate', async () => {
 
   expect(listOdometers(phone)).toEqual([100]);
   expect(phone.syncState).toMatchObject({ failureSource: undefined, pendingCount: 0 });
+});
+
+test("a proxy's page with status 200 counts as a failed request", async () => {
+  const { phone } = await launchTwoDevices();
+  phone.interceptRequest = <Body>() => Promise.resolve('<html>Sign in to Wi-Fi</html>' as Body);
+  await phone.runSync();
+
+  phone.saveChanges(writeFuel(100));
+  await phone.runSync();
+
+  expect(phone.syncState).toMatchObject({ failureSource: 'server', pendingCount: 1 });
+});
+
+test.each([
+  ['a null character', 'a\u0000b'],
+  ['an unpaired surrogate', 'a\ud83d'],
+])('text with %s does not block the changes behind it', async (_description, notes) => {
+  const { phone, tablet } = await launchTwoDevices();
+  const record = buildFuelEntry({ odometer: 100, notes });
+
+  phone.saveChanges({ table: 'fuelEntries', record }, writeFuel(200));
+  await phone.runSync();
+  await tablet.runSync();
+
+  expect(listOdometers(tablet)).toContain(200);
 });
 
 test('a save during a round stays queued', async () => {

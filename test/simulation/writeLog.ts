@@ -1,8 +1,8 @@
+import type { StoredRecord } from './account';
+import type { Device } from './device';
 import type { OperationResult } from '../../src/api/sync';
 import { isRejected, type Operation } from '../../src/domain/operations';
 import { isTombstone, type SyncRecord } from '../../src/domain/recordTable';
-import type { StoredRecord } from './account';
-import type { Device } from './device';
 
 /** A change whose save returned, so the user believes that it is safe. */
 interface SavedWrite {
@@ -30,6 +30,7 @@ function hasSameContent(saved: SyncRecord, stored: SyncRecord): boolean {
 /** What the users of one account's devices saved, kept apart from the code under test. */
 export class WriteLog {
   private readonly writes: SavedWrite[] = [];
+  private readonly misordered: SyncRecord[] = [];
 
   addSave(device: Device, { id, record }: Operation, replaced: SyncRecord | undefined) {
     const flags = { wasApplied: false, wasDiscarded: false, wasSignedOut: false };
@@ -37,15 +38,22 @@ export class WriteLog {
   }
 
   addPush(device: Device, operations: readonly Operation[], results: OperationResult[] = []) {
-    operations.forEach(({ id, record }, index) => {
+    const resultsById = new Map(results.map((result) => [result.id, result]));
+    const pushed = operations.map(({ id, record }) => {
       // A relaunch can reuse the id of an operation that has left the queue.
       const write = this.listWrites(record.id)
         .filter((candidate) => candidate.device === device && candidate.operationId === id)
         .at(-1);
       if (!write) throw new Error(`operation ${id} of record ${record.id} was never saved`);
       write.record = record;
-      write.wasApplied ||= results[index]?.status === 'applied';
+      write.wasApplied ||= resultsById.get(id)?.status === 'applied';
+      return write;
     });
+
+    for (const write of pushed) {
+      const isOrphan = resultsById.get(write.operationId)?.code === 'VEHICLE_NOT_FOUND';
+      if (isOrphan && this.followsAppliedVehicle(write)) this.misordered.push(write.record);
+    }
   }
 
   addDiscard(device: Device, recordId: string) {
@@ -80,11 +88,25 @@ export class WriteLog {
     const unexplained = [...serverRecords.values()]
       .filter(({ table, record }) => table !== 'settings' && !this.isExplained(record, getStored))
       .map(({ record }) => ({ problem: 'unexplained server record', record }));
-    return [...lost, ...unexplained].map((violation) => JSON.stringify(violation));
+    const misordered = this.misordered.map((record) => ({
+      problem: 'sent before its vehicle',
+      record,
+    }));
+    return [...lost, ...unexplained, ...misordered].map((violation) => JSON.stringify(violation));
   }
 
   private listWrites(recordId: string) {
     return this.writes.filter(({ record }) => record.id === recordId);
+  }
+
+  private followsAppliedVehicle(write: SavedWrite) {
+    const { device, record } = write;
+    const vehicleId = 'vehicleId' in record ? record.vehicleId : undefined;
+    return this.writes
+      .slice(0, this.writes.indexOf(write))
+      .some(
+        (other) => other.device === device && other.record.id === vehicleId && other.wasApplied,
+      );
   }
 
   private isVehicleDeleted(recordId: string, getStored: (id: string) => SyncRecord | undefined) {

@@ -13,7 +13,7 @@ interface RejectionNoticeProps {
 /** Says why the server rejected the record, with Retry and Discard. Otherwise renders nothing. */
 export function RejectionNotice({ recordId, onDiscarded }: RejectionNoticeProps) {
   const { t } = useTranslation();
-  const { retry, discard } = useRejectionActions();
+  const { retry, discard, getUpgradeAction } = useRejectionActions();
   const change = useRecords(({ syncMarks, unsyncedChanges }) =>
     recordId && syncMarks.get(recordId)?.status === 'rejected'
       ? unsyncedChanges.find(({ record }) => record.id === recordId)
@@ -21,6 +21,7 @@ export function RejectionNotice({ recordId, onDiscarded }: RejectionNoticeProps)
   );
   if (!change?.rejectionCode) return null;
 
+  const upgradeAction = getUpgradeAction(change);
   const handleDiscard = async () => {
     if (await discard([change])) onDiscarded?.();
   };
@@ -31,6 +32,7 @@ export function RejectionNotice({ recordId, onDiscarded }: RejectionNoticeProps)
       title={t('sync.rejectionTitle')}
       message={t(`sync.rejections.${change.rejectionCode}`)}
       actions={[
+        ...(upgradeAction ? [upgradeAction] : []),
         { label: t('common.retry'), onPress: () => retry([change]) },
         { label: t('sync.discard'), onPress: () => void handleDiscard() },
       ]}

@@ -5,8 +5,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useSync } from '../../hooks/useSync';
-import type { SyncState } from '../../store/syncStore';
+import { type SyncState, useSync } from '../../hooks/useSync';
 import { Banner } from '../Banner';
 
 function describeProblem(

@@ -1,32 +1,32 @@
 import { useTranslation } from 'react-i18next';
 
+import { isRejectedForLackOfPro } from '../../domain/entitlement';
 import type { Operation } from '../../domain/operations';
+import { useIsPro, useRequirePro } from '../../hooks/useEntitlement';
 import { useRecords } from '../../hooks/useRecords';
+import { useTryWrite } from '../../hooks/useTryWrite';
+import type { ButtonAction } from '../Button';
 import { useConfirm } from '../overlay/useConfirm';
-import { useToast } from '../overlay/useToast';
 
 export interface RejectionActions {
   retry(changes: readonly Operation[]): void;
   /** Asks first, and resolves with whether the changes were discarded. */
   discard(changes: readonly Operation[]): Promise<boolean>;
+  /** Defined when Pro would let the change through. The upgrade itself retries it. */
+  getUpgradeAction(change: Operation): ButtonAction | undefined;
 }
 
 export function useRejectionActions(): RejectionActions {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const tryWrite = useTryWrite();
+  const isPro = useIsPro();
+  const requirePro = useRequirePro();
   const retryChanges = useRecords((state) => state.retryChanges);
   const discardChanges = useRecords((state) => state.discardChanges);
 
-  function updateQueue(action: (operationIds: string[]) => void, changes: readonly Operation[]) {
-    try {
-      action(changes.map((change) => change.id));
-      return true;
-    } catch {
-      showToast({ message: t('common.saveFailed') });
-      return false;
-    }
-  }
+  const updateQueue = (action: (operationIds: string[]) => void, changes: readonly Operation[]) =>
+    tryWrite(() => action(changes.map((change) => change.id)));
 
   return {
     retry: (changes) => updateQueue(retryChanges, changes),
@@ -39,6 +39,11 @@ export function useRejectionActions(): RejectionActions {
         isDestructive: true,
       });
       return isConfirmed && updateQueue(discardChanges, changes);
+    },
+    getUpgradeAction({ rejectionCode }) {
+      if (isPro || !isRejectedForLackOfPro(rejectionCode)) return undefined;
+      const reason = rejectionCode === 'PRO_REQUIRED' ? 'photos' : 'vehicleLimit';
+      return { label: t('sync.upgrade'), onPress: () => requirePro(reason) };
     },
   };
 }

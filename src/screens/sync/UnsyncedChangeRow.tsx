@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describeChange, getChangeKind } from './describeChange';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import type { RejectionActions } from '../../components/sync/useRejectionActions';
@@ -11,19 +12,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useVehicleHistory } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
-import { describeChange } from './describeChange';
-
-const FORM_ROUTES = {
-  settings: undefined,
-  vehicles: 'VehicleForm',
-  odometerReadings: 'OdometerForm',
-  serviceEntries: 'ServiceForm',
-  fuelEntries: 'FuelForm',
-  expenseEntries: 'ExpenseForm',
-  modifications: 'ModificationForm',
-  reminders: 'ReminderForm',
-  attachments: undefined,
-} as const;
 
 interface UnsyncedChangeRowProps {
   change: Operation;
@@ -36,10 +24,12 @@ export function UnsyncedChangeRow({ change, actions }: UnsyncedChangeRowProps) {
   const navigation = useAppNavigation();
   const { table, record, rejectionCode } = change;
   const vehicleId = 'vehicleId' in record ? record.vehicleId : record.id;
-  const history = useVehicleHistory(vehicleId);
-  const description = describeChange(change, history, t, format);
+  const vehicle = useVehicleHistory(vehicleId)?.vehicle;
+  const description = describeChange(change, vehicle, t, format);
+  const upgradeAction = actions.getUpgradeAction(change);
 
-  const route = history && !isTombstone(record) ? FORM_ROUTES[table] : undefined;
+  const route =
+    vehicle && !isTombstone(record) ? getChangeKind(table, vehicle, t).route : undefined;
 
   function openForm() {
     if (route === 'VehicleForm') navigation.navigate(route, { vehicleId });
@@ -55,9 +45,10 @@ export function UnsyncedChangeRow({ change, actions }: UnsyncedChangeRowProps) {
             {t(`sync.rejections.${rejectionCode}`)}
           </Text>
           <View style={styles.buttons}>
+            {upgradeAction && <Button variant="tinted" {...upgradeAction} />}
             <Button
-              variant="tinted"
-              icon="rotate-right"
+              variant={upgradeAction ? 'secondary' : 'tinted'}
+              size="small"
               label={t('common.retry')}
               accessibilityLabel={`${t('common.retry')}: ${description.title}`}
               onPress={() => actions.retry([change])}

@@ -1,28 +1,32 @@
 import type { TFunction } from 'i18next';
 
-import type { IconName } from '../../components/Icon';
-import { ENTRY_TABLES, type TableName, type VehicleHistory } from '../../domain/records';
 import { type Entry, getEntryCost, getEntryDate } from '../../domain/entries';
 import { toCents } from '../../domain/money';
 import type { Operation } from '../../domain/operations';
+import type { EntryTable, TableName, Vehicle } from '../../domain/records';
 import { isTombstone } from '../../domain/recordTable';
 import type { Formatters } from '../../i18n/formatters';
-import type { Tone } from '../../theme';
+import { getRecordKind } from '../entries/recordKinds';
 
-const APPEARANCES: Record<TableName, { icon: IconName; tone: Tone }> = {
-  settings: { icon: 'gear', tone: 'neutral' },
-  vehicles: { icon: 'car', tone: 'accent' },
-  odometerReadings: { icon: 'gauge-high', tone: 'neutral' },
-  serviceEntries: { icon: 'wrench', tone: 'service' },
-  fuelEntries: { icon: 'gas-pump', tone: 'fuel' },
-  expenseEntries: { icon: 'receipt', tone: 'expense' },
-  modifications: { icon: 'gears', tone: 'modification' },
-  reminders: { icon: 'bell', tone: 'success' },
-  attachments: { icon: 'image', tone: 'neutral' },
-};
+const OTHER_KINDS = {
+  settings: { icon: 'gear', tone: 'neutral', route: undefined },
+  vehicles: { icon: 'car', tone: 'accent', route: 'VehicleForm' },
+  odometerReadings: getRecordKind('odometerReadings'),
+  reminders: { icon: 'bell', tone: 'success', route: 'ReminderForm' },
+  attachments: { icon: 'image', tone: 'neutral', route: undefined },
+} as const;
+
+const isEntryTable = (table: TableName): table is EntryTable => !(table in OTHER_KINDS);
 
 function isEntry(change: Operation): change is Operation & Entry {
-  return ENTRY_TABLES.some((table) => table === change.table) && !isTombstone(change.record);
+  return isEntryTable(change.table) && !isTombstone(change.record);
+}
+
+/** The icon, tone, name and form of a table's records. */
+export function getChangeKind(table: TableName, vehicle: Vehicle | undefined, t: TFunction) {
+  if (!isEntryTable(table)) return { ...OTHER_KINDS[table], label: t(`sync.tables.${table}`) };
+  const kind = getRecordKind(table, vehicle);
+  return { ...kind, label: t(`entries.kinds.${kind.name}.name`) };
 }
 
 function getOwnName({ record }: Operation): string | undefined {
@@ -34,27 +38,27 @@ function getOwnName({ record }: Operation): string | undefined {
 /** Shows enough of a change to recognise it, and to enter it again if its vehicle is gone. */
 export function describeChange(
   change: Operation,
-  history: VehicleHistory | undefined,
+  vehicle: Vehicle | undefined,
   t: TFunction,
   format: Formatters,
 ) {
   const { table, record } = change;
-  const tableName = t(`sync.tables.${table}`);
-  const appearance = APPEARANCES[table];
-  if (isTombstone(record)) return { ...appearance, title: tableName, subtitle: t('sync.deleted') };
+  const { icon, tone, label } = getChangeKind(table, vehicle, t);
+  if (isTombstone(record)) return { icon, tone, title: label, subtitle: t('sync.deleted') };
 
   const ownName = getOwnName(change);
   const readingDate = 'date' in record ? record.date : undefined;
   const date = isEntry(change) ? getEntryDate(change) : readingDate;
   const details = [
-    ownName && tableName,
+    ownName && label,
     date && format.formatShortDate(date),
-    table !== 'vehicles' && history && format.isolateUserText(history.vehicle.nickname),
+    table !== 'vehicles' && vehicle && format.isolateUserText(vehicle.nickname),
   ];
   const readingValue = 'value' in record ? format.formatNumber(record.value) : undefined;
   return {
-    ...appearance,
-    title: ownName ? format.isolateUserText(ownName) : tableName,
+    icon,
+    tone,
+    title: ownName ? format.isolateUserText(ownName) : label,
     subtitle: details.filter(Boolean).join(' · '),
     value: isEntry(change) ? format.formatAmount(toCents(getEntryCost(change))) : readingValue,
   };

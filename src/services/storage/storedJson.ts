@@ -10,7 +10,7 @@ export function stringifyVersioned(content: object): string {
 /** Returns `undefined` when `text` is not a complete document from `stringifyVersioned`. */
 export function parseVersioned<Content>(text: string): Versioned<Content> | undefined {
   try {
-    const document: Versioned<Content> | null = JSON.parse(text);
+    const document = JSON.parse(text) as Versioned<Content> | null;
     return typeof document?.formatVersion === 'number' ? document : undefined;
   } catch {
     return undefined;

@@ -1,5 +1,5 @@
-import { formatLiveAuthentication } from '../../api/sync';
 import { calculateBackoffMs } from './backoff';
+import { formatLiveAuthentication } from '../../api/sync';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 

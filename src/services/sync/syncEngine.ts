@@ -1,3 +1,4 @@
+import type { LoadedReplica } from './loadReplica';
 import { hasErrorCode } from '../../api/apiError';
 import type { ApiClient } from '../../api/client';
 import { fetchSyncStatus, MAX_PUSH_OPERATIONS, pullPage, pushOperations } from '../../api/sync';
@@ -7,7 +8,6 @@ import { applyRecords, EMPTY_TABLE, type SyncRecord, TABLE_NAMES } from '../../d
 import type { Clock } from '../platform/platform';
 import type { TableSnapshot } from '../storage/tableFile';
 import type { SyncMetadata, UserStorage } from '../storage/userStorage';
-import type { LoadedReplica } from './loadReplica';
 
 export interface ServerEntitlement {
   entitlement: Entitlement;
@@ -64,7 +64,9 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       .queue.filter((operation) => !isRejected(operation) && !outcomes.has(operation.id));
     for (let start = 0; start < pending.length; start += MAX_PUSH_OPERATIONS) {
       const batch = pending.slice(start, start + MAX_PUSH_OPERATIONS);
-      for (const { id, code } of await pushOperations(api, batch, signal)) outcomes.set(id, code);
+      for (const { id, status, code } of await pushOperations(api, batch, signal)) {
+        outcomes.set(id, status === 'rejected' ? (code ?? 'VALIDATION_FAILED') : undefined);
+      }
     }
   }
 

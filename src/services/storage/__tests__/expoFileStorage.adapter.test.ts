@@ -1,7 +1,7 @@
 import { createExpoFileStorage } from '../expoFileStorage';
 
 const mockExistingUris = new Set<string>();
-const mockCall = jest.fn();
+const mockCall = jest.fn<unknown, unknown[]>();
 
 jest.mock('expo-file-system', () => {
   class Entry {
@@ -30,7 +30,7 @@ beforeEach(() => {
 });
 
 test('reads from the documents directory', async () => {
-  mockCall.mockResolvedValue('text');
+  mockCall.mockReturnValue(Promise.resolve('text'));
 
   expect(await files.readText('a.json')).toBe('text');
   expect(mockCall).toHaveBeenCalledWith('text', 'documents/a.json');
