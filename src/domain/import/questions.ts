@@ -1,7 +1,7 @@
 import type { DistanceUnit } from '../records';
 import { getDefaultUnits, type FuelUnit } from '../units';
 import { readDateCell, type DateOrder } from './cells/dateCell';
-import { findDecimalMark, splitNumberCell, type DecimalMark } from './cells/numberCell';
+import { findAffix, findDecimalMark, type DecimalMark } from './cells/numberCell';
 import { findDistanceUnit, findVolumeUnit, type SourceVolumeUnit } from './cells/unitNames';
 import type { CsvRow } from './csv/parseCsv';
 import type { SourceField, SourceFile, SourceRow } from './sourceFile';
@@ -49,11 +49,11 @@ const MONTH_FIRST_REGIONS = ['US', 'PH'];
 
 /** A unit typed beside the value comes before the unit of the column. */
 export function getStatedDistanceUnit(row: SourceRow): DistanceUnit | undefined {
-  return findDistanceUnit(splitNumberCell(row.cells.odometer ?? '')?.affix) ?? row.distanceUnit;
+  return findDistanceUnit(findAffix(row.cells.odometer)) ?? row.distanceUnit;
 }
 
 export function getStatedVolumeUnit(row: SourceRow): SourceVolumeUnit | undefined {
-  const cellUnit = findVolumeUnit(splitNumberCell(row.cells.volume ?? '')?.affix);
+  const cellUnit = findVolumeUnit(findAffix(row.cells.volume));
   const isColumnMorePrecise = cellUnit === 'gallon' && row.volumeUnit?.endsWith('Gallon');
   return isColumnMorePrecise ? row.volumeUnit : (cellUnit ?? row.volumeUnit);
 }

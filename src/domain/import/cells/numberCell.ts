@@ -16,6 +16,10 @@ export interface NumberCell {
 
 const MAX_CELL_LENGTH = 48;
 const PLAIN_NUMBER = /^[\d.,]+$/;
+/** Already in the form that `parseNumberCell` returns, when the decimal mark is a point. */
+const CANONICAL_NUMBER = /^(?:0|[1-9]\d{0,11})(?:\.\d{0,11}[1-9])?$/;
+const ZERO = /^[0٠۰]+(?:[.,٫][0٠۰]*)?(?:e[+-]?\d+)?$/i;
+const NON_NUMERIC = /[^\d٠-٩۰-۹.,٫٬]/;
 const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const NUMBER_PARTS = /^(\D*)(\d(?:[\d.,٫٬'’\s]*\d)?)(?:e([+-]?\d{1,2}))?(\D*)$/i;
 const MINUS_SIGNS = /[-−()]/g;
@@ -47,8 +51,14 @@ export function splitNumberCell(cell: string): NumberCell | undefined {
   return { digits, exponent, affix, isNegative: unsignedAffix !== signedAffix };
 }
 
+/** Returns the currency or unit that is typed beside the number in `cell`. */
+export function findAffix(cell: string | undefined): string | undefined {
+  return cell && NON_NUMERIC.test(cell) ? splitNumberCell(cell)?.affix : undefined;
+}
+
 /** Returns a decimal string such as `-12.5`. `decimalMark` decides only an ambiguous cell. */
 export function parseNumberCell(cell: string, decimalMark: DecimalMark): string | undefined {
+  if (decimalMark === '.' && CANONICAL_NUMBER.test(cell)) return cell;
   const parts = splitNumberCell(cell);
   if (!parts) return undefined;
 
@@ -61,7 +71,12 @@ export function parseNumberCell(cell: string, decimalMark: DecimalMark): string 
 
 /** Parses a value that is never written with grouping marks, such as a coordinate. */
 export function parseUngroupedNumberCell(cell: string): string | undefined {
-  return parseNumberCell(cell, getLastMark(cell));
+  return CANONICAL_NUMBER.test(cell) ? cell : parseNumberCell(cell, getLastMark(cell));
+}
+
+/** Parses the number that stands for a unit, a fuel or a category. Other text gives NaN. */
+export function parseIdCell(cell: string | undefined): number {
+  return Number(cell === undefined ? undefined : parseUngroupedNumberCell(cell));
 }
 
 function getLastMark(digits: string): DecimalMark {
@@ -82,5 +97,5 @@ export function findDecimalMark(cell: string): DecimalMark | 'ambiguous' | undef
 
 /** Other apps write 0 for a value that the user did not enter. */
 export function omitZero(cell: string | undefined): string | undefined {
-  return cell === undefined || parseNumberCell(cell, '.') === '0' ? undefined : cell;
+  return !cell || ZERO.test(cell) ? undefined : cell;
 }

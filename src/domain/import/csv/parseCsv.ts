@@ -12,8 +12,7 @@ export interface CsvRow {
   hasMalformedQuotes: boolean;
 }
 
-/** A delimiter with a trailing space comes first, so that quotes after the space are honoured. */
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|', '؛', '،'];
+const DELIMITERS = [',', ';', '\t', '|', '؛', '،'];
 const DELIMITER_SAMPLE_LENGTH = 16_384;
 const MARKUP_START = /^\s*(<[!?a-z]|\{\s*"|\[\s*[{["])/i;
 
@@ -28,6 +27,14 @@ function countLineBreaks(text: string, start: number, end: number): number {
   return count;
 }
 
+/** papaparse honours a quote only as the first character of a cell, and not after `, `. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  if (!text.includes(' "')) return text;
+  // Each match consumes a whole quoted cell, so the text inside one never changes.
+  const quotedCell = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  return text.replace(quotedCell, '$1$2');
+}
+
 /**
  * Picks the delimiter that splits the most rows into one number of cells. The detection of
  * papaparse compares adjacent rows, which a title or a section marker defeats.
@@ -36,7 +43,10 @@ function chooseDelimiter(text: string): string {
   const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
   let best = { delimiter: ',', score: 0 };
   for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(sample, { delimiter, newline: '\n' });
+    const { data } = Papa.parse<string[]>(removeSpacesBeforeQuotes(sample, delimiter), {
+      delimiter,
+      newline: '\n',
+    });
     const width = findMostCommon(data.map((cells) => cells.length).filter((count) => count > 1));
     const score = width ? (width.value - 1) * width.count ** 2 : 0;
     if (score > best.score) best = { delimiter, score };
@@ -47,14 +57,17 @@ function chooseDelimiter(text: string): string {
 /** Returns the rows that have at least one value. */
 export function parseCsv(input: string): CsvRow[] {
   if (MARKUP_START.test(input)) throw new ImportError('notCsv');
-  const text = input.replace(/^\ufeff+/, '').replace(/\r\n?/g, '\n');
-  if (countLineBreaks(text, 0, text.length) > MAX_LINE_COUNT) throw new ImportError('tooManyLines');
+  const lines = input.replace(/^\ufeff+/, '').replace(/\r\n?/g, '\n');
+  if (countLineBreaks(lines, 0, lines.length) > MAX_LINE_COUNT)
+    throw new ImportError('tooManyLines');
+  const delimiter = chooseDelimiter(lines);
+  const text = removeSpacesBeforeQuotes(lines, delimiter);
 
   const rows: CsvRow[] = [];
   let line = 1;
   let offset = 0;
   Papa.parse<string[]>(text, {
-    delimiter: chooseDelimiter(text),
+    delimiter,
     newline: '\n',
     step({ data, errors, meta }) {
       // After a quote error, a row that spans lines has absorbed the rows below it.

@@ -162,6 +162,8 @@ function isFuelSection(section: Section): boolean {
 
 export function parseDrivvo(csvRows: readonly CsvRow[]): SourceFile | undefined {
   const sections = splitSections(csvRows);
+  // Only Fuelio has a log section, and its sections are as wide as Drivvo's.
+  if (sections.some(({ key }) => key === 'log')) return undefined;
   if (!sections.some((section) => isFuelSection(section) || findCostTable(section.title))) {
     return undefined;
   }
@@ -172,7 +174,7 @@ export function parseDrivvo(csvRows: readonly CsvRow[]): SourceFile | undefined 
     const hasVehicleColumn = findVehicleHeader(getLastValue(splitHeader(section).header));
     return (isFuelSection(section) ? parseFuelRows(section) : parseCostRows(section)).map((row) => {
       const nickname = hasVehicleColumn && getLastValue(row.origin.cells);
-      return { ...row, vehicleKey: addVehicle({ nickname }) };
+      return { vehicleKey: addVehicle({ nickname }), ...row };
     });
   });
   return { format: 'drivvo', vehicles: listVehicles(), rows, ignoredColumns: [] };

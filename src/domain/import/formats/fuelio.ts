@@ -1,6 +1,6 @@
 import { FIELD_LIMITS } from '../../fieldLimits.gen';
 import type { ConsumptionUnit, DistanceUnit } from '../../records';
-import { omitZero } from '../cells/numberCell';
+import { omitZero, parseIdCell } from '../cells/numberCell';
 import { findDistanceUnit, findVolumeUnit, type SourceVolumeUnit } from '../cells/unitNames';
 import { findEnumValue } from '../cells/words';
 import type { CsvRow } from '../csv/parseCsv';
@@ -71,7 +71,7 @@ const FUELS: Partial<Record<number, SourceFuel>> = {
 };
 
 function getFuel(fuelId: string | undefined): SourceFuel | undefined {
-  return FUELS[Math.floor(Number(fuelId) / 100)];
+  return FUELS[Math.floor(parseIdCell(fuelId) / 100)];
 }
 
 function describeVehicle(cells: VehicleCells): SourceVehicle['cells'] {
@@ -82,19 +82,20 @@ function describeVehicle(cells: VehicleCells): SourceVehicle['cells'] {
     fuelType: fuels.find((fuel) => findEnumValue(FIELD_LIMITS.FuelType.enum, fuel)),
     volumeUnit: findEnumValue(
       FIELD_LIMITS.VolumeUnit.enum,
-      VOLUME_UNITS[Number(cells.volumeUnitId)],
+      VOLUME_UNITS[parseIdCell(cells.volumeUnitId)],
     ),
-    consumptionUnit: CONSUMPTION_UNITS[Number(cells.consumptionUnitId)],
+    consumptionUnit: CONSUMPTION_UNITS[parseIdCell(cells.consumptionUnitId)],
   };
 }
 
 function parseLog(table: Table<keyof typeof LOG_COLUMNS>, vehicle: VehicleCells): FuelioRow[] {
   const firstUnit =
-    VOLUME_UNITS[Number(vehicle.volumeUnitId)] ?? findVolumeUnit(getHeaderName(table, 'volume'));
-  const secondUnit = VOLUME_UNITS[Number(vehicle.secondVolumeUnitId)] ?? firstUnit;
+    VOLUME_UNITS[parseIdCell(vehicle.volumeUnitId)] ??
+    findVolumeUnit(getHeaderName(table, 'volume'));
+  const secondUnit = VOLUME_UNITS[parseIdCell(vehicle.secondVolumeUnitId)] ?? firstUnit;
 
   return readTableRows(table).map(({ cells, origin, problem }) => {
-    const isSecondFuel = Number(cells.tankNumber) === 2;
+    const isSecondFuel = parseIdCell(cells.tankNumber) === 2;
     const fuel =
       getFuel(cells.fuelId) ?? getFuel(isSecondFuel ? vehicle.secondFuelId : vehicle.firstFuelId);
     const tankUnit = isSecondFuel ? secondUnit : firstUnit;
@@ -123,16 +124,17 @@ export function parseFuelio(csvRows: readonly CsvRow[]): SourceFile | undefined 
   const vehicleTable = findTable(getSectionRows(sections, 'vehicle'), VEHICLE_COLUMNS, [
     'nickname',
   ]);
-  const [vehicleRow] = vehicleTable ? readTableRows(vehicleTable) : [];
+  const vehicleRows = vehicleTable ? readTableRows(vehicleTable) : [];
+  const vehicleRow = vehicleRows.find(({ cells }) => cells.nickname) ?? vehicleRows[0];
   const vehicle = vehicleRow?.cells ?? {};
   const distanceUnit =
-    DISTANCE_UNITS[Number(vehicle.distanceUnitId)] ??
+    DISTANCE_UNITS[parseIdCell(vehicle.distanceUnitId)] ??
     findDistanceUnit(getHeaderName(log, 'odometer'));
 
   const categoryNames = readCategoryNames(getSectionRows(sections, 'costcategories'));
   const costRows = costs
     ? readTableRows(costs).flatMap((row) =>
-        parseCostRow(row, categoryNames.get(Number(row.cells.categoryId))),
+        parseCostRow(row, categoryNames.get(parseIdCell(row.cells.categoryId))),
       )
     : getSectionRows(sections, 'costs').map((origin): FuelioRow => ({
         origin,
@@ -151,9 +153,9 @@ export function parseFuelio(csvRows: readonly CsvRow[]): SourceFile | undefined 
       },
     ],
     rows: [...parseLog(log, vehicle), ...costRows].map((row) => ({
-      ...row,
       vehicleKey: VEHICLE_KEY,
       distanceUnit,
+      ...row,
     })),
     ignoredColumns: [
       ...(vehicleTable ? listIgnoredColumns(vehicleTable) : []),

@@ -2,7 +2,7 @@ import type { EntryTable, ExpenseCategory } from '../../records';
 import { parseBooleanCell } from '../cells/booleanCell';
 import { findExpenseCategory, findReminderCategory, findServiceType } from '../cells/categories';
 import { parseDateCell } from '../cells/dateCell';
-import { omitZero } from '../cells/numberCell';
+import { omitZero, parseIdCell } from '../cells/numberCell';
 import { joinLines } from '../cells/textCell';
 import type { CsvRow } from '../csv/parseCsv';
 import { findTable, readTableRows, type TableRow } from '../csv/table';
@@ -47,7 +47,7 @@ const BUILT_IN_CATEGORIES: Partial<Record<number, [EntryTable, ExpenseCategory?]
 export function readCategoryNames(csvRows: readonly CsvRow[]): Map<number, string | undefined> {
   const table = findTable(csvRows, CATEGORY_COLUMNS, ['id', 'name']);
   const rows = table ? readTableRows(table) : [];
-  return new Map(rows.map(({ cells }) => [Number(cells.id), cells.name]));
+  return new Map(rows.map(({ cells }) => [parseIdCell(cells.id), cells.name]));
 }
 
 function isSet(cell: string | undefined): boolean {
@@ -76,7 +76,7 @@ function readReminder(
 }
 
 function readCost({ cells, origin }: CostRow, categoryName: string | undefined): FuelioRow {
-  const builtIn = BUILT_IN_CATEGORIES[Number(cells.categoryId)];
+  const builtIn = BUILT_IN_CATEGORIES[parseIdCell(cells.categoryId)];
   const customName = builtIn ? undefined : categoryName;
   const table = builtIn?.[0] ?? (findServiceType(customName) ? 'serviceEntries' : 'expenseEntries');
   const category =

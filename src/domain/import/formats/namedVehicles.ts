@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../search';
+import { splitWords } from '../cells/words';
 import type { SourceVehicle } from '../sourceFile';
 
 export interface VehicleCollector {
@@ -7,9 +7,9 @@ export interface VehicleCollector {
   listVehicles(): SourceVehicle[];
 }
 
-/** Names that differ only in case, spacing or diacritics mean the same vehicle. */
+/** Names that differ only in case, spacing, punctuation or diacritics mean the same vehicle. */
 export function toVehicleKey(name: string): string {
-  return normalizeSearchText(name).replace(/\s+/g, ' ');
+  return splitWords(name).join(' ') || name;
 }
 
 /** Collects the vehicles of a format that repeats the vehicle's name on every row. */
@@ -18,7 +18,10 @@ export function createVehicleCollector(): VehicleCollector {
   return {
     addVehicle(cells) {
       const key = toVehicleKey(cells.nickname ?? '');
-      if (!vehicles.has(key)) vehicles.set(key, { key, cells });
+      if (!vehicles.has(key)) {
+        const nickname = cells.nickname?.replace(/\s+/g, ' ');
+        vehicles.set(key, { key, cells: { ...cells, nickname } });
+      }
       return key;
     },
     listVehicles: () => [...vehicles.values()],

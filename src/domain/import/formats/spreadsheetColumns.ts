@@ -37,7 +37,7 @@ export const SPREADSHEET_COLUMNS = {
   place: listNames(
     'station|gas station|fuel station|petrol station|provider|garage|workshop|shop|vendor|location|place|المحطة|محطة الوقود|الورشة|مقدم الخدمة|المكان|الموقع',
   ),
-  notes: listNames('notes|note|comments|comment|remarks|memo|notiz|ملاحظات|ملاحظة'),
+  notes: listNames('notes|note|ملاحظات|ملاحظة|notiz|comments|comment|remarks|memo'),
   vehicle: listNames(
     'vehicle|vehicle name|car|car name|fahrzeug|المركبة|السيارة|اسم المركبة|اسم السيارة',
   ),

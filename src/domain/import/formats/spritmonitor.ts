@@ -1,4 +1,4 @@
-import { omitZero, parseUngroupedNumberCell } from '../cells/numberCell';
+import { omitZero, parseIdCell } from '../cells/numberCell';
 import type { CsvRow } from '../csv/parseCsv';
 import { findTable, listIgnoredColumns, readTableRows } from '../csv/table';
 import { findMostCommon } from '../findMostCommon';
@@ -49,12 +49,8 @@ const FLAGS_BY_FILL_TYPE: SourceCells[] = [
 ];
 const INVALID_FILL_TYPE = 0;
 
-function parseId(cell: string | undefined): number {
-  return Number(parseUngroupedNumberCell(cell ?? ''));
-}
-
 function getFuel(fuelId: string | undefined): SourceFuel {
-  return FUEL_BY_ID[parseId(fuelId)] ?? 'petrol';
+  return FUEL_BY_ID[parseIdCell(fuelId)] ?? 'petrol';
 }
 
 export function parseSpritmonitor(csvRows: readonly CsvRow[]): SourceFile | undefined {
@@ -72,7 +68,7 @@ export function parseSpritmonitor(csvRows: readonly CsvRow[]): SourceFile | unde
   const firstFuel = findMostCommon(fuels.filter((fuel) => fuel !== 'adBlue'))?.value;
 
   const rows = tableRows.map(({ cells, origin, problem }, index): SourceRow => {
-    const fillType = parseId(cells.fillType);
+    const fillType = parseIdCell(cells.fillType);
     return {
       origin,
       problem,

@@ -64,7 +64,11 @@ function readFullTank(reader: RowReader): boolean {
 }
 
 /** A fuel that is not the vehicle's keeps its cost and stays out of the consumption. */
-function buildFuelExpense(reader: RowReader, ids: RecordIds, date: string): ImportedWrite {
+function buildFuelExpense(
+  reader: RowReader,
+  { id, vehicleId }: RecordIds,
+  date: string,
+): ImportedWrite {
   const { fuel, cells } = reader.row;
   const { volume, total } = readAmounts(reader);
   const quantity = volume && `${volume} ${UNIT_SYMBOLS[getVolumeUnit(reader)]}`;
@@ -73,7 +77,8 @@ function buildFuelExpense(reader: RowReader, ids: RecordIds, date: string): Impo
   return {
     table: 'expenseEntries',
     record: {
-      ...ids,
+      id,
+      vehicleId,
       date,
       odometer: reader.readDistance('odometer'),
       category: 'other',
@@ -109,10 +114,12 @@ export function buildFuelRecord(
   const { volume, unitPrice = '0', total } = readAmounts(reader);
   const litres = reader.checkAmount('volume', toLitres(reader.require('volume', volume), unit));
   if (litres === '0') reader.reject('missingValue', 'volume');
+  const location = readLocation(reader);
   return {
     table: 'fuelEntries',
     record: {
-      ...ids,
+      id: ids.id,
+      vehicleId: ids.vehicleId,
       date,
       odometer,
       litres,
@@ -121,7 +128,8 @@ export function buildFuelRecord(
       fullTank: readFullTank(reader),
       hasMissedFill: reader.readBoolean('missedFill'),
       station: reader.readText('place', FIELD_LIMITS.ShortText),
-      ...readLocation(reader),
+      lat: location?.lat,
+      lng: location?.lng,
       notes: reader.readText('notes', FIELD_LIMITS.LongText),
     },
   };

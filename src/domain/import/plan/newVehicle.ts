@@ -6,7 +6,7 @@ import { getDefaultUnits } from '../../units';
 import { findVinError, getModelYearLimits, normalizeVin } from '../../vehicle';
 import { parseDateCell } from '../cells/dateCell';
 import { parseNumberCell } from '../cells/numberCell';
-import { isWithinLength } from '../cells/textCell';
+import { isBlank, isWithinLength } from '../cells/textCell';
 import { findEnumValue } from '../cells/words';
 import { findMostCommon } from '../findMostCommon';
 import { getStatedDistanceUnit, getStatedVolumeUnit, type Answers } from '../questions';
@@ -78,7 +78,7 @@ export function proposeVehicle(
     return value;
   }
   const readText = (field: VehicleField, limit: { maxLength: number }) =>
-    read(field, (cell) => (isWithinLength(cell, limit) ? cell : undefined));
+    read(field, (cell) => (isWithinLength(cell, limit) && !isBlank(cell) ? cell : undefined));
   const readEnum = <Value extends string>(field: VehicleField, values: readonly Value[]) =>
     read(field, (cell) => findEnumValue(values, cell));
 

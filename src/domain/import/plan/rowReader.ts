@@ -6,7 +6,7 @@ import { convertDistance } from '../../units';
 import { parseBooleanCell } from '../cells/booleanCell';
 import { parseDateCell } from '../cells/dateCell';
 import { parseNumberCell, splitNumberCell } from '../cells/numberCell';
-import { isWithinLength } from '../cells/textCell';
+import { isBlank, isWithinLength } from '../cells/textCell';
 import { findEnumValue } from '../cells/words';
 import { getStatedDistanceUnit, type Answers } from '../questions';
 import { CellError, type NoticeCode, type RowErrorCode } from '../rowReports';
@@ -125,7 +125,7 @@ export class RowReader {
     limit: { maxLength: number },
     text = this.row.cells[field],
   ): string | undefined {
-    if (!text) return undefined;
+    if (!text || isBlank(text)) return undefined;
     return isWithinLength(text, limit) ? text : this.reject('textTooLong', field);
   }
 }
