@@ -9,6 +9,7 @@ import type {
 } from '../src/services/platform/platform';
 import type { Services } from '../src/services/services';
 import { createDevAppConfig } from './appConfig';
+import { createBrowserDocumentPicker, createBrowserSharing } from './browserFiles';
 import { createFakes, type Fakes } from './fakes/createFakes';
 import type { FakeNetwork } from './fakes/fakePlatform';
 
@@ -63,6 +64,8 @@ export function createBrowserServices(defaultApiUrl: string): Services {
     ...fakes,
     config: createDevAppConfig(globalThis.sijilApiUrl ?? defaultApiUrl),
     createId: randomUUID,
+    documentPicker: createBrowserDocumentPicker(fakes.documentPicker),
+    sharing: createBrowserSharing(fakes.sharing),
     layoutDirection: createBrowserLayoutDirection(),
     openWebSocket: (url) => new WebSocket(url),
     keyValueStorage: AsyncStorage,
