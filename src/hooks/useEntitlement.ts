@@ -1,12 +1,12 @@
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { canAddVehicle, isVehicleReadOnly, type ProReason } from '../domain/entitlement';
-import type { Vehicle } from '../domain/records';
-import type { EntitlementState } from '../store/entitlementStore';
 import { useAppNavigation } from './useAppNavigation';
 import { useRecords, useVehicles } from './useRecords';
 import { useUserStores } from './useUserStores';
+import { canAddVehicle, isVehicleReadOnly, type ProReason } from '../domain/entitlement';
+import type { Vehicle } from '../domain/records';
+import type { EntitlementState } from '../store/entitlementStore';
 
 export function useEntitlement<Selected>(
   selector: (state: EntitlementState) => Selected,

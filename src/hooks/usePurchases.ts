@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import type { PurchaseState } from '../store/purchaseStore';
 import { useUserStores } from './useUserStores';
+import type { PurchaseState } from '../store/purchaseStore';
 
 export function usePurchases<Selected>(selector: (state: PurchaseState) => Selected): Selected {
   return useStore(useUserStores().purchases, selector);

@@ -18,6 +18,7 @@ export const paywall = {
   savings: 'Save {{percent}}%',
   buy: { year: 'Buy yearly', month: 'Buy monthly' },
   renewal: {
+    unknown: 'Renews automatically until you cancel in the store.',
     year: 'Renews each year at {{price}} until you cancel in the store.',
     month: 'Renews each month at {{price}} until you cancel in the store.',
   },
@@ -72,7 +73,7 @@ export const paywall = {
   },
   success: {
     title: 'You’re on Pro',
-    message: 'Thank you. All of this is yours, on every device you sign in on.',
+    message: 'Thank you. It works on all your devices.',
     continue: 'Continue',
   },
 

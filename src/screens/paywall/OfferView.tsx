@@ -1,18 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { IconCircle } from '../../components/IconCircle';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import type { ProReason } from '../../domain/entitlement';
-import { usePurchases } from '../../hooks/usePurchases';
 import { BenefitList } from './BenefitList';
 import { PaywallHeading } from './PaywallHeading';
+import { PaywallLayout } from './PaywallLayout';
 import { PaywallNotice } from './PaywallNotice';
 import { ProductPicker } from './ProductPicker';
 import { PurchaseTerms } from './PurchaseTerms';
 import { useProducts } from './useProducts';
+import { Button } from '../../components/Button';
+import { IconCircle } from '../../components/IconCircle';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { ProReason } from '../../domain/entitlement';
+import { usePurchases } from '../../hooks/usePurchases';
+
+/** On a shorter screen the emblem would push the second product out of view. */
+const EMBLEM_MIN_WINDOW_HEIGHT = 740;
 
 interface OfferViewProps {
   reason: ProReason | undefined;
@@ -22,6 +26,7 @@ interface OfferViewProps {
 export function OfferView({ reason, onClose }: OfferViewProps) {
   const { t } = useTranslation();
   const { storeAction, buyProduct, restorePurchases } = usePurchases((state) => state);
+  const hasEmblem = useWindowDimensions().height >= EMBLEM_MIN_WINDOW_HEIGHT;
   const listing = useProducts();
   const [selectedId, setSelectedId] = useState<string>();
   const product = listing.products.find(({ id }) => id === selectedId) ?? listing.products[0];
@@ -37,7 +42,7 @@ export function OfferView({ reason, onClose }: OfferViewProps) {
       />
     </ScreenHeader>
   );
-  const footer = (
+  const actions = (
     <>
       <PaywallNotice status={listing.status} />
       {listing.status === 'unavailable' ? (
@@ -55,9 +60,9 @@ export function OfferView({ reason, onClose }: OfferViewProps) {
   );
 
   return (
-    <Screen hasPattern width="form" header={header} footer={footer}>
+    <PaywallLayout header={header} actions={actions}>
       <PaywallHeading
-        emblem={<IconCircle icon="crown" size={72} />}
+        emblem={hasEmblem && <IconCircle icon="crown" size={72} />}
         title={t('paywall.title')}
         message={reason ? t(`paywall.reason.${reason}`) : t('paywall.subtitle')}
       />
@@ -68,6 +73,6 @@ export function OfferView({ reason, onClose }: OfferViewProps) {
         isDisabled={storeAction !== undefined}
         onSelect={setSelectedId}
       />
-    </Screen>
+    </PaywallLayout>
   );
 }

@@ -13,8 +13,8 @@ interface PaywallHeadingProps {
 export function PaywallHeading({ emblem, title, message }: PaywallHeadingProps) {
   return (
     <View style={styles.heading}>
-      {emblem}
-      <Text role="heading" variant="title" isCentered style={styles.title}>
+      {emblem ? <View style={styles.emblem}>{emblem}</View> : null}
+      <Text role="heading" variant="title" isCentered>
         {title}
       </Text>
       <Text color="textSecondary" isCentered>
@@ -25,6 +25,6 @@ export function PaywallHeading({ emblem, title, message }: PaywallHeadingProps) 
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', marginBottom: spacing.xs },
-  title: { marginTop: spacing.sm },
+  heading: { alignItems: 'center', marginBottom: spacing.xs, paddingHorizontal: spacing.lg },
+  emblem: { marginBottom: spacing.sm },
 });

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useOpenUrl } from './useOpenUrl';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Product } from '../../domain/products';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
-import { useOpenUrl } from './useOpenUrl';
 
 /** The renewal terms of `product`, and the links that both stores require beside a subscription. */
 export function PurchaseTerms({ product }: { product: Product | undefined }) {
@@ -16,11 +16,11 @@ export function PurchaseTerms({ product }: { product: Product | undefined }) {
   const { config } = useServices();
   return (
     <View>
-      {product && (
-        <Text variant="small" color="textSecondary" isCentered maxFontSizeMultiplier={1.5}>
-          {t(`paywall.renewal.${product.period}`, { price: isolateUserText(product.displayPrice) })}
-        </Text>
-      )}
+      <Text variant="small" color="textSecondary" isCentered>
+        {product
+          ? t(`paywall.renewal.${product.period}`, { price: isolateUserText(product.displayPrice) })
+          : t('paywall.renewal.unknown')}
+      </Text>
       <View style={styles.links}>
         <LegalLink label={t('paywall.terms')} url={config.termsUrl} />
         <LegalLink label={t('paywall.privacy')} url={config.privacyUrl} />
@@ -33,7 +33,7 @@ function LegalLink({ label, url }: { label: string; url: string }) {
   const openUrl = useOpenUrl();
   return (
     <Touchable role="link" onPress={() => openUrl(url)} style={styles.link}>
-      <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.5} style={styles.label}>
+      <Text variant="small" color="textSecondary" style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Screen } from '../../components/Screen';
+import { PaywallHeading } from './PaywallHeading';
+import { PaywallLayout } from './PaywallLayout';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
-import { PaywallHeading } from './PaywallHeading';
+import { createThemedStyles, radii, useTheme } from '../../theme';
 
 const EMBLEM_SIZE = 96;
 
@@ -27,21 +27,13 @@ export function VerifyingView({ isDelayed, onClose }: VerifyingViewProps) {
     </View>
   );
   return (
-    <Screen hasPattern width="form" header={<ScreenHeader onClose={onClose} />}>
-      <View style={styles.content}>
-        <PaywallHeading emblem={spinner} title={t('paywall.verifying.title')} message={message} />
-      </View>
-    </Screen>
+    <PaywallLayout isCentered header={<ScreenHeader onClose={onClose} />}>
+      <PaywallHeading emblem={spinner} title={t('paywall.verifying.title')} message={message} />
+    </PaywallLayout>
   );
 }
 
 const useStyles = createThemedStyles(({ tints }) => ({
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingBottom: EMBLEM_SIZE,
-  },
   emblem: {
     width: EMBLEM_SIZE,
     height: EMBLEM_SIZE,
