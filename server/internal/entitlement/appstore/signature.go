@@ -14,8 +14,7 @@ import (
 	"github.com/golang-jwt/jwt/v5"
 )
 
-// appleRootDER is Apple Root CA - G3, from https://www.apple.com/certificateauthority/. It expires
-// on 2039-04-30.
+// appleRootDER is Apple's public certificate "Apple Root CA - G3". It expires on 2039-04-30.
 //
 //go:embed apple-root-ca-g3.der
 var appleRootDER []byte
