@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, useTheme, type Tone } from '../theme';
+import { createThemedStyles, radii, useTheme, type ColorName } from '../theme';
 
 interface ProgressBarProps {
   /** From 0 to 1; other values are clamped. */
   progress: number;
   /** The name that screen readers announce. */
   label: string;
-  tone?: Tone;
+  tone?: ColorName;
 }
 
 export function ProgressBar({ progress, label, tone = 'accent' }: ProgressBarProps) {

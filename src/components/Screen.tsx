@@ -44,6 +44,8 @@ export function Screen({
   const paddedColumnStyle = [columnStyle, { paddingHorizontal: gutter }];
   const scrollViewProps: ScrollViewProps = {
     keyboardShouldPersistTaps: 'handled',
+    // A hardware keyboard can scroll content that has no control to focus.
+    tabIndex: 0,
     contentContainerStyle: [paddedColumnStyle, styles.content],
     refreshControl: pullToRefresh && (
       <RefreshControl {...pullToRefresh} tintColor={colors.textSecondary} />

@@ -19,9 +19,21 @@ interface ScreenHeaderProps {
 /** The title is large when there is no back or close button. */
 export function ScreenHeader({ title, subtitle, onBack, onClose, children }: ScreenHeaderProps) {
   const { t } = useTranslation();
-  const { gutter } = useLayout();
+  const { gutter, isCompact } = useLayout();
+  const isLarge = !onBack && !onClose;
+  const isStacked = isLarge && isCompact;
+  const subtitleText = subtitle !== undefined && (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      numberOfLines={1}
+      style={!isCompact && styles.subtitle}
+    >
+      {subtitle}
+    </Text>
+  );
   return (
-    <View style={[styles.header, { paddingHorizontal: gutter }]}>
+    <View style={[styles.header, isStacked && styles.stacked, { paddingHorizontal: gutter }]}>
       {onBack && (
         <IconButton
           icon="arrow-left"
@@ -38,33 +50,34 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, children }: Scr
           style={styles.leadingButton}
         />
       )}
-      <View style={styles.title}>
+      <View style={!isStacked && styles.title}>
         {title !== undefined && (
           <Text
             role="heading"
-            variant={onBack || onClose ? 'subheading' : 'title'}
+            variant={isLarge ? 'title' : 'subheading'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}
           >
             {title}
           </Text>
         )}
+        {isCompact && subtitleText}
       </View>
-      {subtitle !== undefined && (
-        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
-          {subtitle}
-        </Text>
-      )}
-      {children ? <View style={styles.actions}>{children}</View> : null}
+      {!isCompact && subtitleText}
+      {children ? (
+        <View style={[styles.actions, !isStacked && styles.inlineActions]}>{children}</View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingTop: spacing.xs },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   // Aligns the glyph, not its touch target, with the content below.
   leadingButton: { marginStart: -spacing.md },
   title: { flex: 1, marginEnd: spacing.sm },
   subtitle: { maxWidth: '35%' },
-  actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '55%' },
+  actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  inlineActions: { maxWidth: '55%' },
 });

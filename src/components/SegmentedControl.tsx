@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, useLayout } from '../theme';
+import { createThemedStyles, radii, spacing, useLayout } from '../theme';
 import { ChipGroup, type ChipGroupProps } from './ChipGroup';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -68,10 +68,11 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.input - TRACK_PADDING,
     borderWidth: 1,
     borderColor: colors.transparent,
   },
-  iconSegment: { gap: 4, paddingTop: 10, paddingBottom: 6 },
+  iconSegment: { gap: spacing.xs, paddingHorizontal: 0, paddingTop: 10, paddingBottom: 6 },
   selected: { borderColor: colors.accent, backgroundColor: tints.accent },
 }));

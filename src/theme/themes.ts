@@ -44,6 +44,11 @@ const darkColors = {
   service: '#7DB8FF',
   expense: '#C4A7FF',
   modification: '#4FD8C8',
+  // Bars need less contrast than text, which lets the light theme use brighter colours.
+  fuelBar: '#FBB040',
+  serviceBar: '#7DB8FF',
+  expenseBar: '#C4A7FF',
+  modificationBar: '#4FD8C8',
 };
 
 export type ColorName = keyof typeof darkColors;
@@ -66,6 +71,10 @@ const lightColors: Colors = {
   service: '#1D4ED8',
   expense: '#6D28D9',
   modification: '#0F6B63',
+  fuelBar: '#D97706',
+  serviceBar: '#3B82F6',
+  expenseBar: '#8B5CF6',
+  modificationBar: '#0D9488',
 };
 
 export interface Theme {

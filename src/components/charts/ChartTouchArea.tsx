@@ -1,8 +1,8 @@
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { useIsRightToLeft } from '../../hooks/useIsRightToLeft';
 import { findNearestIndex } from './axis';
+import { useIsRightToLeft } from '../../hooks/useIsRightToLeft';
 
 /** A drag selects only once it is clearly horizontal, so that the screen still scrolls. */
 const DRAG_THRESHOLD = 8;
@@ -58,7 +58,8 @@ export function ChartTouchArea({
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS gives the adjustable trait to this role only, not to role="slider".
+        accessibilityRole="adjustable"
         aria-label={summary}
         aria-valuemin={0}
         aria-valuemax={positions.length}

@@ -1,9 +1,9 @@
 import { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
-import { useTheme, type Tone } from '../../theme';
 import { createValueAxis, scaleValue } from './axis';
 import { ChartFrame, type PlotSize } from './ChartFrame';
 import type { ChartSelection } from './ChartTouchArea';
+import { useTheme, type Tone } from '../../theme';
 
 /** The share of the width at each end that keeps the marker and its label inside the plot. */
 const EDGE_INSET = 0.04;
@@ -27,7 +27,13 @@ interface LineChartProps extends ChartSelection {
 export function LineChart({ points, tone, minStep, ...selection }: LineChartProps) {
   const { colors, tints } = useTheme();
   const values = points.map(({ value }) => value);
-  const axis = createValueAxis(Math.min(...values), Math.max(...values), minStep);
+  // The margin keeps the line off the top and bottom grid lines.
+  const margin = minStep / 4;
+  const axis = createValueAxis(
+    Math.max(Math.min(...values) - margin, 0),
+    Math.max(...values) + margin,
+    minStep,
+  );
   const startTime = points[0]?.time ?? 0;
   const duration = (points.at(-1)?.time ?? 0) - startTime;
 

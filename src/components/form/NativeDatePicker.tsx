@@ -3,11 +3,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { toCalendarDate, toLocalDate } from '../../domain/dates';
 import type { DatePickerProps } from '../../services/datePicker/datePicker';
+import { useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Sheet } from '../overlay/Sheet';
-import { toCalendarDate, toLocalDate } from '../../domain/dates';
-import { useTheme } from '../../theme';
 
 /** Android's date dialog, or iOS's calendar in a sheet. */
 export function NativeDatePicker(props: DatePickerProps) {

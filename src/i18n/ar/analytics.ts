@@ -26,7 +26,7 @@ export const analytics = {
     total: 'إجمالي التكلفة',
     charging: 'الشحن',
     comparedWith: 'عن الفترة السابقة',
-    change: '{{percent}}٪',
+    change: '{{percent}}%',
     increase: 'أعلى بنسبة {{percent}}٪ من الفترة {{period}}',
     decrease: 'أقل بنسبة {{percent}}٪ من الفترة {{period}}',
     unchanged: 'دون تغيير عن الفترة {{period}}',

@@ -1,12 +1,10 @@
 export const common = {
-  add: 'إضافة',
   back: 'رجوع',
   cancel: 'إلغاء',
   clearField: 'مسح {{label}}',
   close: 'إغلاق',
   delete: 'حذف',
   done: 'تم',
-  edit: 'تعديل',
   loading: 'جارٍ التحميل',
   notEnoughData: 'البيانات غير كافية',
   optional: 'اختياري',

@@ -1,12 +1,10 @@
 export const common = {
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   clearField: 'Clear {{label}}',
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   notEnoughData: 'Not enough data',
   optional: 'Optional',

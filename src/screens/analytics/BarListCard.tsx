@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { spacing, type Tone } from '../../theme';
+import { spacing, type ColorName } from '../../theme';
 
 interface BarListRow {
   key: string;
@@ -17,11 +17,11 @@ interface BarListRow {
 interface BarListCardProps {
   title: string;
   caption?: string;
-  tone: Tone;
+  color: ColorName;
   rows: readonly BarListRow[];
 }
 
-export function BarListCard({ title, caption, tone, rows }: BarListCardProps) {
+export function BarListCard({ title, caption, color, rows }: BarListCardProps) {
   const maxValue = Math.max(...rows.map(({ value }) => value));
   return (
     <Card style={styles.card}>
@@ -42,7 +42,11 @@ export function BarListCard({ title, caption, tone, rows }: BarListCardProps) {
             <Text weight="semibold">{valueText}</Text>
           </View>
           <View aria-hidden>
-            <ProgressBar label={label} tone={tone} progress={maxValue > 0 ? value / maxValue : 0} />
+            <ProgressBar
+              label={label}
+              tone={color}
+              progress={maxValue > 0 ? value / maxValue : 0}
+            />
           </View>
           {detail !== undefined && (
             <Text variant="caption" color="textSecondary">

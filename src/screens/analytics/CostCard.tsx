@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { COST_TONES, CostLegend } from './CostLegend';
+import { COST_COLORS, CostLegend } from './CostLegend';
 import { PeriodChange } from './PeriodChange';
 import { useBucketLabels } from './useBucketLabels';
 import type { BucketSelection } from './useBucketSelection';
@@ -42,7 +42,7 @@ export function CostCard({ report, period, selection, onSelectRange }: CostCardP
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <View>
+        <View style={styles.total}>
           <Text role="heading" variant="caption" color="textSecondary">
             {caption}
           </Text>
@@ -57,7 +57,7 @@ export function CostCard({ report, period, selection, onSelectRange }: CostCardP
           label: axisLabels[index] ?? key,
           segments: ENTRY_TABLES.map((table) => ({
             value: centsByTable[table] / 100,
-            color: COST_TONES[table],
+            color: COST_COLORS[table],
           })),
         }))}
         summary={t(`analytics.cost.summary.${costs.granularity}`, {
@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  total: { flexShrink: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { ENTRY_TABLES, type EntryTable } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
-import { radii, spacing, useTheme, type Tone } from '../../theme';
+import { radii, spacing, useTheme, type ColorName } from '../../theme';
 
-export const COST_TONES: Record<EntryTable, Tone> = {
-  fuelEntries: 'fuel',
-  serviceEntries: 'service',
-  expenseEntries: 'expense',
-  modifications: 'modification',
+export const COST_COLORS: Record<EntryTable, ColorName> = {
+  fuelEntries: 'fuelBar',
+  serviceEntries: 'serviceBar',
+  expenseEntries: 'expenseBar',
+  modifications: 'modificationBar',
 };
 
 const CHARACTER_WIDTH = 7;
@@ -46,7 +46,7 @@ export function CostLegend({ centsByTable, isElectric }: CostLegendProps) {
     <View style={styles.legend}>
       {items.map(({ table, name, amount }) => (
         <View key={table} accessible style={[styles.item, { minWidth }]}>
-          <View style={[styles.swatch, { backgroundColor: colors[COST_TONES[table]] }]} />
+          <View style={[styles.swatch, { backgroundColor: colors[COST_COLORS[table]] }]} />
           <Text variant="caption" style={styles.name}>
             {name}
           </Text>

@@ -20,6 +20,6 @@ export function ExpenseCategoriesCard({ costs, caption }: { costs: Costs; captio
     .sort((first, second) => second.value - first.value);
   if (rows.length === 0) return null;
   return (
-    <BarListCard title={t('analytics.expenses')} caption={caption} tone="expense" rows={rows} />
+    <BarListCard title={t('analytics.expenses')} caption={caption} color="expenseBar" rows={rows} />
   );
 }

@@ -23,7 +23,7 @@ export function VehicleComparisonCard({ report }: { report: AnalyticsReport }) {
         numerator: format.currencyLabel,
         unit: t(`units.distance.${report.distanceUnit}`),
       })}
-      tone="accent"
+      color="fuelBar"
       rows={report.vehicleSummaries.map((summary) => ({
         key: summary.vehicle.id,
         label: summary.vehicle.nickname,

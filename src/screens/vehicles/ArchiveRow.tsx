@@ -8,6 +8,7 @@ import { toTimestamp } from '../../domain/timestamps';
 import { useFormat } from '../../hooks/useFormat';
 import { useSaveChanges } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
+import { useTryWrite } from '../../hooks/useTryWrite';
 import { playHaptic } from '../../utils/haptics';
 
 /** Archives or unarchives at once, and leaves the form's unsaved changes as they are. */
@@ -16,17 +17,14 @@ export function ArchiveRow({ vehicle }: { vehicle: Vehicle }) {
   const { clock } = useServices();
   const format = useFormat();
   const saveChanges = useSaveChanges();
+  const tryWrite = useTryWrite();
   const showToast = useToast();
   const isArchived = vehicle.archivedAt !== undefined;
 
   function toggleArchived() {
     const archivedAt = isArchived ? undefined : toTimestamp(clock.now());
-    try {
-      saveChanges([{ table: 'vehicles', record: { ...vehicle, archivedAt } }]);
-    } catch {
-      showToast({ message: t('common.saveFailed') });
-      return;
-    }
+    const record = { ...vehicle, archivedAt };
+    if (!tryWrite(() => saveChanges([{ table: 'vehicles', record }]))) return;
     playHaptic('save');
     const nickname = format.isolateUserText(vehicle.nickname);
     showToast({ message: t(`vehicles.archive.${isArchived ? 'undone' : 'done'}`, { nickname }) });

@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FuelTypeField } from './FuelTypeField';
 import { VehicleExtraFields } from './VehicleExtraFields';
 import type { VehicleForm } from './vehicleFormSchema';
 import { ChoiceField } from '../../components/form/ChoiceField';
@@ -12,14 +13,6 @@ import { normalizeDigits } from '../../domain/numberInput';
 import type { DistanceUnit } from '../../domain/records';
 import { getDefaultUnits } from '../../domain/units';
 import { useServices } from '../../hooks/useServices';
-
-const FUEL_TYPE_ICONS = {
-  petrol: 'gas-pump',
-  diesel: 'droplet',
-  hybrid: 'leaf',
-  electric: 'bolt',
-  lpg: 'fire-flame-simple',
-} as const;
 
 interface VehicleFieldsProps {
   form: VehicleForm;
@@ -102,17 +95,7 @@ export function VehicleFields({ form, startOdometerHint }: VehicleFieldsProps) {
         }))}
         onChange={applyDefaultUnits}
       />
-      <ChoiceField
-        form={form}
-        isSegmented
-        name="fuelType"
-        label={t('vehicles.fields.fuelType')}
-        options={FIELD_LIMITS.FuelType.enum.map((value) => ({
-          value,
-          label: t(`vehicles.fuelTypes.${value}`),
-          icon: FUEL_TYPE_ICONS[value],
-        }))}
-      />
+      <FuelTypeField form={form} name="fuelType" />
       <VehicleExtraFields form={form} />
     </>
   );

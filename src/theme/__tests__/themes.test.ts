@@ -46,6 +46,15 @@ describe.each([
     });
   });
 
+  it.each(['fuelBar', 'serviceBar', 'expenseBar', 'modificationBar'] as const)(
+    'has a visible %s on a card',
+    (name) => {
+      expect(calculateContrast(colors[name], colors.surface)).toBeGreaterThanOrEqual(
+        CONTROL_CONTRAST,
+      );
+    },
+  );
+
   it('has readable text on the primary colour', () => {
     const contrast = calculateContrast(colors.onPrimary, colors.primary);
     expect(contrast).toBeGreaterThanOrEqual(TEXT_CONTRAST);

@@ -35,13 +35,13 @@ async function chooseDate(label: RegExp, date: string) {
   await pressButton('Done');
 }
 
-const findCostChart = (summary: RegExp) => screen.findByRole('slider', { name: summary });
+const findCostChart = (summary: RegExp) => screen.findByRole('adjustable', { name: summary });
 
 describe('Analytics', () => {
   it('offers the upgrade and no chart on the free plan', async () => {
     await openAnalytics({ records: RECORDS });
     expect(await screen.findByRole('button', { name: 'Upgrade to Pro' })).toBeOnTheScreen();
-    expect(screen.queryByRole('slider')).toBeNull();
+    expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
   it('starts with six months of all vehicles', async () => {
@@ -59,7 +59,7 @@ describe('Analytics', () => {
   it('summarises the consumption chart in text', async () => {
     await openAnalytics();
     const summary = /^Consumption\. Average 7\.0 L\/100 km/;
-    expect(await screen.findByRole('slider', { name: summary })).toBeOnTheScreen();
+    expect(await screen.findByRole('adjustable', { name: summary })).toBeOnTheScreen();
   });
 
   it("steps to a year's cost with a screen reader", async () => {
