@@ -55,6 +55,7 @@ func serve(ctx context.Context) error {
 		return err
 	}
 
+	database.SetRedisLogger(dependencies.Logger)
 	if dependencies.Redis, err = database.NewRedisClient(settings.RedisURL); err != nil {
 		return err
 	}

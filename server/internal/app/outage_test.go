@@ -13,9 +13,9 @@ import (
 
 	"sijil/server/internal/apitypes"
 	"sijil/server/internal/app"
-	"sijil/server/internal/database"
 	"sijil/server/internal/testdb"
 	"sijil/server/internal/testproxy"
+	"sijil/server/internal/testredis"
 	"sijil/server/internal/testserver"
 )
 
@@ -88,9 +88,7 @@ func TestSignUpAndSyncWorkWithoutRedis(t *testing.T) {
 			t.Parallel()
 			proxy := testproxy.New(t, miniredis.RunT(t).Addr())
 			proxy.SetMode(mode)
-			client, err := database.NewRedisClient("redis://" + proxy.Address)
-			require.NoError(t, err)
-			t.Cleanup(func() { assert.NoError(t, client.Close()) })
+			client := testredis.Connect(t, "redis://"+proxy.Address)
 			server := testserver.New(t, func(dependencies *app.Dependencies) { dependencies.Redis = client })
 			user, vehicle := server.NewUser(), testserver.NewVehicle()
 

@@ -1,7 +1,9 @@
 package database
 
 import (
+	"context"
 	"fmt"
+	"log/slog"
 
 	"github.com/redis/go-redis/v9"
 )
@@ -15,4 +17,17 @@ func NewRedisClient(url string) (*redis.Client, error) {
 	}
 	options.ContextTimeoutEnabled = true
 	return redis.NewClient(options), nil
+}
+
+// SetRedisLogger sends the process-wide log of go-redis to logger, in place of standard error.
+func SetRedisLogger(logger *slog.Logger) {
+	redis.SetLogger(redisLogger{logger})
+}
+
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, args ...any) {
+	l.logger.WarnContext(ctx, "Redis client", "detail", fmt.Sprintf(format, args...))
 }

@@ -10,17 +10,14 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sijil/server/internal/database"
 	"sijil/server/internal/live"
 	"sijil/server/internal/testproxy"
+	"sijil/server/internal/testredis"
 )
 
-func newHub(t *testing.T, redisAddress string) *live.Hub {
+func newHub(t *testing.T, redisURL string) *live.Hub {
 	t.Helper()
-	client, err := database.NewRedisClient("redis://" + redisAddress)
-	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, client.Close()) })
-	return live.NewHub(client, slog.New(slog.DiscardHandler))
+	return live.NewHub(testredis.Connect(t, redisURL), slog.New(slog.DiscardHandler))
 }
 
 // subscribe returns a subscription whose first signal has been read.
@@ -52,7 +49,7 @@ func waitForSignal(t *testing.T, signals <-chan struct{}) {
 
 func TestPublishSignalsOnlyThatUsersSubscribers(t *testing.T) {
 	t.Parallel()
-	hub, userID := newHub(t, miniredis.RunT(t).Addr()), uuid.New()
+	hub, userID := newHub(t, testredis.NewURL(t)), uuid.New()
 	phone, tablet, otherUser := subscribe(t, hub, userID), subscribe(t, hub, userID), subscribe(t, hub, uuid.New())
 
 	hub.Publish(userID)
@@ -62,7 +59,7 @@ func TestPublishSignalsOnlyThatUsersSubscribers(t *testing.T) {
 
 func TestUnsubscribedDeviceGetsNoSignal(t *testing.T) {
 	t.Parallel()
-	hub, userID := newHub(t, miniredis.RunT(t).Addr()), uuid.New()
+	hub, userID := newHub(t, testredis.NewURL(t)), uuid.New()
 	signals, unsubscribe := hub.Subscribe(userID)
 	waitForSignal(t, signals)
 	unsubscribe()
@@ -74,7 +71,7 @@ func TestUnsubscribedDeviceGetsNoSignal(t *testing.T) {
 
 func TestPublishNeverBlocksWhenNothingDrainsTheSignals(t *testing.T) {
 	t.Parallel()
-	hub, userID := newHub(t, miniredis.RunT(t).Addr()), uuid.New()
+	hub, userID := newHub(t, testredis.NewURL(t)), uuid.New()
 	signals := subscribe(t, hub, userID)
 
 	for range 10_000 {
@@ -86,8 +83,8 @@ func TestPublishNeverBlocksWhenNothingDrainsTheSignals(t *testing.T) {
 
 func TestPublishReachesAnotherHub(t *testing.T) {
 	t.Parallel()
-	redisAddress, userID := miniredis.RunT(t).Addr(), uuid.New()
-	sender, receiver := newHub(t, redisAddress), newHub(t, redisAddress)
+	redisURL, userID := testredis.NewURL(t), uuid.New()
+	sender, receiver := newHub(t, redisURL), newHub(t, redisURL)
 	runUntilSubscribed(t, sender)
 	runUntilSubscribed(t, receiver)
 	signals := subscribe(t, receiver, userID)
@@ -100,7 +97,7 @@ func TestPublishReachesAnotherHub(t *testing.T) {
 func TestSubscribersAreSignaledWhenRedisReturns(t *testing.T) {
 	t.Parallel()
 	proxy := testproxy.New(t, miniredis.RunT(t).Addr())
-	hub := newHub(t, proxy.Address)
+	hub := newHub(t, "redis://"+proxy.Address)
 	runUntilSubscribed(t, hub)
 	signals := subscribe(t, hub, uuid.New())
 	proxy.SetMode(testproxy.Refuse)

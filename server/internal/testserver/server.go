@@ -20,8 +20,8 @@ import (
 
 	"sijil/server/dev/fakes"
 	"sijil/server/internal/app"
-	"sijil/server/internal/database"
 	"sijil/server/internal/testdb"
+	"sijil/server/internal/testredis"
 )
 
 // Server is a running server. Its embedded Client sends requests without a token.
@@ -53,9 +53,7 @@ func (s *Server) NewInstance(options ...Option) *Server {
 
 func start(tb testing.TB, pool *pgxpool.Pool, redisServer *miniredis.Miniredis, clock *Clock, options []Option) *Server {
 	tb.Helper()
-	redisClient, err := database.NewRedisClient("redis://" + redisServer.Addr())
-	require.NoError(tb, err)
-	tb.Cleanup(func() { assert.NoError(tb, redisClient.Close()) })
+	redisClient := testredis.Connect(tb, "redis://"+redisServer.Addr())
 	listener, err := new(net.ListenConfig).Listen(tb.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(tb, err)
 
