@@ -1,8 +1,7 @@
 export const exporting = {
   title: 'Export CSV',
   format: 'CSV for Excel, Numbers and Sheets',
-  description:
-    'Every record, with its units and currency. Import the file into Sijil to get the same records back.',
+  description: 'With units and currency, and ready to import into Sijil again.',
   vehicles: 'Vehicles to export',
   allVehicles: 'All vehicles',
   contents: 'In the file',

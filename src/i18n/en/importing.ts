@@ -113,7 +113,7 @@ export const importing = {
     totalCost: 'Total cost',
     destination: 'To {{vehicles}}',
     figuresAgree:
-      'Consumption: {{agreedCount}} of {{comparedCount}} figures in the file agree with Sijil’s.',
+      'Consumption figures in the file that agree with Sijil’s: {{agreedCount}} of {{comparedCount}}.',
     figuresDiffer: 'Check the units you chose, and the partial and missed fill-ups.',
     nothingNewTitle: 'Nothing new to add',
     allDuplicates: 'Sijil already has every record that it could read from this file.',

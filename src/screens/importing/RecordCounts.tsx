@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
 import type { ImportTable } from '../../domain/import/sourceFile';
 import { ENTRY_TABLES } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
+import { spacing, useLayout } from '../../theme';
 import { getRecordKind } from '../entries/recordKinds';
 
 export type RecordCountsByTable = Partial<Record<ImportTable | 'vehicles', number>>;
 
-const ROWS = [
+const KINDS = [
   { table: 'vehicles', icon: 'car', tone: 'neutral' },
   ...[...ENTRY_TABLES, 'odometerReadings' as const].map((table) => ({
     table,
@@ -22,17 +26,30 @@ const ROWS = [
 export function RecordCounts({ title, counts }: { title: string; counts: RecordCountsByTable }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const { isCompact } = useLayout();
   return (
-    <ListGroup title={title}>
-      {ROWS.filter(({ table }) => counts[table]).map(({ table, icon, tone }) => (
-        <ListRow
-          key={table}
-          icon={icon}
-          tone={tone}
-          title={t(`importing.table.${table}`)}
-          value={formatNumber(counts[table] ?? 0)}
-        />
-      ))}
-    </ListGroup>
+    <View>
+      <SectionHeader title={title} />
+      <Card style={styles.grid}>
+        {KINDS.filter(({ table }) => counts[table]).map(({ table, icon, tone }) => (
+          <View key={table} accessible style={[styles.count, isCompact && styles.fullWidth]}>
+            <IconCircle icon={icon} tone={tone} />
+            <View style={styles.texts}>
+              <Text variant="bodyStrong">{formatNumber(counts[table] ?? 0)}</Text>
+              <Text variant="caption" color="textSecondary">
+                {t(`importing.table.${table}`)}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  count: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, width: '50%' },
+  fullWidth: { width: '100%' },
+  texts: { flex: 1 },
+});

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ImportProgress, ImportStep } from './importSteps';
+import { toRefusal, useStepStack, type ProgressReporter } from './useStepStack';
+import { useWritableHistories } from './useWritableHistories';
 import { parseSpreadsheet } from '../../domain/import/formats/spreadsheet';
 import { checkFileSize } from '../../domain/import/limits';
 import { suggestAssignments, type VehicleAssignment } from '../../domain/import/plan/assignments';
@@ -16,15 +19,19 @@ import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import type { PickedDocument } from '../../services/documentPicker/documentPicker';
 import { playHaptic } from '../../utils/haptics';
-import type { ImportStep } from './importSteps';
-import { toRefusal, useStepStack, type ProgressReporter } from './useStepStack';
-import { useWritableHistories } from './useWritableHistories';
 
 export type ImportFlow = ReturnType<typeof useImportFlow>;
 
 export interface StepProps<Name extends ImportStep['name']> {
   step: ImportStep<Name>;
   flow: ImportFlow;
+}
+
+/** A step over this few rows ends within a few frames, so its progress would only flicker. */
+const MAX_INSTANT_ROW_COUNT = 300;
+
+function selectStage(stage: ImportProgress['stage'], { rows }: { rows: readonly unknown[] }) {
+  return rows.length > MAX_INSTANT_ROW_COUNT ? stage : undefined;
 }
 
 /** The transitions between the steps of an import. */
@@ -110,13 +117,17 @@ export function useImportFlow() {
     restart: () => setSteps([]),
     chooseFile: () => void chooseFile(),
     confirmColumns: ({ spreadsheet }: ImportStep<'columns'>) =>
-      void runTask('checking', () => buildQuestionsStep(parseSpreadsheet(spreadsheet))),
+      void runTask(selectStage('checking', spreadsheet), () =>
+        buildQuestionsStep(parseSpreadsheet(spreadsheet)),
+      ),
     confirmAnswers: ({ source, answers }: ImportStep<'questions'>) =>
-      void runTask('checking', () => buildVehiclesStep(source, answers)),
+      void runTask(selectStage('checking', source), () => buildVehiclesStep(source, answers)),
     confirmVehicles: (step: ImportStep<'vehicles'>) =>
-      void runTask('checking', (reportProgress) => buildPreviewStep(step, reportProgress)),
+      void runTask(selectStage('checking', step.source), (reportProgress) =>
+        buildPreviewStep(step, reportProgress),
+      ),
     confirmImport: (step: ImportStep<'preview'>) =>
-      void runTask('saving', () => savePlans(step), stack.replaceStep),
+      void runTask(selectStage('saving', step.source), () => savePlans(step), stack.replaceStep),
     /** Replaces the assignment of the same source vehicle, and returns to the vehicles step. */
     updateAssignment: (updated: VehicleAssignment) =>
       setSteps((steps) =>

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
+import type { ImportProgress, ImportStep } from './importSteps';
 import { ImportError } from '../../domain/import/importError';
 import { yieldToRenderer } from '../../utils/yieldToRenderer';
-import type { ImportProgress, ImportStep } from './importSteps';
 
 /** Shows `share`, and rejects if the user has cancelled the task. */
 export type ProgressReporter = (share: number) => Promise<void>;
@@ -33,11 +33,16 @@ export function useStepStack() {
 
   const pushStep = (step: ImportStep) => setSteps((current) => [...current, step]);
 
-  /** Shows progress while `task` runs, and then hands its step to `showStep`. */
-  async function runTask(stage: ImportProgress['stage'], task: StepTask, showStep = pushStep) {
+  /** Runs `task` and hands its step to `showStep`. Without a `stage`, it shows no progress. */
+  async function runTask(
+    stage: ImportProgress['stage'] | undefined,
+    task: StepTask,
+    showStep = pushStep,
+  ) {
     if (runningTask.current) return;
     runningTask.current = task;
     async function reportProgress(share: number) {
+      if (!stage) return;
       if (runningTask.current === task)
         setProgress({ stage, share: Math.max(share, INITIAL_SHARE) });
       await yieldToRenderer();

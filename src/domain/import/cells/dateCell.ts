@@ -1,7 +1,7 @@
+import { createKeywordMatcher } from './words';
 import { addDays, isCalendarDate } from '../../dates';
 import type { CalendarDate } from '../../records';
 import { normalizeSearchText } from '../../search';
-import { createKeywordMatcher } from './words';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
-import { normalizeDigits, parseDecimalInput } from '../../numberInput';
 import { isUnitName } from './unitNames';
+import { normalizeDigits, parseDecimalInput } from '../../numberInput';
 
 export type DecimalMark = '.' | ',';
 

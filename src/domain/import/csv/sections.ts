@@ -1,5 +1,5 @@
-import { toKey } from '../cells/words';
 import type { CsvRow } from './parseCsv';
+import { toKey } from '../cells/words';
 
 /** The rows below a marker such as `## Log`. */
 export interface Section {

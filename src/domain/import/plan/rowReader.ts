@@ -1,6 +1,6 @@
 import { FIELD_LIMITS } from '../../fieldLimits.gen';
-import { countDecimalPlaces, parseIntegerInput } from '../../numberInput';
 import { AMOUNT_PLACES, MAX_AMOUNT, toAmount } from '../../money';
+import { countDecimalPlaces, parseIntegerInput } from '../../numberInput';
 import type { CalendarDate, DistanceUnit } from '../../records';
 import { convertDistance } from '../../units';
 import { parseBooleanCell } from '../cells/booleanCell';

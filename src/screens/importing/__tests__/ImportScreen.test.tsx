@@ -54,7 +54,7 @@ it('previews the counts, cost, agreeing figures and rejected rows before saving'
   expect(await screen.findByRole('heading', { name: '8 records' })).toBeOnTheScreen();
   expect(screen.getByText('1 Mar 2025 – 22 Mar 2025')).toBeOnTheScreen();
   expect(screen.getByText('SAR 1,138.10')).toBeOnTheScreen();
-  expect(screen.getByText(/1 of 1 figures in the file agree/)).toBeOnTheScreen();
+  expect(screen.getByText(/figures in the file that agree with Sijil’s: 1 of 1/)).toBeOnTheScreen();
   expect(screen.getByText('Line 23')).toBeOnTheScreen();
   expect(screen.getByText('It is income, not a cost')).toBeOnTheScreen();
   expect(await pullRecords(account, 'vehicles')).toEqual([]);

@@ -4,6 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import type { ConsumptionCheck } from '../../../domain/import/plan/fills';
+import { ChooseAnotherFileButton } from '../ChooseAnotherFileButton';
 import { RecordCounts } from '../RecordCounts';
 import { StepScreen } from '../StepScreen';
 import type { StepProps } from '../useImportFlow';
@@ -32,16 +33,7 @@ function NothingNewPreview({ step, flow }: StepProps<'preview'>) {
   const hasDuplicates =
     step.summary.duplicateLines.length > 0 || step.summary.rowErrors.length === 0;
   return (
-    <StepScreen
-      flow={flow}
-      footer={
-        <Button
-          icon="file-csv"
-          label={t('importing.pick.chooseAnother')}
-          onPress={flow.chooseFile}
-        />
-      }
-    >
+    <StepScreen flow={flow} footer={<ChooseAnotherFileButton flow={flow} />}>
       <EmptyState
         icon={hasDuplicates ? 'clone' : 'triangle-exclamation'}
         tone={hasDuplicates ? 'accent' : 'danger'}

@@ -9,14 +9,14 @@ import { ListRow } from '../../../components/ListRow';
 import { OptionSheet } from '../../../components/overlay/OptionSheet';
 import { getColumnLetter, listFields } from '../../../domain/import/csv/table';
 import {
+  SPREADSHEET_COLUMNS,
+  type SpreadsheetField,
+} from '../../../domain/import/formats/spreadsheetColumns';
+import {
   assignColumn,
   isMappingComplete,
   listColumns,
 } from '../../../domain/import/formats/spreadsheetTable';
-import {
-  SPREADSHEET_COLUMNS,
-  type SpreadsheetField,
-} from '../../../domain/import/formats/spreadsheetColumns';
 import { StepScreen } from '../StepScreen';
 import type { StepProps } from '../useImportFlow';
 import { useImportWording } from '../useImportWording';

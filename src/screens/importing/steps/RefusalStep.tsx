@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { describeImportError } from '../../../i18n/importMessages';
+import { ChooseAnotherFileButton } from '../ChooseAnotherFileButton';
 import { StepScreen } from '../StepScreen';
 import type { StepProps } from '../useImportFlow';
 
@@ -12,16 +12,7 @@ export function RefusalStep({ step, flow }: StepProps<'refusal'>) {
   const message = describeImportError(t, step.error);
   useAnnouncement(message);
   return (
-    <StepScreen
-      flow={flow}
-      footer={
-        <Button
-          icon="file-csv"
-          label={t('importing.pick.chooseAnother')}
-          onPress={flow.chooseFile}
-        />
-      }
-    >
+    <StepScreen flow={flow} footer={<ChooseAnotherFileButton flow={flow} />}>
       <EmptyState
         icon="triangle-exclamation"
         tone="danger"

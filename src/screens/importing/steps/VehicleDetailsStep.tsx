@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { ChoiceField } from '../../../components/form/ChoiceField';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { NumberField } from '../../../components/form/NumberField';
 import { TextField } from '../../../components/form/TextField';
 import { useZodForm } from '../../../components/form/useZodForm';
-import { FIELD_LIMITS } from '../../../domain/fieldLimits.gen';
 import { normalizeDigits } from '../../../domain/numberInput';
 import { useToday } from '../../../hooks/useToday';
+import { FuelTypeField } from '../../vehicles/FuelTypeField';
 import { createVehicleFormSchema } from '../../vehicles/vehicleFormSchema';
 import { StepScreen } from '../StepScreen';
 import type { StepProps } from '../useImportFlow';
@@ -71,15 +70,7 @@ export function VehicleDetailsStep({ step: { assignment }, flow }: StepProps<'ve
         label={t('vehicles.fields.year')}
         formatValue={normalizeDigits}
       />
-      <ChoiceField
-        form={form}
-        name="fuelType"
-        label={t('vehicles.fields.fuelType')}
-        options={FIELD_LIMITS.FuelType.enum.map((value) => ({
-          value,
-          label: t(`vehicles.fuelTypes.${value}`),
-        }))}
-      />
+      <FuelTypeField form={form} name="fuelType" />
     </StepScreen>
   );
 }
