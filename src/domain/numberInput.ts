@@ -3,7 +3,7 @@ const PERSIAN_ZERO = 0x06f0;
 const ARABIC_DECIMAL_MARK = '٫';
 const MAX_INPUT_LENGTH = 32;
 
-const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+export const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 /** Groups of three digits, or of two before the last group as in 1,00,000, with one separator. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,٬'’\s])(?:\d{2,3}\1)*\d{3}$/;
 const DECIMAL_PARTS = /^(.*)([.,٫])(\d*)$/;

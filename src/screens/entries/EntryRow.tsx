@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeEntry } from './describeEntry';
+import { getRecordKind } from './recordKinds';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { SyncMarkLabel } from '../../components/sync/SyncMarkLabel';
@@ -9,8 +11,9 @@ import { toCents } from '../../domain/money';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useVehicleHistory } from '../../hooks/useRecords';
-import { describeEntry } from './describeEntry';
-import { getRecordKind } from './recordKinds';
+
+/** Keeps a number on the same line as its unit or month. */
+const NO_BREAK_SPACE = '\u00a0';
 
 export interface EntryRowProps {
   entry: Entry;
@@ -33,7 +36,9 @@ export function EntryRow({ entry, isMixedList = false, showsVehicleName = false 
   const description = describeEntry(entry, { history, isMixedList, t, format });
   const distance = odometer === undefined ? '' : format.formatDistance(odometer, vehicle.unit);
   const formatDate = isMixedList ? format.formatShortDate : format.formatDayAndMonth;
-  const facts = [formatDate(getEntryDate(entry)), description.measure ?? distance];
+  const facts = [formatDate(getEntryDate(entry)), description.measure ?? distance]
+    .filter(Boolean)
+    .map((text) => text.replaceAll(' ', NO_BREAK_SPACE));
   const userTexts = [showsVehicleName ? vehicle.nickname : '', description.note ?? '']
     .filter(Boolean)
     .map((text) => format.isolateUserText(text.replace(/\s+/g, ' ')));
@@ -44,7 +49,7 @@ export function EntryRow({ entry, isMixedList = false, showsVehicleName = false 
       tone={tone}
       title={description.title}
       titleAccessory={description.badge !== undefined && <Badge label={description.badge} />}
-      subtitle={[facts.filter(Boolean).join(' · '), userTexts.join(' · ')].join('\n').trim()}
+      subtitle={[facts.join(' · '), userTexts.join(' · ')].join('\n').trim()}
       value={format.formatAmount(toCents(getEntryCost(entry)))}
       detail={
         <>

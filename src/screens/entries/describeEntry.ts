@@ -1,17 +1,17 @@
 import type { TFunction } from 'i18next';
 
-import type { IconName } from '../../components/Icon';
-import { calculateConsumption, findClosedInterval } from '../../domain/consumption';
-import type { Entry } from '../../domain/entries';
-import type { FuelEntry, VehicleHistory } from '../../domain/records';
-import { fromLitres, resolveVehicleUnits } from '../../domain/units';
-import type { Formatters } from '../../i18n/formatters';
 import {
   EXPENSE_CATEGORY_ICONS,
   getFuelKind,
   getRecordKind,
   SERVICE_TYPE_ICONS,
 } from './recordKinds';
+import type { IconName } from '../../components/Icon';
+import { calculateConsumption, findClosedInterval } from '../../domain/consumption';
+import type { Entry } from '../../domain/entries';
+import type { FuelEntry, VehicleHistory } from '../../domain/records';
+import { fromLitres, resolveVehicleUnits } from '../../domain/units';
+import type { Formatters } from '../../i18n/formatters';
 
 export interface EntryDescription {
   icon: IconName;

@@ -89,7 +89,8 @@ export function AmountCard<Input extends FieldValues, Output>({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           readOnly={isReadOnly}
           autoFocus={autoFocus}
-          selectTextOnFocus
+          // The selection follows the focus asynchronously and could cover the first typed digit.
+          selectTextOnFocus={!autoFocus}
           returnKeyType={nextField ? 'next' : 'done'}
           submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
           onSubmitEditing={nextField && (() => form.setFocus(nextField))}

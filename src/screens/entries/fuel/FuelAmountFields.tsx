@@ -1,6 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useFuelAmounts } from './useFuelAmounts';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { NumberField } from '../../../components/form/NumberField';
 import type { FuelInput } from '../../../domain/fuelForm';
@@ -8,7 +9,6 @@ import { resolveVehicleUnits } from '../../../domain/units';
 import { useFormat } from '../../../hooks/useFormat';
 import { AmountCard } from '../form/AmountCard';
 import type { FormTarget } from '../form/RecordLoader';
-import { useFuelAmounts } from './useFuelAmounts';
 
 export function FuelAmountFields({ target }: { target: FormTarget<'fuelEntries'> }) {
   const { t } = useTranslation();
@@ -16,7 +16,8 @@ export function FuelAmountFields({ target }: { target: FormTarget<'fuelEntries'>
   const form = useFormContext<FuelInput>();
   const { deriveAfterTyping, deriveIfEmpty } = useFuelAmounts(target);
   const unit = resolveVehicleUnits(target.history.vehicle).volume;
-  const isPricePrefilled = !target.stored && target.history.fuelEntries.length > 0;
+  const isStored = target.stored !== undefined;
+  const isPricePrefilled = !isStored && target.history.fuelEntries.length > 0;
 
   return (
     <>
@@ -35,9 +36,10 @@ export function FuelAmountFields({ target }: { target: FormTarget<'fuelEntries'>
           name="volume"
           kind="decimal"
           label={t(`units.volumeName.${unit}`)}
-          suffix={t(`units.volume.${unit}`)}
-          autoFocus={!target.stored}
-          selectTextOnFocus
+          // The label names the other units, whose symbols would crowd out the number.
+          suffix={unit === 'litre' ? t('units.volume.litre') : undefined}
+          autoFocus={!isStored}
+          selectTextOnFocus={isStored}
           nextField={isPricePrefilled ? 'odometer' : 'unitPrice'}
           onChangeText={() => deriveAfterTyping('volume')}
           onEndEditing={() => deriveIfEmpty('volume')}
@@ -48,7 +50,7 @@ export function FuelAmountFields({ target }: { target: FormTarget<'fuelEntries'>
           kind="decimal"
           label={t(`entries.fields.unitPrice.${unit}`)}
           suffix={format.currencyLabel}
-          selectTextOnFocus
+          selectTextOnFocus={isStored || isPricePrefilled}
           nextField="odometer"
           onChangeText={() => deriveAfterTyping('unitPrice')}
           onEndEditing={() => deriveIfEmpty('unitPrice')}
