@@ -1,4 +1,5 @@
 import type { components } from '../../src/api/schema.gen';
+import type { PurchaseOutcome } from '../../src/store/purchaseStore';
 import { buildGarage } from '../../test/proBuilders';
 import { setSubscription } from '../../test/support/testAccount';
 import type { PreviewApp } from '../support/previewApp';
@@ -30,6 +31,11 @@ async function failVerification(app: PreviewApp, status: number, code: Schemas['
 async function captureWithText(app: PreviewApp, capture: CaptureState, name: string, text: string) {
   await app.waitForText(text);
   await capture(name);
+}
+
+async function captureOutcome(app: PreviewApp, capture: CaptureState, outcome: PurchaseOutcome) {
+  const name = `paywall-${outcome.replace(/[A-Z]/g, '-$&').toLowerCase()}`;
+  await captureWithText(app, capture, name, app.t(`paywall.outcome.${outcome}.title`));
 }
 
 defineScenario('purchase', async (app, capture) => {
@@ -72,35 +78,20 @@ defineScenario('outcomes in the store', async (app, capture) => {
   await openPaywall(app);
 
   await app.pressButton(t('paywall.restore'));
-  await captureWithText(
-    app,
-    capture,
-    'paywall-nothing-to-restore',
-    t('paywall.outcome.nothingToRestore.title'),
-  );
+  await captureOutcome(app, capture, 'nothingToRestore');
 
   await page.evaluate(() => (sijilFakes.billing.nextPurchaseStatus = 'cancelled'));
   await app.getControl('radio', new RegExp(t('paywall.period.month'))).click();
   await app.pressButton(t('paywall.buy.month'));
-  await captureWithText(app, capture, 'paywall-cancelled', t('paywall.outcome.cancelled.title'));
+  await captureOutcome(app, capture, 'cancelled');
 
   await page.evaluate(() => (sijilFakes.billing.nextPurchaseStatus = 'pending'));
   await app.pressButton(t('paywall.buy.month'));
-  await captureWithText(
-    app,
-    capture,
-    'paywall-pending',
-    t('paywall.outcome.pendingApproval.title'),
-  );
+  await captureOutcome(app, capture, 'pendingApproval');
 
   await page.evaluate(() => (sijilFakes.billing.availability = 'unavailable'));
   await app.pressButton(t('paywall.buy.month'));
-  await captureWithText(
-    app,
-    capture,
-    'paywall-store-failed',
-    t('paywall.outcome.storeFailed.title'),
-  );
+  await captureOutcome(app, capture, 'storeFailed');
 
   await page.evaluate(() => (sijilFakes.billing.availability = 'unresponsive'));
   await app.pressButton(t('paywall.restore'));
@@ -114,25 +105,15 @@ defineScenario('outcomes on the server', async (app, capture) => {
   await page.evaluate(() =>
     sijilFakes.billing.deliverPurchase({ platform: 'ios', payload: 'expired', transactionId: '0' }),
   );
-  await captureWithText(
-    app,
-    capture,
-    'paywall-ended',
-    t('paywall.outcome.subscriptionEnded.title'),
-  );
+  await captureOutcome(app, capture, 'subscriptionEnded');
 
   await failVerification(app, 400, 'RECEIPT_INVALID');
   await app.pressButton(t('paywall.buy.year'));
-  await captureWithText(app, capture, 'paywall-refused', t('paywall.outcome.refused.title'));
+  await captureOutcome(app, capture, 'refused');
 
   await failVerification(app, 409, 'RECEIPT_OWNED_BY_OTHER_ACCOUNT');
   await app.pressButton(t('paywall.restore'));
-  await captureWithText(
-    app,
-    capture,
-    'paywall-other-account',
-    t('paywall.outcome.ownedByOtherAccount.title'),
-  );
+  await captureOutcome(app, capture, 'ownedByOtherAccount');
 });
 
 defineScenario('plan in Settings', async (app, capture) => {

@@ -1,5 +1,4 @@
-import { memoizeByReference } from './memoize';
-import type { Entitlement, RejectionCode, Vehicle } from './records';
+import type { Entitlement, RejectionCode, SyncMark, Vehicle } from './records';
 
 export const FREE_VEHICLE_LIMIT = 2;
 export const ENTITLEMENT_CACHE_TTL_MS = 7 * 24 * 60 * 60 * 1000;
@@ -45,18 +44,27 @@ function compareEditPriority(first: Vehicle, second: Vehicle): number {
   );
 }
 
-const getVehicleIdsOverLimit = memoizeByReference((vehicles: readonly Vehicle[]) => {
-  const vehiclesOverLimit = [...vehicles].sort(compareEditPriority).slice(FREE_VEHICLE_LIMIT);
-  return new Set(vehiclesOverLimit.map((vehicle) => vehicle.id));
-});
-
-/** A read-only vehicle can still be archived or deleted. */
+/**
+ * A read-only vehicle can still be archived or deleted. A vehicle that the limit rejected is not on
+ * the server, so it ranks after all others.
+ */
 export function isVehicleReadOnly(
   vehicleId: string,
   vehicles: readonly Vehicle[],
   isPro: boolean,
+  syncMarks?: ReadonlyMap<string, SyncMark>,
 ): boolean {
-  return !isPro && getVehicleIdsOverLimit(vehicles).has(vehicleId);
+  if (isPro || vehicles.length <= FREE_VEHICLE_LIMIT) return false;
+  const isOverLimit = ({ id }: Vehicle) => {
+    const mark = syncMarks?.get(id);
+    return mark?.status === 'rejected' && mark.code === 'LIMIT_REACHED';
+  };
+  const rankedVehicles = [...vehicles].sort(
+    (first, second) =>
+      Number(isOverLimit(first)) - Number(isOverLimit(second)) ||
+      compareEditPriority(first, second),
+  );
+  return rankedVehicles.findIndex(({ id }) => id === vehicleId) >= FREE_VEHICLE_LIMIT;
 }
 
 export function isRejectedForLackOfPro(code: RejectionCode | undefined): boolean {

@@ -1,12 +1,14 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useAppNavigation } from './useAppNavigation';
-import { useRecords, useVehicles } from './useRecords';
+import { useRecords } from './useRecords';
 import { useUserStores } from './useUserStores';
 import { canAddVehicle, isVehicleReadOnly, type ProReason } from '../domain/entitlement';
 import type { Vehicle } from '../domain/records';
 import type { EntitlementState } from '../store/entitlementStore';
+import type { RecordsState } from '../store/recordsStore';
 
 export function useEntitlement<Selected>(
   selector: (state: EntitlementState) => Selected,
@@ -26,20 +28,20 @@ export function useCanAddVehicle(): boolean {
 export function useIsVehicleReadOnly(vehicleId: string | undefined): boolean {
   const isPro = useIsPro();
   return useRecords(
-    (state) => vehicleId !== undefined && isVehicleReadOnly(vehicleId, state.vehicles, isPro),
+    ({ vehicles, syncMarks }) =>
+      vehicleId !== undefined && isVehicleReadOnly(vehicleId, vehicles, isPro, syncMarks),
   );
 }
 
 /** The vehicles that are neither read-only nor archived, oldest first. */
 export function useEditableVehicles(): readonly Vehicle[] {
   const isPro = useIsPro();
-  const vehicles = useVehicles();
-  return useMemo(
-    () =>
+  return useRecords(
+    useShallow(({ vehicles, syncMarks }: RecordsState) =>
       vehicles.filter(
-        ({ id, archivedAt }) => !archivedAt && !isVehicleReadOnly(id, vehicles, isPro),
+        ({ id, archivedAt }) => !archivedAt && !isVehicleReadOnly(id, vehicles, isPro, syncMarks),
       ),
-    [vehicles, isPro],
+    ),
   );
 }
 

@@ -6,7 +6,7 @@ import {
   isVehicleReadOnly,
   resolvePlan,
 } from '../entitlement';
-import type { Vehicle } from '../records';
+import type { SyncMark, Vehicle } from '../records';
 
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -71,6 +71,17 @@ describe('isVehicleReadOnly', () => {
 
   test('orders vehicles of the same age by id', () => {
     expect(listReadOnlyIds(['c', 'a', 'b'].map((id) => createVehicle(id, 2026)))).toEqual(['c']);
+  });
+
+  test('puts a vehicle that the limit rejected after those that the server holds', () => {
+    const vehicles = [createVehicle('a', 2020), createVehicle('b', 2024), createVehicle('c', 2025)];
+    const syncMarks = new Map<string, SyncMark>([
+      ['a', { status: 'rejected', code: 'LIMIT_REACHED' }],
+    ]);
+    const readOnlyVehicles = vehicles.filter(({ id }) =>
+      isVehicleReadOnly(id, vehicles, false, syncMarks),
+    );
+    expect(readOnlyVehicles).toMatchObject([{ id: 'a' }]);
   });
 
   test('leaves every vehicle editable with Pro', () => {
