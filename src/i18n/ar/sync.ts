@@ -54,7 +54,7 @@ export const sync = {
     VALIDATION_FAILED: 'لم تُقبل إحدى القيم. عدّلها ثم احفظ مجددًا.',
   },
   upgrade: 'ترقية',
-  retryAll: 'إعادة محاولة الكل',
+  retryAll: 'إعادة الكل',
   discard: 'تجاهل',
   discardAll: 'تجاهل الكل',
   discardDialog: {

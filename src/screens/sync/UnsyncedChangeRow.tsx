@@ -45,10 +45,11 @@ export function UnsyncedChangeRow({ change, actions }: UnsyncedChangeRowProps) {
             {t(`sync.rejections.${rejectionCode}`)}
           </Text>
           <View style={styles.buttons}>
-            {upgradeAction && <Button variant="tinted" {...upgradeAction} />}
+            {upgradeAction && <Button variant="tinted" {...upgradeAction} style={styles.button} />}
             <Button
               variant={upgradeAction ? 'secondary' : 'tinted'}
               size="small"
+              style={styles.button}
               label={t('common.retry')}
               accessibilityLabel={`${t('common.retry')}: ${description.title}`}
               onPress={() => actions.retry([change])}
@@ -56,6 +57,7 @@ export function UnsyncedChangeRow({ change, actions }: UnsyncedChangeRowProps) {
             <Button
               variant="secondary"
               size="small"
+              style={styles.button}
               label={t('sync.discard')}
               accessibilityLabel={`${t('sync.discard')}: ${description.title}`}
               onPress={() => void actions.discard([change])}
@@ -69,5 +71,6 @@ export function UnsyncedChangeRow({ change, actions }: UnsyncedChangeRowProps) {
 
 const styles = StyleSheet.create({
   rejection: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, maxWidth: 360 },
+  button: { flexGrow: 1 },
 });

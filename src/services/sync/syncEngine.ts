@@ -85,17 +85,17 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   async function pullTable(table: TableName, observer: RoundObserver): Promise<TableSnapshot> {
     const since = metadata.cursors[table];
-    const pages: SyncRecord[][] = [];
+    let records: SyncRecord[] = [];
     let page;
     do {
       page = await pullPage(api, { table, since: page?.cursor ?? since }, signal);
       throwIfAborted();
-      pages.push(page.records);
+      records = records.concat(page.records);
       observer.onRecordsPulled(page.records.length);
     } while (page.hasMore);
 
     const base = since ? replica.getState().serverTables[table] : EMPTY_TABLE;
-    const snapshot = { cursor: page.cursor, content: applyRecords(base, pages.flat()) };
+    const snapshot = { cursor: page.cursor, content: applyRecords(base, records) };
     storage.tables.write(table, snapshot);
     return snapshot;
   }
