@@ -1,7 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import type { ImportError } from '../domain/import/importError';
-import { MAX_FILE_MEGABYTES, MAX_LINE_COUNT, MAX_VEHICLE_COUNT } from '../domain/import/limits';
+import {
+  MAX_COLUMN_COUNT,
+  MAX_FILE_MEGABYTES,
+  MAX_LINE_COUNT,
+  MAX_VEHICLE_COUNT,
+} from '../domain/import/limits';
 import type { RowError } from '../domain/import/rowReports';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -11,6 +16,7 @@ export function describeImportError(t: TFunction, { code, line }: ImportError): 
     line,
     megabytes: MAX_FILE_MEGABYTES,
     lineCount: MAX_LINE_COUNT.toLocaleString('en-US'),
+    columnCount: MAX_COLUMN_COUNT,
     vehicleCount: MAX_VEHICLE_COUNT,
   });
 }

@@ -1,6 +1,7 @@
 export type ImportErrorCode =
   | 'fileTooLarge'
   | 'tooManyLines'
+  | 'tooManyColumns'
   | 'tooManyVehicles'
   | 'workbook'
   | 'archive'

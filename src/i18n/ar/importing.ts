@@ -15,13 +15,13 @@ export const importing = {
   rowCount_one: 'صف واحد',
   rowCount_two: 'صفّان',
   rowCount_few: '{{number}} صفوف',
-  rowCount_many: '{{number}} صفًّا',
+  rowCount_many: '{{number}} صفًا',
   rowCount_other: '{{number}} صف',
   recordCount_zero: '{{number}} سجل',
   recordCount_one: 'سجل واحد',
-  recordCount_two: 'سجلّان',
+  recordCount_two: 'سجلان',
   recordCount_few: '{{number}} سجلات',
-  recordCount_many: '{{number}} سجلًّا',
+  recordCount_many: '{{number}} سجلًا',
   recordCount_other: '{{number}} سجل',
   format: {
     fuelio: 'Fuelio',
@@ -64,6 +64,7 @@ export const importing = {
       'حجم الملف أكبر من {{megabytes}} ميغابايت. قسّمه إلى ملفات أصغر واستوردها واحدًا تلو الآخر.',
     tooManyLines:
       'في الملف أكثر من {{lineCount}} سطر. قسّمه إلى ملفات أصغر واستوردها واحدًا تلو الآخر.',
+    tooManyColumns: 'في السطر {{line}} أكثر من {{columnCount}} عمود. ضع كل سجل في سطر مستقل.',
     tooManyVehicles:
       'في الملف أكثر من {{vehicleCount}} مركبة. راجع عمود المركبة، أو قسّمه إلى ملفات أصغر.',
     workbook: 'هذا مصنَّف جداول وليس ملف CSV. افتحه واحفظه بصيغة CSV UTF-8، ثم اختر الملف الجديد.',

@@ -53,6 +53,8 @@ export const importing = {
       'The file is larger than {{megabytes}} MB. Split it into smaller files and import them one by one.',
     tooManyLines:
       'The file has more than {{lineCount}} lines. Split it into smaller files and import them one by one.',
+    tooManyColumns:
+      'Line {{line}} has more than {{columnCount}} columns. Put each record on its own line.',
     tooManyVehicles:
       'The file names more than {{vehicleCount}} vehicles. Check its vehicle column, or split it into smaller files.',
     workbook:

@@ -100,5 +100,5 @@ export function ExportContent({ header, histories }: ExportContentProps) {
 }
 
 const styles = StyleSheet.create({
-  description: { maxWidth: '60%', marginTop: spacing.sm },
+  description: { maxWidth: '55%', marginTop: spacing.sm },
 });

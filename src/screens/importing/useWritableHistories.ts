@@ -10,11 +10,12 @@ export function useWritableHistories(): readonly VehicleHistory[] {
   const isPro = useIsPro();
   const vehicles = useVehicles();
   const histories = useRecords((state) => state.histories);
+  const syncMarks = useRecords((state) => state.syncMarks);
   return useMemo(
     () =>
       [...histories.values()].filter(
-        ({ vehicle }) => !isVehicleReadOnly(vehicle.id, vehicles, isPro),
+        ({ vehicle }) => !isVehicleReadOnly(vehicle.id, vehicles, isPro, syncMarks),
       ),
-    [histories, vehicles, isPro],
+    [histories, vehicles, isPro, syncMarks],
   );
 }

@@ -76,6 +76,7 @@ describe.each([
 describe('a refused file', () => {
   it.each([
     ['fileTooLarge', new Uint8Array(20 * 1024 * 1024 + 1)],
+    ['tooManyColumns', 'a,'.repeat(501)],
     ['tooManyLines', '\n'.repeat(250_001)],
     [
       'tooManyVehicles',

@@ -1,5 +1,6 @@
 import { createKeywordMatcher } from './words';
 import { addDays, isCalendarDate } from '../../dates';
+import { BIDI_CONTROLS } from '../../numberInput';
 import type { CalendarDate } from '../../records';
 import { normalizeSearchText } from '../../search';
 
@@ -13,7 +14,6 @@ const SPREADSHEET_EPOCH = '1899-12-30';
 /** A two-digit year below this is in the 2000s. */
 const CENTURY_PIVOT = 70;
 
-const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const TIME_OF_DAY = /[t\s,،]+\d{1,2}:\d{2}.*$/;
 const YEAR_FIRST = /^(\d{4})(?:[-/.] ?(\d{1,2})[-/.] ?(\d{1,2})\.?|(\d{2})(\d{2}))$/;
 const YEAR_LAST = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d{2})\.?$/;

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { isUnitName } from './unitNames';
-import { normalizeDigits, parseDecimalInput } from '../../numberInput';
+import { BIDI_CONTROLS, normalizeDigits, parseDecimalInput } from '../../numberInput';
 
 export type DecimalMark = '.' | ',';
 
@@ -16,11 +16,10 @@ export interface NumberCell {
 
 const MAX_CELL_LENGTH = 48;
 const PLAIN_NUMBER = /^[\d.,]+$/;
-/** Already in the form that `parseNumberCell` returns, when the decimal mark is a point. */
-const CANONICAL_NUMBER = /^(?:0|[1-9]\d{0,11})(?:\.\d{0,11}[1-9])?$/;
+/** Most cells: integer digits, and optionally a mark and a fraction with its trailing zeros apart. */
+const UNGROUPED_NUMBER = /^(0|[1-9]\d{0,11})(?:([.,])(\d{0,11}[1-9])?0*)?$/;
 const ZERO = /^[0٠۰]+(?:[.,٫][0٠۰]*)?(?:e[+-]?\d+)?$/i;
 const NON_NUMERIC = /[^\d٠-٩۰-۹.,٫٬]/;
-const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const NUMBER_PARTS = /^(\D*)(\d(?:[\d.,٫٬'’\s]*\d)?)(?:e([+-]?\d{1,2}))?(\D*)$/i;
 const MINUS_SIGNS = /[-−()]/g;
 const CURRENCY_CODE = /^([A-Z]{3}|[A-Z]{0,2}[$€£¥₹₽₩₪₺₴฿₫₱])$/;
@@ -58,7 +57,11 @@ export function findAffix(cell: string | undefined): string | undefined {
 
 /** Returns a decimal string such as `-12.5`. `decimalMark` decides only an ambiguous cell. */
 export function parseNumberCell(cell: string, decimalMark: DecimalMark): string | undefined {
-  if (decimalMark === '.' && CANONICAL_NUMBER.test(cell)) return cell;
+  const ungrouped = UNGROUPED_NUMBER.exec(cell);
+  if (ungrouped && (ungrouped[2] ?? decimalMark) === decimalMark) {
+    return ungrouped[3] ? `${ungrouped[1]}.${ungrouped[3]}` : ungrouped[1];
+  }
+
   const parts = splitNumberCell(cell);
   if (!parts) return undefined;
 
@@ -71,7 +74,7 @@ export function parseNumberCell(cell: string, decimalMark: DecimalMark): string 
 
 /** Parses a value that is never written with grouping marks, such as a coordinate. */
 export function parseUngroupedNumberCell(cell: string): string | undefined {
-  return CANONICAL_NUMBER.test(cell) ? cell : parseNumberCell(cell, getLastMark(cell));
+  return parseNumberCell(cell, getLastMark(cell));
 }
 
 /** Parses the number that stands for a unit, a fuel or a category. Other text gives NaN. */

@@ -1,11 +1,13 @@
 import { normalizeSearchText } from '../../search';
 
+/** Names and keywords come early, and this bounds the work for a very long cell. */
+const MAX_SCANNED_LENGTH = 500;
 const WORD_SEPARATORS = /[^a-z0-9\u00c0-\u058f\u0621-\u1fff\u3040-\ud7ff]+/;
 const ARABIC_ARTICLE = /^(بال|ال|لل)(?=..)/;
 
 /** Splits `text` into words without case, diacritics, punctuation or the Arabic article. */
 export function splitWords(text: string): string[] {
-  return normalizeSearchText(text)
+  return normalizeSearchText(text.slice(0, MAX_SCANNED_LENGTH))
     .split(WORD_SEPARATORS)
     .filter(Boolean)
     .map((word) => word.replace(ARABIC_ARTICLE, ''));

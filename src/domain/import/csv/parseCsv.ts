@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { findMostCommon } from '../findMostCommon';
 import { ImportError } from '../importError';
-import { MAX_LINE_COUNT } from '../limits';
+import { MAX_COLUMN_COUNT, MAX_LINE_COUNT } from '../limits';
 
 export interface CsvRow {
   /** The line of the file on which the row starts, from 1. */
@@ -76,6 +76,8 @@ export function parseCsv(input: string): CsvRow[] {
         throw new ImportError('unclosedQuote', line);
       }
       const cells = data.map((cell) => cell.trim());
+      if (cells.slice(MAX_COLUMN_COUNT).some(Boolean))
+        throw new ImportError('tooManyColumns', line);
       if (cells.some(Boolean)) rows.push({ line, cells, hasMalformedQuotes });
       line += countLineBreaks(text, offset, meta.cursor);
       offset = meta.cursor;

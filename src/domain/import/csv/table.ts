@@ -30,7 +30,7 @@ const EMPTY_VALUE = /^(0([.,]0+)?)?$/;
 
 /** `Odometer (km)` and `Odometer km` both match the name `odometer`. */
 function listHeaderKeys(headerCell: string): string[] {
-  if (headerCell.length > MAX_HEADER_LENGTH) return [];
+  if (headerCell === '' || headerCell.length > MAX_HEADER_LENGTH) return [];
   const words = splitWords(headerCell.replace(BRACKETED_TEXT, ' '));
   return [toKey(headerCell), words.join(''), words.filter((word) => !isUnitName(word)).join('')];
 }

@@ -20,7 +20,7 @@ export function SummaryCard({ source, plans, summary }: ImportStep<'preview'>) {
     }),
   ];
   return (
-    <HeroCard watermark="file-import">
+    <HeroCard watermark="file-lines">
       <Text variant="caption" color="onHero" numberOfLines={3}>
         {route.join(' · ')}
       </Text>
