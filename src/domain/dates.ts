@@ -28,8 +28,11 @@ export function toLocalDate(date: CalendarDate): Date {
 /** Tells whether `text` is an existing `YYYY-MM-DD` date from `MIN_DATE` to `MAX_DATE`. */
 export function isCalendarDate(text: string): boolean {
   if (!DATE_PATTERN.test(text) || text < MIN_DATE || text > MAX_DATE) return false;
-  // An invalid month yields NaN, and a day past the month's end overflows into the next month.
-  return new Date(text).getUTCDate() === Number(text.slice(8));
+  // Depending on the engine, a month or day that is out of range yields NaN or overflows.
+  const date = new Date(text);
+  return (
+    date.getUTCMonth() + 1 === Number(text.slice(5, 7)) && date.getUTCDate() === getDayOfMonth(text)
+  );
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {

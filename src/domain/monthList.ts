@@ -1,3 +1,4 @@
+import { countLeading } from './binarySearch';
 import { getMonthStart } from './dates';
 import type { CalendarDate } from './records';
 
@@ -20,17 +21,17 @@ export function buildMonthList<Row extends object>(
   rows: readonly Row[],
   getDate: (row: Row) => CalendarDate,
 ): MonthListItem<Row>[] {
-  const items: MonthListItem<Row>[] = [];
-  let month: { monthStart: CalendarDate; rows: Row[] } | undefined;
-
-  for (const row of [...rows].reverse()) {
-    const date = getDate(row);
-    if (!month || date < month.monthStart) {
-      month = { monthStart: getMonthStart(date), rows: [] };
-      items.push(month);
-    }
-    month.rows.push(row);
-    items.push(row);
+  const sections: MonthListItem<Row>[][] = [];
+  let end = rows.length;
+  // A binary search finds each month's first row, so the loop runs once per month, not per row.
+  for (let lastRow = rows[end - 1]; lastRow; lastRow = rows[end - 1]) {
+    const monthStart = getMonthStart(getDate(lastRow));
+    const earlierCount = countLeading(rows, (row) => getDate(row) < monthStart);
+    // The bound keeps the loop advancing even if `rows` is out of order.
+    const start = Math.min(earlierCount, end - 1);
+    const monthRows = rows.slice(start, end).reverse();
+    sections.push([{ monthStart, rows: monthRows }], monthRows);
+    end = start;
   }
-  return items;
+  return ([] as MonthListItem<Row>[]).concat(...sections);
 }

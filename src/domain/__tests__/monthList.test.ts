@@ -13,3 +13,7 @@ it('lists rows newest first under a header for each month', () => {
     lastYear,
   ]);
 });
+
+it('has no header without rows', () => {
+  expect(buildMonthList<{ date: string }>([], (row) => row.date)).toEqual([]);
+});
