@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createThemedStyles, sizes, spacing, useLayout, useTheme } from '../theme';
 import { IconPattern } from './IconPattern';
+import { useSafeAreaPadding } from './useSafeAreaPadding';
 
 const MAX_WIDTHS = { form: sizes.formColumn, list: sizes.listColumn, wide: sizes.wideColumn };
 
@@ -14,7 +14,7 @@ interface ScreenProps {
   header?: ReactNode;
   /** Fixed under the content, usually the main button. */
   footer?: ReactNode;
-  /** The vertical safe areas that no tab bar or parent header covers. */
+  /** The vertical safe areas that no tab bar or parent header covers. Only a tab omits `bottom`. */
   edges?: readonly ('top' | 'bottom')[];
   /** The width of the centred column on a tablet. */
   width?: keyof typeof MAX_WIDTHS;
@@ -39,7 +39,11 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { gutter } = useLayout();
+  const { gutter, isTablet, isShort } = useLayout();
+  // On a tablet the tabs are a rail, which covers the start edge instead of the bottom.
+  const isBesideRail = isTablet && !edges.includes('bottom');
+  const safeAreaPadding = useSafeAreaPadding([...edges, isBesideRail ? 'bottom' : 'start', 'end']);
+  const keyboardClearance = isShort ? spacing.lg : sizes.control * 2;
   const columnStyle = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
   const paddedColumnStyle = [columnStyle, { paddingHorizontal: gutter }];
   const scrollViewProps: ScrollViewProps = {
@@ -54,16 +58,16 @@ export function Screen({
   };
 
   return (
-    <SafeAreaView edges={['left', 'right', ...edges]} style={styles.screen}>
+    <View style={[styles.screen, safeAreaPadding]}>
       {hasPattern && <IconPattern />}
       {header ? <View style={columnStyle}>{header}</View> : null}
       {layout === 'scroll' && <ScrollView {...scrollViewProps} />}
       {layout === 'keyboard' && (
-        <KeyboardAwareScrollView bottomOffset={sizes.control * 2} {...scrollViewProps} />
+        <KeyboardAwareScrollView bottomOffset={keyboardClearance} {...scrollViewProps} />
       )}
       {layout === 'fixed' && <View style={[columnStyle, styles.fixed]}>{children}</View>}
       {footer ? <View style={[paddedColumnStyle, styles.footer]}>{footer}</View> : null}
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useSafeAreaPadding } from '../components/useSafeAreaPadding';
 import { createThemedStyles, sizes, spacing } from '../theme';
 import type { TabItem } from './tabItems';
 
@@ -16,9 +16,10 @@ interface BottomTabBarProps {
 
 export function BottomTabBar({ items, centerButton }: BottomTabBarProps) {
   const styles = useStyles();
+  const safeAreaPadding = useSafeAreaPadding(['bottom', 'start', 'end']);
   const hasCenterButton = centerButton !== undefined;
   return (
-    <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.bar}>
+    <View style={[styles.bar, safeAreaPadding]}>
       <View role="tablist" style={styles.tabs}>
         {items.map((item, index) => (
           <Fragment key={item.key}>
@@ -28,7 +29,7 @@ export function BottomTabBar({ items, centerButton }: BottomTabBarProps) {
         ))}
       </View>
       {hasCenterButton && <View style={styles.centerButton}>{centerButton}</View>}
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useSafeAreaPadding } from '../components/useSafeAreaPadding';
 import { createThemedStyles, radii, spacing } from '../theme';
 import type { TabItem } from './tabItems';
 
@@ -19,8 +19,10 @@ interface SideRailProps {
 /** The tabs of a tablet. */
 export function SideRail({ items, header, footer }: SideRailProps) {
   const styles = useStyles();
+  const safeAreaPadding = useSafeAreaPadding(['top', 'bottom', 'start']);
+  const width = RAIL_WIDTH + safeAreaPadding.paddingStart;
   return (
-    <SafeAreaView edges={['top', 'bottom']} style={styles.rail}>
+    <View style={[styles.rail, safeAreaPadding, { width }]}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.header}>{header}</View>
         <View role="tablist" style={styles.tabs}>
@@ -30,7 +32,7 @@ export function SideRail({ items, header, footer }: SideRailProps) {
         </View>
         {footer}
       </ScrollView>
-    </SafeAreaView>
+    </View>
   );
 }
 
@@ -60,7 +62,6 @@ function RailTab({ item }: { item: TabItem }) {
 
 const useStyles = createThemedStyles(({ colors, tints }) => ({
   rail: {
-    width: RAIL_WIDTH,
     backgroundColor: colors.surface,
     borderEndWidth: 1,
     borderEndColor: colors.border,

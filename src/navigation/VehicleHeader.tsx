@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '../components/IconButton';
 import { PlateBadge } from '../components/PlateBadge';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { useSafeAreaPadding } from '../components/useSafeAreaPadding';
 import type { Vehicle } from '../domain/records';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { createThemedStyles, sizes, spacing, useLayout } from '../theme';
@@ -19,10 +19,11 @@ export function VehicleHeader({ vehicle, isWide }: VehicleHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isTablet } = useLayout();
+  const safeAreaPadding = useSafeAreaPadding(isTablet ? ['top', 'end'] : ['top', 'start', 'end']);
   const navigation = useAppNavigation();
   const vehicleId = vehicle.id;
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.header}>
+    <View style={[styles.header, safeAreaPadding]}>
       <View style={[styles.column, { maxWidth: isWide ? sizes.wideColumn : sizes.listColumn }]}>
         <ScreenHeader
           title={vehicle.nickname}
@@ -48,7 +49,7 @@ export function VehicleHeader({ vehicle, isWide }: VehicleHeaderProps) {
           />
         </ScreenHeader>
       </View>
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -15,14 +15,14 @@ const MESSAGE_HEIGHT = 44;
 
 interface FormBodyProps {
   isReadOnly: boolean;
-  /** Stays above the keyboard. */
+  /** Stays above the keyboard, except in a short window, where it would cover the focused input. */
   footer: ReactNode;
   children: ReactNode;
 }
 
 export function FormBody({ isReadOnly, footer, children }: FormBodyProps) {
   const styles = useStyles();
-  const { gutter } = useLayout();
+  const { gutter, isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
@@ -45,7 +45,7 @@ export function FormBody({ isReadOnly, footer, children }: FormBodyProps) {
     <>
       <KeyboardAwareScrollView
         ref={scrollView}
-        bottomOffset={footerHeight + MESSAGE_HEIGHT}
+        bottomOffset={isShort ? spacing.lg : footerHeight + MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
       >
         <View
@@ -56,7 +56,7 @@ export function FormBody({ isReadOnly, footer, children }: FormBodyProps) {
           <FormContext value={context}>{children}</FormContext>
         </View>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <KeyboardStickyView enabled={!isShort} offset={{ opened: insets.bottom }}>
         <View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, { paddingHorizontal: gutter }]}

@@ -21,12 +21,11 @@ interface ReportCardsProps {
 }
 
 export function ReportCards({ report, period, onSelectRange }: ReportCardsProps) {
-  const { isTablet, isCompact } = useLayout();
+  const { hasColumns } = useLayout();
   const { costs } = report;
   const selection = useBucketSelection(costs.buckets);
   const { selectedBucket } = selection;
   const { formatBucket } = useBucketLabels(costs.granularity, costs.buckets);
-  const hasColumns = isTablet && !isCompact;
 
   // Fuel or charging without data is left out, unless that leaves no chart to explain.
   const reportsWithData = report.energyReports.filter(

@@ -18,9 +18,9 @@ function compareArchivedLast(first: VehicleHistory, second: VehicleHistory): num
 }
 
 function useColumnCount(): number {
-  const { isTablet } = useLayout();
+  const { hasColumns } = useLayout();
   const { width } = useWindowDimensions();
-  if (!isTablet) return 1;
+  if (!hasColumns) return 1;
   return width >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
 }
 

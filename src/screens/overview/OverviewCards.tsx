@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AlertCard } from './AlertCard';
 import { ComingUp } from './ComingUp';
@@ -13,12 +13,8 @@ import { useReminderAssessment } from '../../hooks/useReminderAssessment';
 import { spacing, useLayout } from '../../theme';
 import { ConsumptionCard } from '../analytics/ConsumptionCard';
 
-/** Larger text needs the full width of a tablet. */
-const TWO_COLUMN_MAX_FONT_SCALE = 1.3;
-
 export function OverviewCards({ history }: { history: VehicleHistory }) {
-  const { isTablet } = useLayout();
-  const { fontScale } = useWindowDimensions();
+  const { isTablet, hasColumns } = useLayout();
   const hasChart = useIsPro() && isTablet;
   const assessment = useReminderAssessment(history);
   const { vehicle } = history;
@@ -43,7 +39,7 @@ export function OverviewCards({ history }: { history: VehicleHistory }) {
   const comingUp = <ComingUp vehicle={vehicle} open={assessment.open} />;
   const links = <RecordLinks vehicleId={vehicle.id} />;
 
-  if (!isTablet || fontScale > TWO_COLUMN_MAX_FONT_SCALE) {
+  if (!hasColumns) {
     return (
       <>
         {condition}
