@@ -24,6 +24,7 @@ const sharedColors = {
   scrim: '#030712A6',
   switchThumb: '#FFFFFF',
   addButtonShadow: '#F59E0B59',
+  textSelection: '#F59E0B4D',
   transparent: '#00000000',
 };
 

@@ -8,6 +8,7 @@ import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useControlStyle } from './useControlStyle';
+import { useKeyboardProps } from './useKeyboardProps';
 
 const INPUT_PADDING = 14;
 
@@ -40,7 +41,8 @@ export function Input({
   ...inputProps
 }: InputProps) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
+  const keyboardProps = useKeyboardProps(inputProps.returnKeyType);
   const isRightToLeft = useIsRightToLeft();
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
@@ -53,9 +55,8 @@ export function Input({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.primary}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         secureTextEntry={isPassword && !isPasswordVisible}
+        {...keyboardProps}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

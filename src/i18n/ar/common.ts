@@ -5,6 +5,7 @@ export const common = {
   close: 'إغلاق',
   delete: 'حذف',
   done: 'تم',
+  next: 'التالي',
   loading: 'جارٍ التحميل',
   notEnoughData: 'البيانات غير كافية',
   optional: 'اختياري',

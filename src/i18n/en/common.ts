@@ -5,6 +5,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
+  next: 'Next',
   loading: 'Loading',
   notEnoughData: 'Not enough data',
   optional: 'Optional',
