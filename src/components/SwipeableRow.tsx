@@ -1,7 +1,7 @@
-import { useRef, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { useServices } from '../hooks/useServices';
@@ -13,6 +13,21 @@ import { playHaptic } from '../utils/haptics';
 
 /** The drag distance from which releasing the row deletes it. */
 const DELETE_THRESHOLD = 120;
+/**
+ * Disables the other direction. Swipeable would take it from the back gesture, and would open on it
+ * when rounding gives the empty action area a width.
+ */
+const UNREACHABLE_DISTANCE = 100_000;
+const LEFTWARD_SWIPE = {
+  rightThreshold: DELETE_THRESHOLD,
+  leftThreshold: UNREACHABLE_DISTANCE,
+  dragOffsetFromLeftEdge: UNREACHABLE_DISTANCE,
+};
+const RIGHTWARD_SWIPE = {
+  leftThreshold: DELETE_THRESHOLD,
+  rightThreshold: UNREACHABLE_DISTANCE,
+  dragOffsetFromRightEdge: UNREACHABLE_DISTANCE,
+};
 
 interface SwipeableRowProps {
   /** Without it, the row does not swipe. */
@@ -27,14 +42,15 @@ export function SwipeableRow({ onDelete, children }: SwipeableRowProps) {
   const styles = useStyles();
   const { DirectionProvider } = useServices();
   const isRightToLeft = useIsRightToLeft();
-  const swipeable = useRef<SwipeableMethods>(null);
+  // A virtualised list reuses this component for another record, so a deletion remounts Swipeable.
+  // Its `reset` leaves the tap-to-close gesture enabled, which cancels every press on the row.
+  const [deletionCount, setDeletionCount] = useState(0);
   if (!onDelete) {
     return children;
   }
 
   const deleteRow = () => {
-    // A virtualised list reuses this component for another record.
-    swipeable.current?.reset();
+    setDeletionCount(deletionCount + 1);
     playHaptic('delete');
     onDelete();
   };
@@ -62,11 +78,10 @@ export function SwipeableRow({ onDelete, children }: SwipeableRowProps) {
   return (
     <DirectionProvider direction="ltr">
       <Swipeable
-        ref={swipeable}
+        key={deletionCount}
         renderLeftActions={isRightToLeft ? renderDeleteAction : undefined}
         renderRightActions={isRightToLeft ? undefined : renderDeleteAction}
-        leftThreshold={DELETE_THRESHOLD}
-        rightThreshold={DELETE_THRESHOLD}
+        {...(isRightToLeft ? RIGHTWARD_SWIPE : LEFTWARD_SWIPE)}
         onSwipeableWillOpen={deleteRow}
         childrenContainerStyle={styles.content}
       >
