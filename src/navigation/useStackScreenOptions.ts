@@ -10,6 +10,7 @@ export function useStackScreenOptions(): Record<'card' | 'modal', StackNavigatio
       animation: isMotionReduced ? 'none' : 'default',
     },
     // Full screen, so that the safe areas and the keyboard offset are those of any other screen.
-    modal: { animation: isMotionReduced ? 'none' : 'slide_from_bottom', gestureEnabled: false },
+    // A slide would start an autofocused input below the window, and the form would scroll past it.
+    modal: { animation: isMotionReduced ? 'none' : 'fade_from_bottom', gestureEnabled: false },
   };
 }

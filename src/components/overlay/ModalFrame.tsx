@@ -46,7 +46,8 @@ export function ModalFrame({
   }, []);
 
   return (
-    <View style={styles.fill} onAccessibilityEscape={onDismiss}>
+    // A view that has only layout styles is flattened, and its escape handler is lost with it.
+    <View collapsable={false} style={styles.fill} onAccessibilityEscape={onDismiss}>
       <Animated.View
         aria-hidden
         entering={FadeIn.duration(TRANSITION_MS)}
@@ -59,7 +60,7 @@ export function ModalFrame({
         <View
           style={[
             styles.passThrough,
-            isAtBottom ? styles.bottom : styles.center,
+            isAtBottom ? styles.bottom : [styles.center, { marginBottom: insets.bottom }],
             { paddingTop: insets.top + spacing.xl },
           ]}
         >
