@@ -1,4 +1,9 @@
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { fontFamilies, typography, useTheme } from '../theme';
@@ -6,6 +11,8 @@ import type { ColorName, FontWeight, TextVariant } from '../theme';
 
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const NON_ARABIC_PARAGRAPH_START = /^(?=[^\u0621-\u064a\n])/gm;
 
 /** Large variants scale less, as the system's own titles do. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5 };
@@ -17,6 +24,15 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
   /** Keeps the order of a plate, VIN or email in Arabic. Alignment still follows the interface. */
   isLeftToRight?: boolean;
+}
+
+/**
+ * Android ignores `writingDirection`. It orders and aligns each paragraph by its first letter, so
+ * one that starts with a currency code or a name would run left to right.
+ */
+function markParagraphsRightToLeft(children: TextProps['children']) {
+  if (Platform.OS !== 'android' || typeof children !== 'string') return children;
+  return children.replace(NON_ARABIC_PARAGRAPH_START, RIGHT_TO_LEFT_MARK);
 }
 
 export function Text({
@@ -45,7 +61,7 @@ export function Text({
       ]}
     >
       {isIsolated && LEFT_TO_RIGHT_ISOLATE}
-      {children}
+      {isRightToLeft && !isLeftToRight ? markParagraphsRightToLeft(children) : children}
       {isIsolated && POP_DIRECTIONAL_ISOLATE}
     </NativeText>
   );
