@@ -89,11 +89,11 @@ function createConfig(): ExpoConfig {
         backgroundColor: BRAND_AMBER,
       },
       // DETECT_SCREEN_CAPTURE stays: expo-screen-capture registers its callback at every launch.
+      // WRITE_EXTERNAL_STORAGE stays: before Android 10, expo-image-picker's camera requires it.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.READ_MEDIA_IMAGES',
         'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
         'com.google.android.c2dm.permission.RECEIVE',
       ],
     },
