@@ -1,3 +1,4 @@
+import { countLeading } from './binarySearch';
 import { FIELD_LIMITS } from './fieldLimits.gen';
 import type { RecordByTable, TableName, Tombstone } from './records';
 
@@ -61,18 +62,24 @@ function compareRecords(first: SortFields, second: SortFields): number {
   return odometerDifference || (first.id < second.id ? -1 : 1);
 }
 
-function mergeSorted(first: readonly LiveRecord[], second: readonly LiveRecord[]): LiveRecord[] {
-  const merged: LiveRecord[] = [];
-  let secondIndex = 0;
-  for (const record of first) {
-    let next = second[secondIndex];
+function mergeSorted(stored: readonly LiveRecord[], added: readonly LiveRecord[]): LiveRecord[] {
+  // New records are usually the latest ones, so a binary search skips nearly all of `stored`.
+  const [firstAdded] = added;
+  const earlierCount = countLeading(
+    stored,
+    (record) => !firstAdded || compareRecords(record, firstAdded) < 0,
+  );
+  const merged = stored.slice(0, earlierCount);
+  let addedIndex = 0;
+  for (const record of stored.slice(earlierCount)) {
+    let next = added[addedIndex];
     while (next && compareRecords(next, record) < 0) {
       merged.push(next);
-      next = second[++secondIndex];
+      next = added[++addedIndex];
     }
     merged.push(record);
   }
-  return merged.concat(second.slice(secondIndex));
+  return merged.concat(added.slice(addedIndex));
 }
 
 type RecordReference = { id: string; vehicleId?: string } | Tombstone;
