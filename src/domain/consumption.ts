@@ -48,13 +48,42 @@ export function buildIntervals<Item extends Fill>(fills: readonly Item[]) {
   return intervals;
 }
 
+interface IntervalHistory {
+  fills: readonly FuelEntry[];
+  intervals: readonly ConsumptionInterval[];
+}
+
+/** A save replaces the array of fills but rarely its first element, which therefore keys the cache. */
+const lastResultByFirstFill = new WeakMap<FuelEntry, IntervalHistory>();
+
 /**
  * Returns the intervals that have a figure, oldest first. `fills` is in ascending order of date,
- * then odometer.
+ * then odometer. After a change, only the intervals from the changed fill on are computed again.
  */
 export const listConsumptionIntervals = memoizeByReference(
-  (fills: readonly FuelEntry[]): readonly ConsumptionInterval[] => buildIntervals(fills),
+  (fills: readonly FuelEntry[]): readonly ConsumptionInterval[] => {
+    const [firstFill] = fills;
+    if (!firstFill) return [];
+    const lastResult = lastResultByFirstFill.get(firstFill);
+    const unchanged = lastResult ? listUnchangedIntervals(lastResult, fills) : [];
+    const openingFill = unchanged.at(-1)?.closingFill ?? firstFill;
+    const intervals = unchanged.concat(buildIntervals(fills.slice(fills.lastIndexOf(openingFill))));
+    lastResultByFirstFill.set(firstFill, { fills, intervals });
+    return intervals;
+  },
 );
+
+/** Returns the intervals that close within the prefix that `previous` and `fills` share. */
+function listUnchangedIntervals(previous: IntervalHistory, fills: readonly FuelEntry[]) {
+  const changedIndex = fills.findIndex((fill, index) => fill !== previous.fills[index]);
+  const lastSharedFill = changedIndex === -1 ? fills.at(-1) : fills[changedIndex - 1];
+  if (!lastSharedFill) return [];
+  const { intervals } = previous;
+  return intervals.slice(
+    0,
+    countLeading(intervals, ({ closingFill }) => isFillBefore(closingFill, lastSharedFill)),
+  );
+}
 
 function isFillBefore(first: Fill, second: Fill): boolean {
   return first.date === second.date ? first.odometer < second.odometer : first.date < second.date;

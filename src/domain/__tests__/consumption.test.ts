@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { buildFuelEntry } from '../../../test/builders';
 import {
+  buildIntervals,
   calculateAverageConsumption,
   findClosedInterval,
   listConsumptionIntervals,
@@ -15,6 +16,38 @@ function buildFill(odometer: number, litres: string, overrides: Partial<FuelEntr
 }
 
 const PARTIAL = { fullTank: false };
+
+const arbitraryFills = fc
+  .array(
+    fc.record({
+      distance: fc.constantFrom(0, 200, 500),
+      fullTank: fc.boolean(),
+      hasMissedFill: fc.constantFrom(false, false, false, true),
+    }),
+    { minLength: 1, size: 'medium' },
+  )
+  .map((steps) => {
+    let odometer = 0;
+    return steps.map(({ distance, ...flags }) => buildFill((odometer += distance), '30', flags));
+  });
+
+describe('listConsumptionIntervals', () => {
+  it('equals a full computation after any deletion, insertion or edit', () => {
+    fc.assert(
+      fc.property(arbitraryFills, fc.nat(), (fills, position) => {
+        const changedIndex = position % fills.length;
+        const withoutFill = fills.filter((_, index) => index !== changedIndex);
+        const withEdit = fills.map((fill, index) =>
+          index === changedIndex ? { ...fill, litres: '7', fullTank: !fill.fullTank } : fill,
+        );
+        for (const version of [fills, withoutFill, [...fills], withEdit]) {
+          expect(listConsumptionIntervals(version)).toEqual(buildIntervals(version));
+        }
+      }),
+      { seed: 20260908, numRuns: 300 },
+    );
+  });
+});
 
 describe('calculateAverageConsumption', () => {
   it('needs two full fills', () => {
@@ -103,17 +136,8 @@ describe('previewFuelUsage', () => {
   });
 
   it('predicts the interval that saving any new fill creates', () => {
-    const steps = fc.record({
-      distance: fc.constantFrom(0, 200, 500),
-      fullTank: fc.boolean(),
-      hasMissedFill: fc.constantFrom(false, false, false, true),
-    });
     fc.assert(
-      fc.property(fc.array(steps, { minLength: 1 }), (fillSteps) => {
-        let odometer = 0;
-        const fills = fillSteps.map(({ distance, ...flags }) =>
-          buildFill((odometer += distance), '30', flags),
-        );
+      fc.property(arbitraryFills, (fills) => {
         const draft = fills.at(-1) ?? buildFuelEntry();
         const expected = listConsumptionIntervals(fills).find(
           ({ closingFill }) => closingFill === draft,

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 
 import { formatNumberText } from '../../../components/form/NumberField';
 import { useField, type FieldProps } from '../../../components/form/useField';
+import { useKeyboardProps } from '../../../components/form/useKeyboardProps';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -35,8 +36,9 @@ export function AmountCard<Input extends FieldValues, Output>({
   onChangeText,
   onBlur,
 }: AmountCardProps<Input, Output>) {
-  const { colors, tints, isDark } = useTheme();
+  const { colors, tints } = useTheme();
   const format = useFormat();
+  const keyboardProps = useKeyboardProps(nextField ? 'next' : 'done');
   const isRightToLeft = useIsRightToLeft();
   const { decimalSeparator } = useServices().deviceLocale;
   const { frameRef, inputRef, error, isReadOnly, ...field } = useField(form, name);
@@ -82,8 +84,7 @@ export function AmountCard<Input extends FieldValues, Output>({
           value={text}
           placeholder={placeholder}
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.primary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...keyboardProps}
           inputMode="decimal"
           maxLength={MAX_INPUT_LENGTH}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -91,7 +92,6 @@ export function AmountCard<Input extends FieldValues, Output>({
           autoFocus={autoFocus}
           // The selection follows the focus asynchronously and could cover the first typed digit.
           selectTextOnFocus={!autoFocus}
-          returnKeyType={nextField ? 'next' : 'done'}
           submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
           onSubmitEditing={nextField && (() => form.setFocus(nextField))}
           onChangeText={(typedText) => {
