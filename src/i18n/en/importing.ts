@@ -209,6 +209,7 @@ export const importing = {
     undoTitle: 'Undo this import?',
     undoMessage:
       'The records and vehicles that it added are deleted. Everything you had before stays.',
+    undoConfirm: 'Undo',
     undone: 'Import undone',
   },
 };

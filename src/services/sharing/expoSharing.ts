@@ -5,6 +5,8 @@ import { shareAsync } from 'expo-sharing';
 import type { Sharing } from './sharing';
 
 const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
+/** In points. iOS takes margins from this option, and Android from the document's `@page` rule. */
+const PAGE_MARGINS = { top: 45, bottom: 45, left: 40, right: 40 };
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%]/g;
 
 /**
@@ -28,7 +30,7 @@ export function createExpoSharing(): Sharing {
     },
 
     async sharePdf({ fileName, html }) {
-      const printed = await printToFileAsync({ html, ...A4_SIZE_IN_POINTS });
+      const printed = await printToFileAsync({ html, ...A4_SIZE_IN_POINTS, margins: PAGE_MARGINS });
       const file = prepareSharedFile(fileName);
       await new File(printed.uri).move(file);
       await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

@@ -32,7 +32,7 @@ export function ResultStep({ step: { plans, summary }, flow }: StepProps<'result
     const isConfirmed = await confirm({
       title: t('importing.result.undoTitle'),
       message: t('importing.result.undoMessage'),
-      confirmLabel: t('common.undo'),
+      confirmLabel: t('importing.result.undoConfirm'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

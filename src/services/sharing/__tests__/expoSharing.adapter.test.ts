@@ -44,9 +44,12 @@ it('prints HTML on A4 pages and shares the PDF under its name', async () => {
 
   await createExpoSharing().sharePdf({ fileName: 'History.pdf', html: '<p>Oil</p>' });
 
-  expect(printToFileAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ html: '<p>Oil</p>', width: 595, height: 842 }),
-  );
+  expect(printToFileAsync).toHaveBeenCalledWith({
+    html: '<p>Oil</p>',
+    width: 595,
+    height: 842,
+    margins: { top: 45, bottom: 45, left: 40, right: 40 },
+  });
   expect(getSharedFile().name).toBe('History.pdf');
   expect(await getSharedFile().text()).toBe('%PDF');
 });
