@@ -49,6 +49,12 @@ export function createReceiptQueue(
   const finishPurchase = (receipt: Receipt) =>
     void billing.finishPurchase(receipt).catch(() => undefined);
 
+  /** Keeps a receipt that fails every time from blocking a later purchase. */
+  function moveToEnd(receipt: Receipt) {
+    receiptsById.delete(receipt.transactionId);
+    receiptsById.set(receipt.transactionId, receipt);
+  }
+
   async function sendReceipt(receipt: Receipt) {
     try {
       const request = { platform: receipt.platform, receipt: receipt.payload };
@@ -58,7 +64,10 @@ export function createReceiptQueue(
       finishPurchase(receipt);
     } catch (error) {
       const rejection = error instanceof ApiError && REJECTION_BY_CODE[error.code];
-      if (!rejection) throw error;
+      if (!rejection) {
+        moveToEnd(receipt);
+        throw error;
+      }
       onRejected(rejection);
       // Only here has the server recorded the purchase. Otherwise the store must offer it again.
       if (rejection === 'ownedByOtherAccount') finishPurchase(receipt);

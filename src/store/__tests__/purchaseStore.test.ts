@@ -15,10 +15,12 @@ const OUTAGE_RESPONSE = { status: 503, data: { code: 'STORE_UNAVAILABLE' } };
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 function createDevice(response: { status: number; data: object } = PRO_RESPONSE) {
-  const server = { response, requestCount: 0 };
+  const server = { response, requestCount: 0, unanswerableReceipt: 'none' };
   const adapter: AxiosAdapter = (config) => {
     server.requestCount += 1;
-    const answer = { ...server.response, statusText: '', headers: {}, config };
+    const { receipt } = JSON.parse(config.data as string) as { receipt: string };
+    const response = receipt === server.unanswerableReceipt ? OUTAGE_RESPONSE : server.response;
+    const answer = { ...response, statusText: '', headers: {}, config };
     return answer.status === 200
       ? Promise.resolve(answer)
       : Promise.reject(new AxiosError('Request failed', undefined, config, undefined, answer));
@@ -83,6 +85,17 @@ test.each([
 
   expect(onVerified).toHaveBeenCalledWith(PRO_RESPONSE.data);
   expect(getState().verificationPhase).toBe('idle');
+});
+
+test('verifies a new purchase while an older receipt keeps failing', async () => {
+  const { billing, server, onVerified, launch } = createDevice();
+  server.unanswerableReceipt = 'older';
+  billing.deliverPurchase(createFakeReceipt({ payload: 'older', transactionId: 'older' }));
+
+  await (await launch()).buy();
+  await advanceTime(MINUTE_MS);
+
+  expect(onVerified).toHaveBeenCalledTimes(1);
 });
 
 test('retries at once when the device reconnects', async () => {
