@@ -24,7 +24,9 @@ test('a new reading notifies, and the notification leads to the linked service',
 
   await expect
     .poll(() => page.evaluate(() => sijilFakes.notifications.presented))
-    .toMatchObject([{ title: 'Oil change · Daily Corolla', body: 'It was due at 30,000 km.' }]);
+    .toMatchObject([
+      { title: 'Oil change · Daily Corolla', body: 'It was due at 30,000\u00a0km.' },
+    ]);
   await page.evaluate(() => {
     const { presented, emitTap } = sijilFakes.notifications;
     presented.forEach(({ target }) => emitTap(target));

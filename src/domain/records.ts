@@ -26,7 +26,6 @@ export type ExpenseCategory = Schemas['ExpenseCategory'];
 export type ReminderCategory = Schemas['ReminderCategory'];
 export type ReminderStatus = Schemas['ReminderStatus'];
 export type RejectionCode = Schemas['RejectionCode'];
-export type AttachmentOwnerTable = Schemas['AttachmentOwnerTable'];
 
 /** `YYYY-MM-DD`, without a time zone. String order is date order. */
 export type CalendarDate = Schemas['CalendarDate'];

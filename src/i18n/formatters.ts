@@ -6,6 +6,8 @@ import type { TFunction } from 'i18next';
 import type { CalendarDate, DistanceUnit, Locale } from '../domain/records';
 import type { EfficiencyUnit, FuelUnit } from '../domain/units';
 
+const NO_BREAK_SPACE = '\u00a0';
+const DAY_AND_MONTH = `D${NO_BREAK_SPACE}MMM`;
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_ISOLATE = '\u2069';
@@ -46,6 +48,11 @@ export type Formatters = ReturnType<typeof createFormatters>;
 /** A number, or a decimal string as the records store it. */
 type Numeric = number | string;
 
+/** A line never breaks between a number and its unit. */
+function joinUnit(value: string, unit: string): string {
+  return `${value}${NO_BREAK_SPACE}${unit}`;
+}
+
 /** Formats values for display. Numbers have Western digits in both languages. */
 export function createFormatters({ t, locale, currency, decimalSeparator, today }: FormatOptions) {
   const numberLocale = decimalSeparator === ',' ? 'de-DE' : 'en-US';
@@ -85,21 +92,23 @@ export function createFormatters({ t, locale, currency, decimalSeparator, today 
     formatUnitPrice: (price: Numeric) => formatNumber(price, 2, 3),
     /** `48,250 km` */
     formatDistance: (distance: number, unit: DistanceUnit) =>
-      `${formatNumber(distance)} ${t(`units.distance.${unit}`)}`,
+      joinUnit(formatNumber(distance), t(`units.distance.${unit}`)),
     /** `40.5 L`, of a volume that is already in `unit`. */
     formatVolume: (volume: Numeric, unit: FuelUnit) =>
-      `${formatNumber(volume, 1, 3)} ${t(`units.volume.${unit}`)}`,
+      joinUnit(formatNumber(volume, 1, 3), t(`units.volume.${unit}`)),
     /** `7.0 L/100 km` */
     formatConsumption: (consumption: Numeric, unit: EfficiencyUnit) =>
-      `${formatNumber(consumption, 1)} ${t(`units.consumption.${unit}`)}`,
+      joinUnit(formatNumber(consumption, 1), t(`units.consumption.${unit}`)),
 
     /** `9 Jan 2027` */
     formatDate,
     /** `9 Jan` */
-    formatDayAndMonth: (date: CalendarDate) => formatDatePattern(date, 'D MMM'),
+    formatDayAndMonth: (date: CalendarDate) => formatDatePattern(date, DAY_AND_MONTH),
     /** `9 Jan` in the current year, and `9 Jan 2025` in another. */
     formatShortDate: (date: CalendarDate) =>
-      date.slice(0, 4) === today.slice(0, 4) ? formatDatePattern(date, 'D MMM') : formatDate(date),
+      date.slice(0, 4) === today.slice(0, 4)
+        ? formatDatePattern(date, DAY_AND_MONTH)
+        : formatDate(date),
     /** `January 2027`, of `2027-01`. */
     formatMonth: (monthKey: string) => formatDatePattern(`${monthKey}-01`, 'MMMM YYYY'),
     /** `Jan`, of `2027-01`. */

@@ -70,7 +70,7 @@ it('omits a starting odometer that would show as a rollback after older records'
     fuelEntries: [buildFuelEntry({ date: '2026-05-01', odometer: 50_000 })],
   });
 
-  expect(html).not.toContain('777 km');
+  expect(html).not.toContain('777\u00a0km');
 });
 
 it('lays out Arabic from right to left', () => {

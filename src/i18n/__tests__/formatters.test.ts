@@ -23,7 +23,7 @@ it('names the month in Arabic', () => {
 });
 
 it.each([
-  ['2027-01-09', '9 Jan'],
+  ['2027-01-09', '9\u00a0Jan'],
   ['2026-12-27', '27 Dec 2026'],
 ])('shortens %s to %s', (date, expected) => {
   expect(createFormat().formatShortDate(date)).toBe(expected);

@@ -71,7 +71,7 @@ describe('the schedule', () => {
     await device.openStore();
 
     expect(device.notifications.scheduled).toMatchObject([
-      { title: 'Insurance · Daily Corolla', body: 'Due in a week, on 3 Nov.' },
+      { title: 'Insurance · Daily Corolla', body: 'Due in a week, on 3\u00a0Nov.' },
       { title: 'Insurance · Daily Corolla', body: 'Due today.' },
     ]);
   });
@@ -169,8 +169,8 @@ describe('distance steps', () => {
     }
 
     expect(device.notifications.presented.map(({ body }) => body)).toEqual([
-      'Due in 400 km.',
-      'It was due at 30,000 km.',
+      'Due in 400\u00a0km.',
+      'It was due at 30,000\u00a0km.',
     ]);
   });
 
