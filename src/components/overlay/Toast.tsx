@@ -7,6 +7,7 @@ import {
   createThemedStyles,
   darkTheme,
   lightTheme,
+  useLayout,
   useTheme,
   radii,
   sizes,
@@ -20,8 +21,8 @@ import { useAnnouncement } from '../useAnnouncement';
 import type { ToastOptions } from './overlayContext';
 
 const DEFAULT_DURATION_MS = 5000;
-/** Clears the tab bar and the floating add button above it. */
-const BOTTOM_OFFSET = 144;
+/** Clears the floating add button, and on a phone the tab bar under it. */
+const BOTTOM_OFFSETS = { phone: 144, tablet: 84 };
 
 /** Has the opposite theme's colours, so that it stands out from the cards under it. */
 export function Toast({
@@ -33,6 +34,7 @@ export function Toast({
   const styles = useStyles();
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomOffset = useLayout().isTablet ? BOTTOM_OFFSETS.tablet : BOTTOM_OFFSETS.phone;
   useAnnouncement(message);
 
   useEffect(() => {
@@ -41,7 +43,7 @@ export function Toast({
   }, [onHide, durationMs]);
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.container, { bottom: insets.bottom + bottomOffset }]}>
       <Animated.View entering={FadeInDown.duration(TRANSITION_MS)} style={styles.toast}>
         <ThemeProvider preference={isDark ? 'light' : 'dark'}>
           <Text role="alert" style={styles.message}>

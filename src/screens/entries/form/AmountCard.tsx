@@ -130,6 +130,8 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     width: '100%',
     padding: 0,
+    // With Android's font padding the text is taller than the line and sits below the currency.
+    includeFontPadding: false,
     fontFamily: typography.display.fontFamily,
     fontSize: typography.display.fontSize,
     writingDirection: 'ltr',
