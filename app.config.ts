@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 
+const environment: Partial<Record<string, string>> = process.env;
+
 const APPLICATION_ID = 'app.sijil';
 const BRAND_AMBER = '#F59E0B';
 
@@ -32,7 +34,7 @@ const ACCESSED_API_REASONS = {
 };
 
 function requireHttpsUrl(name: string): string {
-  const value = process.env[name];
+  const value = environment[name];
   if (!value?.startsWith('https://')) {
     throw new Error(
       `${name} must be an https:// address in a release build, got ${value ?? 'no value'}. ` +
@@ -50,7 +52,7 @@ function createGooglePlugins(iosClientId: string | undefined): NonNullable<ExpoC
 }
 
 function createConfig(): ExpoConfig {
-  const { GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID } = process.env;
+  const { GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID } = environment;
   return {
     name: 'Sijil',
     slug: 'sijil',

@@ -10,11 +10,13 @@ type Edge = 'top' | 'bottom' | 'start' | 'end';
  * not serve: in a right-to-left layout React Native swaps its left and right padding.
  */
 export function useSafeAreaPadding(edges: readonly Edge[]) {
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const [start, end] = useIsRightToLeft() ? [right, left] : [left, right];
+  const insets = useSafeAreaInsets();
+  const [start, end] = useIsRightToLeft()
+    ? [insets.right, insets.left]
+    : [insets.left, insets.right];
   return {
-    paddingTop: edges.includes('top') ? top : 0,
-    paddingBottom: edges.includes('bottom') ? bottom : 0,
+    paddingTop: edges.includes('top') ? insets.top : 0,
+    paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
     paddingStart: edges.includes('start') ? start : 0,
     paddingEnd: edges.includes('end') ? end : 0,
   } satisfies ViewStyle;
