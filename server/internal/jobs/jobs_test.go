@@ -9,24 +9,25 @@ import (
 	"time"
 
 	"github.com/alicebob/miniredis/v2"
-	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"sijil/server/internal/jobs"
+	"sijil/server/internal/testredis"
 )
 
 // longInterval never elapses during a test.
 const longInterval = 1000 * 24 * time.Hour
 
+// startRunner needs a Redis of its own, because runners on one server take each other's tasks.
 func startRunner(t *testing.T, server *miniredis.Miniredis, periodic ...jobs.Periodic) *jobs.Runner {
 	t.Helper()
-	client := redis.NewClient(&redis.Options{Addr: server.Addr(), ContextTimeoutEnabled: true})
+	client := testredis.Connect(t, "redis://"+server.Addr())
 	runner := jobs.NewRunner(client, slog.New(slog.DiscardHandler))
 	runner.Register(periodic...)
 	result := make(chan error)
 	go func() { result <- runner.Run(t.Context()) }()
-	t.Cleanup(func() { assert.NoError(t, errors.Join(<-result, client.Close())) })
+	t.Cleanup(func() { assert.NoError(t, <-result) })
 	return runner
 }
 

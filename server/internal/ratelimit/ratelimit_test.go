@@ -1,77 +1,77 @@
 package ratelimit_test
 
 import (
+	"crypto/rand"
 	"log/slog"
 	"testing"
 	"time"
 
 	"github.com/alicebob/miniredis/v2"
-	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 
 	"sijil/server/internal/ratelimit"
+	"sijil/server/internal/testredis"
 )
 
-var oneAttemptPerMinute = ratelimit.Limit{Name: "login", Count: 1, Period: time.Minute}
+var oneAttemptPerHour = ratelimit.Limit{Name: "login", Count: 1, Period: time.Hour}
 
-func startRedis(t *testing.T) *miniredis.Miniredis {
+func newLimiter(t *testing.T, redisURL string) *ratelimit.Limiter {
 	t.Helper()
-	server := miniredis.RunT(t)
-	server.SetTime(time.Date(2026, 9, 8, 10, 0, 0, 0, time.UTC))
-	return server
+	return ratelimit.NewLimiter(testredis.Connect(t, redisURL), slog.New(slog.DiscardHandler))
 }
 
-func newLimiter(t *testing.T, server *miniredis.Miniredis) *ratelimit.Limiter {
+// newExhaustedSubject returns a unique subject that has used its one attempt.
+func newExhaustedSubject(t *testing.T, limiter *ratelimit.Limiter) string {
 	t.Helper()
-	client := redis.NewClient(&redis.Options{Addr: server.Addr(), ContextTimeoutEnabled: true})
-	t.Cleanup(func() { assert.NoError(t, client.Close()) })
-	return ratelimit.NewLimiter(client, slog.New(slog.DiscardHandler))
+	subject := rand.Text()
+	limiter.RecordAttempt(t.Context(), oneAttemptPerHour, subject)
+	return subject
 }
 
 func TestLimitIsSharedAcrossInstances(t *testing.T) {
-	server := startRedis(t)
-	newLimiter(t, server).RecordAttempt(t.Context(), oneAttemptPerMinute, "first")
+	redisURL := testredis.NewURL(t)
+	subject := newExhaustedSubject(t, newLimiter(t, redisURL))
 
-	retryAfter, isAllowed := newLimiter(t, server).RecordAttempt(t.Context(), oneAttemptPerMinute, "first")
+	retryAfter, isAllowed := newLimiter(t, redisURL).RecordAttempt(t.Context(), oneAttemptPerHour, subject)
 
 	assert.False(t, isAllowed)
-	assert.Equal(t, time.Minute, retryAfter)
+	assert.Equal(t, time.Hour, retryAfter.Round(time.Minute))
 }
 
 func TestSubjectsHaveSeparateAllowances(t *testing.T) {
-	limiter := newLimiter(t, startRedis(t))
-	limiter.RecordAttempt(t.Context(), oneAttemptPerMinute, "first")
+	limiter := newLimiter(t, testredis.NewURL(t))
+	newExhaustedSubject(t, limiter)
 
-	_, isAllowed := limiter.RecordAttempt(t.Context(), oneAttemptPerMinute, "second")
+	_, isAllowed := limiter.RecordAttempt(t.Context(), oneAttemptPerHour, rand.Text())
 
 	assert.True(t, isAllowed)
 }
 
 func TestClearAttemptsRestoresAllowance(t *testing.T) {
-	limiter := newLimiter(t, startRedis(t))
-	limiter.RecordAttempt(t.Context(), oneAttemptPerMinute, "first")
+	limiter := newLimiter(t, testredis.NewURL(t))
+	subject := newExhaustedSubject(t, limiter)
 
-	limiter.ClearAttempts(t.Context(), oneAttemptPerMinute, "first")
+	limiter.ClearAttempts(t.Context(), oneAttemptPerHour, subject)
 
-	_, isAllowed := limiter.RecordAttempt(t.Context(), oneAttemptPerMinute, "first")
+	_, isAllowed := limiter.RecordAttempt(t.Context(), oneAttemptPerHour, subject)
 	assert.True(t, isAllowed)
 }
 
 func TestAttemptIsAllowedWhileRedisIsDown(t *testing.T) {
-	server := startRedis(t)
-	limiter := newLimiter(t, server)
-	limiter.RecordAttempt(t.Context(), oneAttemptPerMinute, "first")
+	server := miniredis.RunT(t)
+	limiter := newLimiter(t, "redis://"+server.Addr())
+	subject := newExhaustedSubject(t, limiter)
 	server.Close()
 
-	_, isAllowed := limiter.RecordAttempt(t.Context(), oneAttemptPerMinute, "first")
+	_, isAllowed := limiter.RecordAttempt(t.Context(), oneAttemptPerHour, subject)
 
 	assert.True(t, isAllowed)
 }
 
 func TestRedisKeyOmitsSubject(t *testing.T) {
-	server := startRedis(t)
+	server := miniredis.RunT(t)
 
-	newLimiter(t, server).RecordAttempt(t.Context(), oneAttemptPerMinute, "owner@example.com")
+	newLimiter(t, "redis://"+server.Addr()).RecordAttempt(t.Context(), oneAttemptPerHour, "owner@example.com")
 
 	assert.Regexp(t, `^rate:login:[0-9a-f]{32}$`, server.Keys()[0])
 }

@@ -25,26 +25,28 @@ export function LockScreen({ lock }: { lock: LockState }) {
   }, []);
 
   return (
-    <Screen width="form" hasPattern>
-      <View style={styles.column}>
-        <BrandHeading title={t('lock.title')} message={t('lock.message')} />
-        <Button
-          icon="fingerprint"
-          label={t('lock.unlock')}
-          isLoading={lock.isPrompting}
-          onPress={() => void lock.unlock()}
-        />
-        <View style={styles.notice}>
-          {lock.failureCount > 0 && (
-            <Banner
-              tone="warning"
-              isAlert
-              message={t(isPasscodeOffered(lock) ? 'lock.usePasscode' : 'lock.failed')}
-            />
-          )}
+    <View role="dialog" aria-modal aria-label={t('lock.title')} style={StyleSheet.absoluteFill}>
+      <Screen width="form" hasPattern>
+        <View style={styles.column}>
+          <BrandHeading title={t('lock.title')} message={t('lock.message')} />
+          <Button
+            icon="fingerprint"
+            label={t('lock.unlock')}
+            isLoading={lock.isPrompting}
+            onPress={() => void lock.unlock()}
+          />
+          <View style={styles.notice}>
+            {lock.failureCount > 0 && (
+              <Banner
+                tone="warning"
+                isAlert
+                message={t(isPasscodeOffered(lock) ? 'lock.usePasscode' : 'lock.failed')}
+              />
+            )}
+          </View>
         </View>
-      </View>
-    </Screen>
+      </Screen>
+    </View>
   );
 }
 

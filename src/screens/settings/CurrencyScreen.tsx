@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { searchCurrencies } from './currencySearch';
+import { useSaveSettings } from './useSaveSettings';
 import { EmptyState } from '../../components/EmptyState';
 import { Input } from '../../components/form/Input';
 import { Icon } from '../../components/Icon';
@@ -19,8 +21,6 @@ import { useSettings } from '../../hooks/useSettings';
 import { CURRENCY_NAMES } from '../../i18n/currencyNames';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing, useLayout } from '../../theme';
-import { searchCurrencies } from './currencySearch';
-import { useSaveSettings } from './useSaveSettings';
 
 export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>) {
   const { t } = useTranslation();

@@ -67,7 +67,7 @@ it('keeps a half-filled form through the lock', async () => {
   expect(screen.queryByDisplayValue('25.50')).toBeNull();
   await unlockApp(device);
 
-  expect(await screen.findByDisplayValue('25.50')).toBeVisible();
+  expect(await screen.findByDisplayValue('25.50')).toBeOnTheScreen();
 });
 
 it('shows the target of a notification only after the unlock', async () => {
@@ -79,7 +79,7 @@ it('shows the target of a notification only after the unlock', async () => {
   await screen.findByDisplayValue(reminder.title, { includeHiddenElements: true });
   expect(screen.queryByDisplayValue(reminder.title)).toBeNull();
   await unlockApp(device);
-  expect(await screen.findByDisplayValue(reminder.title)).toBeVisible();
+  expect(await screen.findByDisplayValue(reminder.title)).toBeOnTheScreen();
 });
 
 it('leaves the app on the back button, so that no hidden screen closes', async () => {

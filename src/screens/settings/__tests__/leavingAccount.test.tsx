@@ -2,7 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { launchSettings, signIn } from '../../../../test/accountFlows';
 import { buildVehicle } from '../../../../test/builders';
-import { pressButton, pressControl, relaunchApp } from '../../../../test/renderApp';
+import {
+  launchSignedInApp,
+  openVehicle,
+  pressButton,
+  pressControl,
+  relaunchApp,
+} from '../../../../test/renderApp';
 import { getTokenStatus } from '../../../../test/support/accountActions';
 import type { TestDevice } from '../../../../test/support/testDevice';
 
@@ -14,6 +20,12 @@ async function waitUntilUserDataIsRemoved({ files, secureStorage }: TestDevice) 
   await waitFor(() =>
     expect([...files.contents.keys(), ...secureStorage.items.keys()]).toEqual([]),
   );
+}
+
+function blockPhotoUploads(device: TestDevice) {
+  const sendRequest = device.httpAdapter;
+  device.httpAdapter = (config) =>
+    config.method === 'put' ? new Promise(() => undefined) : sendRequest(config);
 }
 
 async function launchWithUnsyncedChange() {
@@ -49,6 +61,23 @@ describe('sign out', () => {
     await pressButton('Stay signed in');
 
     expect(screen.getByText('1 change waiting to sync')).toBeVisible();
+  });
+
+  it('asks first when only a photo upload is outstanding', async () => {
+    await launchSignedInApp({ tier: 'pro', records, configureDevice: blockPhotoUploads });
+    await openVehicle('Daily Corolla');
+    await pressButton('Edit vehicle');
+    await pressButton('Add photo');
+    await pressButton('Choose from library');
+    await screen.findByRole('button', { name: 'View photo 1' });
+    await pressButton('Save');
+    await pressButton('Back');
+    await pressControl('tab', 'Settings');
+    await screen.findByText('All changes synced · just now');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('Sign out and lose unsynced changes?')).toBeOnTheScreen();
   });
 
   it('works offline once the user accepts losing an unsynced change', async () => {
