@@ -7,7 +7,7 @@ import type { Sharing } from './sharing';
 const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
 /** In points. iOS takes margins from this option, and Android from the document's `@page` rule. */
 const PAGE_MARGINS = { top: 45, bottom: 45, left: 40, right: 40 };
-const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%]/g;
+const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%[\]]/g;
 
 /**
  * Removes the previously shared file and returns the location of the next one. A file outlives its

@@ -63,3 +63,9 @@ it('rejects when the share sheet cannot open', async () => {
     'Another share request',
   );
 });
+
+it("replaces brackets, which Android's URI parser refuses", async () => {
+  await createExpoSharing().shareTextFile({ ...CSV_FILE, fileName: 'Camry[old].csv' });
+
+  expect(getSharedFile().name).toBe('Camry-old-.csv');
+});
