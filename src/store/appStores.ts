@@ -21,7 +21,13 @@ export async function openAppStores(services: Services, i18n: I18n): Promise<App
   const api = createApiClient(services.config.apiUrl, services.httpAdapter);
   const language = createLanguageStore(services, i18n, await readDeviceLanguage(services));
   const session = createSessionStore(services, api, language);
-  await session.getState().restoreSession();
+  try {
+    await session.getState().restoreSession();
+  } catch (error) {
+    // A retry opens the same files, which must have one writer.
+    session.getState().close();
+    throw error;
+  }
   const calendar = createCalendarStore(services);
   return {
     api,

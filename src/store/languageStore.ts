@@ -31,11 +31,18 @@ export function createLanguageStore(
   i18n: I18n,
   initialLocale: Locale,
 ): LanguageStore {
+  /** Every launch applies its locale, and must succeed while the disk is full. */
+  async function saveLocaleIfChanged(locale: Locale): Promise<void> {
+    const storedLocale = await keyValueStorage.getItem(LOCALE_KEY);
+    if (storedLocale !== locale) await keyValueStorage.setItem(LOCALE_KEY, locale);
+  }
+
   async function applyDirection(locale: Locale): Promise<void> {
     const isRightToLeft = locale === 'ar';
+    const reloadedLocale = await keyValueStorage.getItem(RELOADED_LOCALE_KEY);
     if (isRightToLeft === layoutDirection.isRightToLeft) {
-      await keyValueStorage.removeItem(RELOADED_LOCALE_KEY);
-    } else if ((await keyValueStorage.getItem(RELOADED_LOCALE_KEY)) !== locale) {
+      if (reloadedLocale !== null) await keyValueStorage.removeItem(RELOADED_LOCALE_KEY);
+    } else if (reloadedLocale !== locale) {
       await keyValueStorage.setItem(RELOADED_LOCALE_KEY, locale);
       await layoutDirection.reloadWithDirection(isRightToLeft);
     }
@@ -44,7 +51,7 @@ export function createLanguageStore(
   return createStore<LanguageState>((set) => ({
     locale: initialLocale,
     applyLocale: async (locale) => {
-      await keyValueStorage.setItem(LOCALE_KEY, locale);
+      await saveLocaleIfChanged(locale);
       await applyDirection(locale);
       await i18n.changeLanguage(locale);
       set({ locale });

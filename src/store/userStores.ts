@@ -6,7 +6,7 @@ import { createNotificationStore } from './notificationStore';
 import { createPendingDeletionStore } from './pendingDeletionStore';
 import { createPhotoStore } from './photoStore';
 import { openProStores } from './proStores';
-import { openUserRecords } from './userRecords';
+import { openUserRecords, type UserRecords } from './userRecords';
 
 interface UserStoreOptions {
   user: User;
@@ -17,14 +17,29 @@ interface UserStoreOptions {
 /** The state of one signed-in user. */
 export type UserStores = Awaited<ReturnType<typeof openUserStores>>;
 
-export async function openUserStores({ user, services, api }: UserStoreOptions) {
+export async function openUserStores(options: UserStoreOptions) {
+  const { user, services, api } = options;
   const userRecords = await openUserRecords({ userId: user.id, services, api });
+  try {
+    return await openFeatureStores(options, userRecords);
+  } catch (error) {
+    // A retry opens the same queue file, which must have one writer.
+    userRecords.close();
+    throw error;
+  }
+}
+
+async function openFeatureStores(
+  { user, services, api }: UserStoreOptions,
+  userRecords: UserRecords,
+) {
   const { records, sync } = userRecords;
   const dependencies = { userId: user.id, services, api, records, sync };
-  const pendingDeletions = createPendingDeletionStore({ ...services, records });
-  const notifications = createNotificationStore(dependencies);
+  // The stores that can fail to open come first, so that the others never need closing.
   const photos = createPhotoStore(dependencies);
   const pro = await openProStores(dependencies);
+  const pendingDeletions = createPendingDeletionStore({ ...services, records });
+  const notifications = createNotificationStore(dependencies);
 
   const getSettings = () => resolveSettings(user, records.getState().settings);
 
