@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ApiError, hasErrorCode } from '../api/apiError';
+import { ApiError } from '../api/apiError';
 import type { ApiClient } from '../api/client';
 import { downloadPhoto, uploadPhoto } from '../api/photos';
+import { isTombstone } from '../domain/recordTable';
 import { openPhotoLibrary, type PhotoLocation } from '../services/photos/photoLibrary';
 import type { Services } from '../services/services';
 import { createRoundScheduler } from '../services/sync/roundScheduler';
@@ -81,6 +82,19 @@ export function createPhotoStore(options: PhotoStoreOptions): PhotoStore {
     }
   }
 
+  /**
+   * An attachment is never edited, so a second write of it returns it to a server that was restored
+   * from a backup. That server can lack the photo too.
+   */
+  function markRequeuedPhotosPending() {
+    for (const { table, record } of records.getState().unsyncedChanges) {
+      if (table !== 'attachments' || isTombstone(record)) continue;
+      if (store.getState().locations.get(record.id) !== 'synced') continue;
+      library.markPending(record.id);
+      setLocation(record.id, 'pending');
+    }
+  }
+
   async function upload(id: string) {
     try {
       await uploadPhoto(api, id, (await library.readPending(id)).buffer);
@@ -104,8 +118,9 @@ export function createPhotoStore(options: PhotoStoreOptions): PhotoStore {
       library.addSynced(id, new Uint8Array(jpeg));
       setLocation(id, 'synced');
     } catch (error) {
-      // The device that took the photo has not uploaded it yet.
-      if (!hasErrorCode(error, 'NOT_FOUND')) throw error;
+      // The device that took the photo has not uploaded it yet. The error has no code, because the
+      // response body is binary.
+      if (!(error instanceof ApiError && error.status === 404)) throw error;
     }
   }
 
@@ -126,6 +141,7 @@ export function createPhotoStore(options: PhotoStoreOptions): PhotoStore {
     }
   }
 
+  markRequeuedPhotosPending();
   // Only a complete round shows which attachments exist: a damaged table file loads as empty.
   const unsubscribe = sync.subscribe((state, previous) => {
     if (state.phase === 'idle' && previous.phase === 'syncing') {
@@ -133,5 +149,6 @@ export function createPhotoStore(options: PhotoStoreOptions): PhotoStore {
     }
   });
   controller.signal.addEventListener('abort', unsubscribe);
+  controller.signal.addEventListener('abort', records.subscribe(markRequeuedPhotosPending));
   return store;
 }

@@ -6,8 +6,6 @@ const EXTENSION = '.jpg';
 /** `pending` holds the only copy of a photo. `synced` holds what the server has too. */
 export type PhotoLocation = 'pending' | 'synced';
 
-export type PhotoLibrary = ReturnType<typeof openPhotoLibrary>;
-
 /**
  * One user's photo files, by attachment id. A file gets its final name only when it is complete, so
  * a crash or a full disk never leaves a truncated photo.
@@ -37,6 +35,7 @@ export function openPhotoLibrary(files: PhotoFiles, userId: string) {
       files.moveFile(temporaryPath, getPath(id, 'synced'));
     },
     markSynced: (id: string) => files.moveFile(getPath(id, 'pending'), getPath(id, 'synced')),
+    markPending: (id: string) => files.moveFile(getPath(id, 'synced'), getPath(id, 'pending')),
     deletePhoto: (id: string, location: PhotoLocation) => files.deleteFile(getPath(id, location)),
   };
 }
