@@ -110,3 +110,22 @@ it('keeps a field that another device changed while the form was open', async ()
 
   await expectServerRecords(account, 'expenseEntries', [{ amount: '45.00', notes: 'From tablet' }]);
 });
+
+it('keeps a photo that is added to an entry which another device deleted meanwhile', async () => {
+  const expense = buildExpenseEntry();
+  const records = { vehicles: [buildVehicle()], expenseEntries: [expense] };
+  const { account } = await launchSignedInApp({ tier: 'pro', records });
+  await openVehicle('Daily Corolla', 'Expenses');
+  await pressButton(/40\.00/);
+  const deletedAt = new Date().toISOString();
+  const tombstone = { ...expense, updatedAt: deletedAt, deletedAt };
+  await pushRecords(account, { expenseEntries: [tombstone] });
+  await screen.findByText('No expenses yet', { includeHiddenElements: true });
+
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+  await screen.findByRole('button', { name: 'View photo 1' });
+  await pressButton('Save');
+
+  await expectServerRecords(account, 'attachments', [{ ownerId: expense.id }]);
+});

@@ -54,7 +54,9 @@ export function useRecordEditor<Input extends DatedInput, Fields extends object>
       return [toWrite({ ...fields, id: recordId, vehicleId: history.vehicle.id })];
     }
     const changedFields = pickChangedFields(initialFields, fields);
-    if (Object.keys(changedFields).length === 0) return [];
+    // Saving restores a record that another device deleted meanwhile, so its new photos are kept.
+    const isDeleted = !history[table].some(({ id }) => id === recordId);
+    if (Object.keys(changedFields).length === 0 && !isDeleted) return [];
     return [toWrite({ ...stored, ...changedFields })];
   }
 
