@@ -14,7 +14,10 @@ export function useLocale(): Locale {
 export function useChangeLanguage(): (locale: Locale) => Promise<void> {
   const { language, session } = useAppStores();
   return async (locale) => {
-    session.getState().userStores?.updateSettings({ locale });
+    const { userStores } = session.getState();
+    // The reload would drop a deletion that is waiting for its undo timeout.
+    userStores?.pendingDeletions.getState().flushDeletions();
+    userStores?.updateSettings({ locale });
     await language.getState().applyLocale(locale);
   };
 }
