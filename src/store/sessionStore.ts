@@ -28,6 +28,7 @@ interface SessionState {
   isRestored: boolean;
   lastEnding: SessionEnding | undefined;
   restoreSession: () => Promise<void>;
+  /** Of sign-ins that overlap, only the first to get its response takes effect. */
   startSession: (response: SessionResponse) => Promise<void>;
   /** Updates the token and `isEmailConfirmed`. Never rejects. */
   refreshSession: () => Promise<void>;
@@ -47,6 +48,7 @@ export function createSessionStore(
   language: LanguageStore,
 ): SessionStore {
   let connection: SessionConnection | undefined;
+  let isStarting = false;
 
   return createStore<SessionState>((set, get) => {
     async function openSession(session: StoredSession, isRestored: boolean): Promise<void> {
@@ -85,9 +87,15 @@ export function createSessionStore(
         void get().refreshSession();
       },
       startSession: async (response) => {
-        const session = { ...response, tokenReceivedAt: services.clock.now() };
-        await writeStoredSession(services, session);
-        await openSession(session, false);
+        if (isStarting || get().userStores) return;
+        isStarting = true;
+        try {
+          const session = { ...response, tokenReceivedAt: services.clock.now() };
+          await writeStoredSession(services, session);
+          await openSession(session, false);
+        } finally {
+          isStarting = false;
+        }
       },
       refreshSession: async () => connection?.refresh(),
       signOut: async () => {

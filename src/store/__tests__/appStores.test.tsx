@@ -2,6 +2,7 @@ import { buildVehicle } from '../../../test/builders';
 import { createSignedInDevice } from '../../../test/renderApp';
 import { createStoresOpener, getUserStores, syncUserStores } from '../../../test/support/appStores';
 import { createTestAccount } from '../../../test/support/testAccount';
+import { createTestDevice } from '../../../test/support/testDevice';
 
 const openStores = createStoresOpener();
 
@@ -38,4 +39,26 @@ it('sends no request after a failed launch', async () => {
   await new Promise((resolve) => setTimeout(resolve));
 
   expect(httpAdapter).not.toHaveBeenCalled();
+});
+
+it('keeps the first session when two sign-ins overlap', async () => {
+  const [first, second] = await Promise.all([createTestAccount(), createTestAccount()]);
+  const device = createTestDevice();
+  const stores = await openStores(device);
+  const { startSession } = stores.session.getState();
+
+  await Promise.all([startSession(first), startSession(second)]);
+
+  expect(getUserStores(stores).user.id).toBe(first.user.id);
+  expect([...device.secureStorage.items.values()]).toEqual([first.token]);
+});
+
+it('keeps the open session when the response of another sign-in arrives late', async () => {
+  const [first, second] = await Promise.all([createTestAccount(), createTestAccount()]);
+  const stores = await openStores(createTestDevice());
+  await stores.session.getState().startSession(first);
+
+  await stores.session.getState().startSession(second);
+
+  expect(getUserStores(stores).user.id).toBe(first.user.id);
 });
