@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../components/overlay/useConfirm';
+import { usePendingDeletions } from '../../hooks/usePendingDeletions';
 import { usePendingPhotoCount } from '../../hooks/usePhotos';
 import { useSession } from '../../hooks/useSession';
 import { useSync } from '../../hooks/useSync';
@@ -11,7 +12,8 @@ export function useSignOut(): () => void {
   const confirm = useConfirm();
   const signOut = useSession((state) => state.signOut);
   const changeCount = useSync((state) => state.pendingCount + state.rejectedCount);
-  const hasUnsyncedWork = changeCount + usePendingPhotoCount() > 0;
+  const deletionCount = usePendingDeletions((state) => state.deletions.length);
+  const hasUnsyncedWork = changeCount + deletionCount + usePendingPhotoCount() > 0;
 
   async function confirmAndSignOut() {
     const isConfirmed =

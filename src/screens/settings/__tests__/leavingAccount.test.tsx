@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { launchSettings, signIn } from '../../../../test/accountFlows';
-import { buildVehicle } from '../../../../test/builders';
+import { buildExpenseEntry, buildVehicle } from '../../../../test/builders';
 import {
   launchSignedInApp,
   openVehicle,
@@ -74,6 +74,22 @@ describe('sign out', () => {
     await pressButton('Back');
     await pressControl('tab', 'Settings');
     await screen.findByText('All changes synced · just now');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('Sign out and lose unsynced changes?')).toBeOnTheScreen();
+  });
+
+  it('asks first while a deletion can still be undone', async () => {
+    const { device } = await launchSignedInApp({
+      records: { ...records, expenseEntries: [buildExpenseEntry()] },
+    });
+    act(() => device.network.setOnline(false));
+    await openVehicle('Daily Corolla', 'Expenses');
+    const row = await screen.findByRole('button', { name: /Wash/ });
+    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+    await pressButton('Back');
+    await pressControl('tab', 'Settings');
 
     await pressButton('Sign out');
 
