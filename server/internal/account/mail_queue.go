@@ -68,8 +68,7 @@ func (s *Service) insertMailRequest(ctx context.Context, db database.Querier, em
 	return nil
 }
 
-// DeliverPendingMail sends every mail that is due. A request is deleted only after its mail is
-// sent, so an SMTP outage or a crash leads to a retry. A temporary failure ends the run, which keeps
+// DeliverPendingMail sends every mail that is due. A failure of the relay ends the run, which keeps
 // a relay that hangs from occupying the workers of the other jobs.
 func (s *Service) DeliverPendingMail(ctx context.Context) error {
 	for {
@@ -80,18 +79,29 @@ func (s *Service) DeliverPendingMail(ctx context.Context) error {
 		if err != nil {
 			return fmt.Errorf("claim mail request: %w", err)
 		}
-		if err := s.sendMail(ctx, request); err != nil {
-			isFinal := errors.Is(err, mail.ErrRecipientRejected) || s.deps.Now().Sub(request.requestedAt) > maxMailRequestAge
-			if !isFinal {
-				return fmt.Errorf("send %s mail: %w", request.purpose, err)
-			}
-			s.deps.Logger.WarnContext(ctx, "mail dropped", "purpose", request.purpose, "error", err)
-		}
-		_, err = s.deps.Pool.Exec(ctx, "DELETE FROM mail_requests WHERE user_id = $1 AND id = $2", request.userID, request.id)
-		if err != nil {
-			return fmt.Errorf("delete mail request: %w", err)
+		if err := s.deliverMail(ctx, request); errors.Is(err, mail.ErrRecipientDeferred) {
+			s.deps.Logger.WarnContext(ctx, "mail deferred", "purpose", request.purpose, "error", err)
+		} else if err != nil {
+			return err
 		}
 	}
+}
+
+// deliverMail deletes request only once its mail is sent or cannot be, so an SMTP outage or a crash
+// leads to a retry.
+func (s *Service) deliverMail(ctx context.Context, request mailRequest) error {
+	if err := s.sendMail(ctx, request); err != nil {
+		isFinal := errors.Is(err, mail.ErrRecipientRejected) || s.deps.Now().Sub(request.requestedAt) > maxMailRequestAge
+		if !isFinal {
+			return fmt.Errorf("send %s mail: %w", request.purpose, err)
+		}
+		s.deps.Logger.WarnContext(ctx, "mail dropped", "purpose", request.purpose, "error", err)
+	}
+	_, err := s.deps.Pool.Exec(ctx, "DELETE FROM mail_requests WHERE user_id = $1 AND id = $2", request.userID, request.id)
+	if err != nil {
+		return fmt.Errorf("delete mail request: %w", err)
+	}
+	return nil
 }
 
 // claimMailRequest takes the request that has been due the longest. It postpones that request, which

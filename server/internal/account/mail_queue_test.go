@@ -46,6 +46,20 @@ func TestMailIsRetriedAfterTemporarySMTPFailure(t *testing.T) {
 	requirePage(t, server.Get(server.receiveLink().RequestURI()), http.StatusOK, "Confirm your email")
 }
 
+func TestDeferredRecipientDoesNotDelayOtherMail(t *testing.T) {
+	t.Parallel()
+	server := newMailServer(t)
+	server.Redis.Close() // No background run takes a request.
+	server.inbox.RejectionStatus.Store(450)
+	server.NewUser()
+	server.NewUser()
+
+	require.NoError(t, server.App.Accounts.DeliverPendingMail(t.Context()))
+
+	assert.EqualValues(t, 2, server.inbox.RejectionCount.Load())
+	assert.Equal(t, 2, countRows(t, server.Server, "mail_requests"))
+}
+
 func TestMailIsDroppedAfterPermanentRejection(t *testing.T) {
 	t.Parallel()
 

@@ -12,6 +12,9 @@ import (
 // ErrRecipientRejected marks a permanent failure: sending the message again cannot succeed.
 var ErrRecipientRejected = errors.New("recipient rejected")
 
+// ErrRecipientDeferred marks a temporary refusal of one recipient by a relay that is working.
+var ErrRecipientDeferred = errors.New("recipient deferred")
+
 // Message is a mail with one paragraph and one link.
 type Message struct {
 	To        string

@@ -83,6 +83,8 @@ func classifySendError(err error) error {
 		return err
 	case sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() >= 550:
 		return fmt.Errorf("%w: SMTP status %d", ErrRecipientRejected, sendError.ErrorCode())
+	case sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() > 0:
+		return fmt.Errorf("%w: SMTP status %d", ErrRecipientDeferred, sendError.ErrorCode())
 	default:
 		return fmt.Errorf("SMTP status %d while %s", sendError.ErrorCode(), sendError.Reason)
 	}
