@@ -18,6 +18,8 @@ interface SavedWrite {
   wasSignedOut: boolean;
 }
 
+const getVehicleId = (record: SyncRecord) => ('vehicleId' in record ? record.vehicleId : undefined);
+
 /** The server can add fields with defaults, so this compares the fields of `saved`. */
 function hasSameContent(saved: SyncRecord, stored: SyncRecord): boolean {
   if (isTombstone(saved) || isTombstone(stored)) return isTombstone(saved) && isTombstone(stored);
@@ -57,7 +59,10 @@ export class WriteLog {
   }
 
   addDiscard(device: Device, recordId: string) {
-    for (const write of this.listWrites(recordId)) write.wasDiscarded ||= write.device === device;
+    for (const write of this.writes) {
+      const isAffected = write.record.id === recordId || getVehicleId(write.record) === recordId;
+      write.wasDiscarded ||= isAffected && write.device === device;
+    }
   }
 
   addSignOut(device: Device) {
@@ -71,7 +76,10 @@ export class WriteLog {
     const hasVanished = ({ record, replaced }: SavedWrite) => {
       const shown = visible.get(record.id);
       if (shown) return replaced !== undefined && hasSameContent(replaced, shown);
-      return !hasDeletion(record.id) && !('vehicleId' in record && !visible.has(record.vehicleId));
+      // A crash can fall between the files that hold a vehicle's tombstone and those of its entries.
+      const vehicleId = getVehicleId(record);
+      const isVehicleGone = vehicleId && (hasDeletion(vehicleId) || !visible.has(vehicleId));
+      return !hasDeletion(record.id) && !isVehicleGone;
     };
     return this.writes
       .filter((write) => write.device === device && !write.wasDiscarded && !write.wasSignedOut)
@@ -101,7 +109,7 @@ export class WriteLog {
 
   private followsAppliedVehicle(write: SavedWrite) {
     const { device, record } = write;
-    const vehicleId = 'vehicleId' in record ? record.vehicleId : undefined;
+    const vehicleId = getVehicleId(record);
     return this.writes
       .slice(0, this.writes.indexOf(write))
       .some(
