@@ -22,7 +22,7 @@ function createPlatformProject(platform, testMatch) {
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|@exodus/bytes|standard-navigation))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@exodus/bytes|standard-navigation))',
     ],
   };
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -30,7 +30,7 @@ const RIGHTWARD_SWIPE = {
 };
 
 interface SwipeableRowProps {
-  /** Without it, the row does not swipe. */
+  /** Must remove the row from its list. Without it, the row does not swipe. */
   onDelete: (() => void) | undefined;
   /** A `ListRow` in it also offers Delete as an accessibility action. */
   children: ReactNode;
@@ -42,15 +42,11 @@ export function SwipeableRow({ onDelete, children }: SwipeableRowProps) {
   const styles = useStyles();
   const { DirectionProvider } = useServices();
   const isRightToLeft = useIsRightToLeft();
-  // A virtualised list reuses this component for another record, so a deletion remounts Swipeable.
-  // Its `reset` leaves the tap-to-close gesture enabled, which cancels every press on the row.
-  const [deletionCount, setDeletionCount] = useState(0);
   if (!onDelete) {
     return children;
   }
 
   const deleteRow = () => {
-    setDeletionCount(deletionCount + 1);
     playHaptic('delete');
     onDelete();
   };
@@ -78,7 +74,6 @@ export function SwipeableRow({ onDelete, children }: SwipeableRowProps) {
   return (
     <DirectionProvider direction="ltr">
       <Swipeable
-        key={deletionCount}
         renderLeftActions={isRightToLeft ? renderDeleteAction : undefined}
         renderRightActions={isRightToLeft ? undefined : renderDeleteAction}
         {...(isRightToLeft ? RIGHTWARD_SWIPE : LEFTWARD_SWIPE)}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { searchCurrencies } from './currencySearch';
 import { useSaveSettings } from './useSaveSettings';
@@ -21,6 +20,8 @@ import { useSettings } from '../../hooks/useSettings';
 import { CURRENCY_NAMES } from '../../i18n/currencyNames';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing, useLayout } from '../../theme';
+
+const INITIAL_ROW_COUNT = 20;
 
 export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>) {
   const { t } = useTranslation();
@@ -57,13 +58,13 @@ export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>) {
           onChangeText={setQuery}
         />
       </View>
-      <FlashList
+      <FlatList
         data={codes}
         keyExtractor={(code) => code}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={INITIAL_ROW_COUNT}
         renderItem={({ item: code, index }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === codes.length - 1}>
             <SettingsRow

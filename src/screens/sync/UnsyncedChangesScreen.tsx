@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SyncStatusCard } from './SyncStatusCard';
 import { UnsyncedChangeRow } from './UnsyncedChangeRow';
@@ -81,7 +80,7 @@ export function UnsyncedChangesScreen() {
 
   return (
     <Screen layout="fixed" header={header} footer={footer}>
-      <FlashList
+      <FlatList
         data={rows}
         keyExtractor={(change) => change.record.id}
         renderItem={renderRow}

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
+import { FlatList, RefreshControl, type ListRenderItemInfo } from 'react-native';
 
 import { ListGroupItem } from '../../../components/ListGroupItem';
 import { useListContentStyle } from '../../../components/Screen';
@@ -12,8 +11,10 @@ import { useFormat } from '../../../hooks/useFormat';
 import { usePullToRefresh } from '../../../hooks/useSync';
 import { useTheme } from '../../../theme';
 
-/** Keeping the position would push a row that is added at the top out of sight. */
-const POSITION_OPTIONS = { disabled: true };
+/** Fills the screen of a phone in the first render. */
+const INITIAL_ITEM_COUNT = 12;
+/** Rows stay mounted for three screens above and below the visible one. */
+const WINDOW_SCREEN_COUNT = 7;
 
 interface MonthListProps<Row> {
   /** Oldest first. */
@@ -43,7 +44,7 @@ export function MonthList<Row extends object>({
   const contentStyle = useListContentStyle();
   const pullToRefresh = usePullToRefresh();
   const items = useMemo(() => buildMonthList(rows, getDate), [rows, getDate]);
-  const list = useRef<FlashListRef<MonthListItem<Row>>>(null);
+  const list = useRef<FlatList<MonthListItem<Row>>>(null);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -67,14 +68,14 @@ export function MonthList<Row extends object>({
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => (isMonthHeader(item) ? item.monthStart : getId(item))}
-      getItemType={(item) => (isMonthHeader(item) ? 'month' : 'row')}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={POSITION_OPTIONS}
+      initialNumToRender={INITIAL_ITEM_COUNT}
+      windowSize={WINDOW_SCREEN_COUNT}
       refreshControl={<RefreshControl {...pullToRefresh} tintColor={colors.textSecondary} />}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
