@@ -77,6 +77,7 @@ export type IconName =
   | 'lock'
   | 'magnifying-glass'
   | 'oil-can'
+  | 'paperclip'
   | 'pen'
   | 'plus'
   | 'receipt'

@@ -1,3 +1,4 @@
+import { memoizeByReference } from './memoize';
 import type { Attachment } from './records';
 
 export const MAX_RECEIPT_PHOTO_COUNT = 6;
@@ -11,3 +12,9 @@ export function listOwnedAttachments(
     .filter((attachment) => attachment.ownerId === ownerId)
     .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
 }
+
+/** The ids of the vehicle and the entries that have a photo. */
+export const collectOwnerIds = memoizeByReference(
+  (attachments: readonly Attachment[]): ReadonlySet<string> =>
+    new Set(attachments.map(({ ownerId }) => ownerId)),
+);

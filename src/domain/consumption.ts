@@ -149,11 +149,6 @@ export function calculateAverageConsumption(
   return calculateConsumption(sumFuelUsage(listConsumptionIntervals(fills)), unit);
 }
 
-/** Tells whether a lower figure in `unit` means a more efficient vehicle. */
-export function isLowerConsumptionBetter(unit: EfficiencyUnit): boolean {
-  return unit === 'litresPer100Km' || unit === 'kWhPer100Km';
-}
-
 function divideUsage(distance: Big, litres: Big, unit: EfficiencyUnit): Big {
   switch (unit) {
     case 'litresPer100Km':

@@ -7,6 +7,7 @@ import type { DraftPhoto } from '../../hooks/usePhotoDraft';
 import { usePhotoUri } from '../../hooks/usePhotos';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Icon } from '../Icon';
+import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 export const THUMBNAIL_SIZE = 104;
@@ -42,6 +43,9 @@ export function PhotoThumbnail({ photo, position, onRemove }: PhotoThumbnailProp
           style={styles.tile}
         >
           <Icon name="cloud-arrow-down" size={22} color="textSecondary" />
+          <Text variant="caption" color="textSecondary" isCentered numberOfLines={2}>
+            {t('photos.awaitingDownload')}
+          </Text>
         </View>
       )}
       {onRemove && (

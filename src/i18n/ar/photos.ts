@@ -7,8 +7,10 @@ export const photos = {
   library: 'اختيار من المكتبة',
   view: 'عرض الصورة {{position}}',
   remove: 'إزالة الصورة {{position}}',
+  attached: 'يتضمن صورة',
   viewerTitle: 'الصورة',
   notDownloaded: 'الصورة {{position}} ليست على هذا الجهاز بعد',
+  awaitingDownload: 'لم تُنزَّل بعد',
   openSettings: 'فتح الإعدادات',
   errors: {
     permissionDenied: 'لا يملك سجلّ إذن استخدام الكاميرا.',

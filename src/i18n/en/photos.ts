@@ -7,8 +7,10 @@ export const photos = {
   library: 'Choose from library',
   view: 'View photo {{position}}',
   remove: 'Remove photo {{position}}',
+  attached: 'Has a photo',
   viewerTitle: 'Photo',
   notDownloaded: 'Photo {{position}} is not on this device yet',
+  awaitingDownload: 'Not on this device yet',
   openSettings: 'Open settings',
   errors: {
     permissionDenied: 'Sijil has no access to the camera.',

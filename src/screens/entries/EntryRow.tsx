@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { describeEntry } from './describeEntry';
 import { getRecordKind } from './recordKinds';
+import { useEntryContext } from './useEntryContext';
 import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SyncMarkLabel } from '../../components/sync/SyncMarkLabel';
 import { Text } from '../../components/Text';
@@ -10,10 +13,6 @@ import { getEntryCost, getEntryDate, type Entry } from '../../domain/entries';
 import { toCents } from '../../domain/money';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
-import { useVehicleHistory } from '../../hooks/useRecords';
-
-/** Keeps a number on the same line as its unit or month. */
-const NO_BREAK_SPACE = '\u00a0';
 
 export interface EntryRowProps {
   entry: Entry;
@@ -28,17 +27,15 @@ export function EntryRow({ entry, isMixedList = false, showsVehicleName = false 
   const format = useFormat();
   const navigation = useAppNavigation();
   const { id, vehicleId, odometer } = entry.record;
-  const history = useVehicleHistory(vehicleId);
-  if (!history) return null;
+  const context = useEntryContext(entry);
+  if (!context) return null;
 
-  const { vehicle } = history;
+  const { vehicle, hasPhotos } = context;
   const { tone, route } = getRecordKind(entry.table);
-  const description = describeEntry(entry, { history, isMixedList, t, format });
+  const description = describeEntry(entry, { ...context, isMixedList, t, format });
   const distance = odometer === undefined ? '' : format.formatDistance(odometer, vehicle.unit);
   const formatDate = isMixedList ? format.formatShortDate : format.formatDayAndMonth;
-  const facts = [formatDate(getEntryDate(entry)), description.measure ?? distance]
-    .filter(Boolean)
-    .map((text) => text.replaceAll(' ', NO_BREAK_SPACE));
+  const facts = [formatDate(getEntryDate(entry)), description.measure ?? distance].filter(Boolean);
   const userTexts = [showsVehicleName ? vehicle.nickname : '', description.note ?? '']
     .filter(Boolean)
     .map((text) => format.isolateUserText(text.replace(/\s+/g, ' ')));
@@ -48,7 +45,16 @@ export function EntryRow({ entry, isMixedList = false, showsVehicleName = false 
       icon={description.icon}
       tone={tone}
       title={description.title}
-      titleAccessory={description.badge !== undefined && <Badge label={description.badge} />}
+      titleAccessory={
+        <>
+          {description.badge !== undefined && <Badge label={description.badge} />}
+          {hasPhotos && (
+            <View role="img" aria-label={t('photos.attached')}>
+              <Icon name="paperclip" size={12} color="textSecondary" />
+            </View>
+          )}
+        </>
+      }
       subtitle={[facts.join(' · '), userTexts.join(' · ')].join('\n').trim()}
       value={format.formatAmount(toCents(getEntryCost(entry)))}
       detail={

@@ -6,10 +6,11 @@ import {
   getRecordKind,
   SERVICE_TYPE_ICONS,
 } from './recordKinds';
+import type { EntryContext } from './useEntryContext';
 import type { IconName } from '../../components/Icon';
-import { calculateConsumption, findClosedInterval } from '../../domain/consumption';
+import { calculateConsumption } from '../../domain/consumption';
 import type { Entry } from '../../domain/entries';
-import type { FuelEntry, VehicleHistory } from '../../domain/records';
+import type { FuelEntry } from '../../domain/records';
 import { fromLitres, resolveVehicleUnits } from '../../domain/units';
 import type { Formatters } from '../../i18n/formatters';
 
@@ -24,8 +25,7 @@ export interface EntryDescription {
   consumption?: string;
 }
 
-interface DescriptionContext {
-  history: VehicleHistory;
+interface DescriptionContext extends EntryContext {
   isMixedList: boolean;
   t: TFunction;
   format: Formatters;
@@ -59,16 +59,15 @@ export function describeEntry(entry: Entry, context: DescriptionContext): EntryD
 
 function describeFill(
   fill: FuelEntry,
-  { history, isMixedList, t, format }: DescriptionContext,
+  { vehicle, interval, isMixedList, t, format }: DescriptionContext,
 ): EntryDescription {
-  const { icon, name } = getFuelKind(history.vehicle);
-  const units = resolveVehicleUnits(history.vehicle);
+  const { icon, name } = getFuelKind(vehicle);
+  const units = resolveVehicleUnits(vehicle);
   const volume = format.formatVolume(fromLitres(fill.litres, units.volume), units.volume);
   if (isMixedList) {
     return { icon, title: t(`entries.kinds.${name}.name`), measure: volume, note: fill.station };
   }
 
-  const interval = findClosedInterval(history.fuelEntries, fill);
   const consumption = interval && calculateConsumption(interval, units.consumption);
   const missedBadge = fill.hasMissedFill ? t('entries.missedBadge') : undefined;
   return {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildExpenseEntry, buildVehicle } from '../../../../test/builders';
 import { launchSignedInApp, openVehicle, pressButton } from '../../../../test/renderApp';
@@ -48,6 +48,29 @@ it('leaves a deleted row out of the list and the subtotal at once', async () => 
 
   expect(await screen.findByText('SAR 2.50')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Wash/ })).not.toBeOnTheScreen();
+});
+
+it('leaves a deleted row out of the summary at once', async () => {
+  await openExpenses([WASH, TOLL, TAX]);
+  await screen.findAllByText('342.50');
+  await deleteRow(/Wash/);
+
+  expect(screen.queryAllByText('342.50')).toHaveLength(0);
+  expect(screen.getAllByText('302.50')).not.toHaveLength(0);
+});
+
+it('marks only the row that has a photo', async () => {
+  const { updatedAt, vehicleId } = WASH;
+  const owner = { ownerTable: 'expenseEntries', ownerId: WASH.id, vehicleId } as const;
+  const attachments = [{ ...owner, id: randomUUID(), createdAt: updatedAt, updatedAt }];
+  await launchSignedInApp({
+    tier: 'pro',
+    records: { vehicles: [buildVehicle()], expenseEntries: [WASH, TOLL], attachments },
+  });
+  await openVehicle('Daily Corolla', 'Expenses');
+
+  const washRow = await screen.findByRole('button', { name: /Wash/ });
+  expect(screen.getByLabelText('Has a photo')).toBe(within(washRow).getByLabelText('Has a photo'));
 });
 
 it('brings a deleted row back on Undo', async () => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { sumEntryCents } from '../../../domain/costs';
 import { getEntryDate, getEntryId, type Entry } from '../../../domain/entries';
@@ -7,7 +7,9 @@ import { EntryRow, type EntryRowProps } from '../EntryRow';
 import { DeletableRow } from './DeletableRow';
 import { MonthList } from './MonthList';
 
-interface EntryListProps extends Omit<EntryRowProps, 'entry'> {
+type RowOptions = Omit<EntryRowProps, 'entry'>;
+
+interface EntryListProps extends RowOptions {
   /** Oldest first. */
   entries: readonly Entry[];
   header?: ReactElement;
@@ -24,15 +26,21 @@ export function EntryList({ entries, header, scrollResetKey, ...rowProps }: Entr
       header={header}
       scrollResetKey={scrollResetKey}
       formatSubtotal={(monthEntries) => format.formatMoney(sumEntryCents(monthEntries))}
-      renderRow={(entry) => (
-        <DeletableRow
-          table={entry.table}
-          vehicleId={entry.record.vehicleId}
-          recordId={entry.record.id}
-        >
-          <EntryRow entry={entry} {...rowProps} />
-        </DeletableRow>
-      )}
+      renderRow={(entry) => <DeletableEntryRow {...entry} {...rowProps} />}
     />
   );
 }
+
+/** Takes the fields of an entry, because a save keeps the identity of a record but not of its entry. */
+const DeletableEntryRow = memo(function DeletableEntryRow({
+  isMixedList,
+  showsVehicleName,
+  ...entry
+}: Entry & RowOptions) {
+  const { id, vehicleId } = entry.record;
+  return (
+    <DeletableRow table={entry.table} vehicleId={vehicleId} recordId={id}>
+      <EntryRow entry={entry} isMixedList={isMixedList} showsVehicleName={showsVehicleName} />
+    </DeletableRow>
+  );
+});

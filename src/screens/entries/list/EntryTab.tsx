@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { FloatingAddButton } from '../../../components/FloatingAddButton';
 import { Screen } from '../../../components/Screen';
-import { getEntryId, listEntries } from '../../../domain/entries';
+import { listEntries } from '../../../domain/entries';
 import type { EntryTable, VehicleHistory } from '../../../domain/records';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsVehicleReadOnly } from '../../../hooks/useEntitlement';
@@ -15,6 +15,8 @@ import { CostStats } from './CostStats';
 import { EntryList } from './EntryList';
 import { FuelStats } from './FuelStats';
 import { ListHeader } from './ListHeader';
+
+const getRecordId = ({ id }: { id: string }) => id;
 
 /** The vehicle tab that lists one kind of entry. */
 export function EntryTab({ vehicleId, table }: { vehicleId: string; table: EntryTable }) {
@@ -28,7 +30,8 @@ function EntryTabContent({ history, table }: { history: VehicleHistory; table: E
   const pullToRefresh = usePullToRefresh();
   const vehicleId = history.vehicle.id;
   const isReadOnly = useIsVehicleReadOnly(vehicleId);
-  const entries = useVisibleRows(listEntries(history, table), getEntryId);
+  const visibleHistory = { ...history, [table]: useVisibleRows(history[table], getRecordId) };
+  const entries = listEntries(visibleHistory, table);
 
   const { name, icon, tone, route } = getRecordKind(table, history.vehicle);
   const addAction = {
@@ -54,9 +57,9 @@ function EntryTabContent({ history, table }: { history: VehicleHistory; table: E
   const header = (
     <ListHeader vehicleId={vehicleId}>
       {table === 'fuelEntries' ? (
-        <FuelStats history={history} />
+        <FuelStats history={visibleHistory} />
       ) : (
-        <CostStats history={history} table={table} />
+        <CostStats history={visibleHistory} table={table} />
       )}
     </ListHeader>
   );
