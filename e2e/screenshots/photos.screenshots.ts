@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect } from '@playwright/test';
 
+import { buildExpenseEntry, buildVehicle } from '../../test/builders';
 import { buildSampleRecords, SAMPLE_TEXTS } from '../support/sampleRecords';
 import { defineScenario } from '../support/scenario';
 
@@ -35,4 +38,44 @@ defineScenario('receipt photos', async (app, capture) => {
   await app.pressButton(t('photos.camera'));
   await app.getControl('button', t('photos.openSettings')).scrollIntoViewIfNeeded();
   await capture('receipt-photos-camera-denied');
+});
+
+defineScenario('a photo that is not downloaded', async (app, capture) => {
+  const { t, locale } = app;
+  const { nickname } = SAMPLE_TEXTS[locale];
+  const expense = buildExpenseEntry();
+  const { updatedAt, vehicleId } = expense;
+  const owner = { ownerTable: 'expenseEntries', ownerId: expense.id, vehicleId } as const;
+  // Without an upload, the attachment has no content on the server.
+  const attachments = [{ ...owner, id: randomUUID(), createdAt: updatedAt, updatedAt }];
+  await app.launchSignedIn({
+    tier: 'pro',
+    records: { vehicles: [buildVehicle({ nickname })], expenseEntries: [expense], attachments },
+  });
+  await app.openVehicle(nickname, t('navigation.tabs.Expenses'));
+  await app.waitForText(t('entries.expenseCategories.wash'));
+  await capture('expense-list-with-photo');
+
+  await app.pressButton(/40\.00/);
+  await app.page.getByText(t('photos.awaitingDownload')).scrollIntoViewIfNeeded();
+  await capture('receipt-photo-not-downloaded');
+});
+
+defineScenario('a photo over the quota', async (app, capture) => {
+  const { page, t, locale } = app;
+  await app.launchSignedIn({ tier: 'pro', records: buildSampleRecords(locale) });
+  await page.route('**/attachments/*/content', (route) =>
+    route.fulfill({ status: 403, json: { code: 'QUOTA_EXCEEDED', message: 'quota exceeded' } }),
+  );
+  await app.pressButton(t('navigation.quickAdd.title'));
+  await app.pressButton(t('navigation.quickAdd.expense'));
+  await app.fillField(t('entries.fields.amount'), '25.50');
+  await app.pressButton(t('photos.add'));
+  await app.pressButton(t('photos.library'));
+  await expect(app.getControl('button', t('photos.view', { position: 1 }))).toBeVisible();
+  await app.pressButton(t('common.save'));
+
+  await app.pressButton(/25\.50/);
+  await page.getByText(t('photos.errors.quotaExceeded')).scrollIntoViewIfNeeded();
+  await capture('receipt-photo-quota');
 });

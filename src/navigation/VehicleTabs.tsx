@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../components/Icon';
+import { useToast } from '../components/overlay/useToast';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import type { Vehicle } from '../domain/records';
@@ -36,6 +37,8 @@ const TAB_SCREENS = [
 ] as const;
 
 export function VehicleTabs({ route, navigation }: RootScreenProps<'Vehicle'>) {
+  const { t } = useTranslation();
+  const showToast = useToast();
   const { vehicleId } = route.params;
   const vehicle = useRecords((state) => state.histories.get(vehicleId)?.vehicle);
   const screenOptions = useTabScreenOptions();
@@ -43,8 +46,10 @@ export function VehicleTabs({ route, navigation }: RootScreenProps<'Vehicle'>) {
   // Another device can delete the vehicle while it is open.
   const isDeleted = vehicle === undefined;
   useEffect(() => {
-    if (isDeleted && navigation.getState().index > 0) navigation.dispatch(StackActions.popToTop());
-  }, [isDeleted, navigation]);
+    if (!isDeleted || navigation.getState().index === 0) return;
+    navigation.dispatch(StackActions.popToTop());
+    showToast({ message: t('vehicles.delete.done') });
+  }, [isDeleted, navigation, showToast, t]);
 
   if (isDeleted) return null;
   return (

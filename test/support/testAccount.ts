@@ -56,6 +56,16 @@ export async function pushRecords({ token }: TestAccount, records: RecordsByTabl
   }
 }
 
+/** Deletes `record` as another device of the account would. */
+export async function pushDeletion<Table extends TableName>(
+  account: TestAccount,
+  table: Table,
+  record: RecordByTable[Table],
+): Promise<void> {
+  const deletedAt = new Date().toISOString();
+  await pushRecords(account, { [table]: [{ ...record, updatedAt: deletedAt, deletedAt }] });
+}
+
 /** The server's records of `table`, without tombstones. */
 export async function pullRecords<Table extends TableName>(
   { token }: TestAccount,

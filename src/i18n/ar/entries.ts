@@ -92,6 +92,10 @@ export const entries = {
   deleteFailed: 'تعذّر الحذف. أفرغ بعض المساحة على هذا الجهاز ثم أعد المحاولة.',
   missingTitle: 'هذا السجل لم يعد موجودًا',
   missingMessage: 'لقد حُذف، وربما تم ذلك من جهاز آخر.',
+  deletedElsewhere: {
+    title: 'حُذف هذا السجل من جهاز آخر',
+    message: 'احفظه لاستعادته، أو أغلق النموذج ليبقى محذوفًا.',
+  },
   summary: {
     thisYear: '{{currency}} هذا العام',
     allTime: '{{currency}} إجمالًا',

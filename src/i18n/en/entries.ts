@@ -92,6 +92,10 @@ export const entries = {
   deleteFailed: 'Could not delete. Free up some space on this device and try again.',
   missingTitle: 'This record no longer exists',
   missingMessage: 'It was deleted, possibly on another device.',
+  deletedElsewhere: {
+    title: 'Deleted on another device',
+    message: 'Save to bring it back, or close to leave it deleted.',
+  },
   summary: {
     thisYear: '{{currency}} this year',
     allTime: '{{currency}} in total',

@@ -51,11 +51,12 @@ export const vehicles = {
     description: 'Sold it? Keep its history and stop its reminders.',
     done: '{{nickname}} archived',
     undoAction: 'Unarchive vehicle',
-    undoDescription: 'Turn its reminders back on and add records again.',
+    undoDescription: 'Turn its reminders back on and show it in Quick add.',
     undone: '{{nickname}} is back in your garage',
   },
   delete: {
     action: 'Delete vehicle',
+    done: 'This vehicle was deleted',
     title: 'Delete {{nickname}}?',
     message:
       'All its fill-ups, services, expenses, mods, reminders and photos are deleted from every device. This cannot be undone.',

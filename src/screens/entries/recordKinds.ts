@@ -7,19 +7,38 @@ export type DatedTable = EntryTable | 'odometerReadings';
 
 /** `name` selects the wording under `entries.kinds`. */
 const RECORD_KINDS = {
-  fuelEntries: { name: 'fuel', icon: 'gas-pump', tone: 'fuel', route: 'FuelForm' },
-  serviceEntries: { name: 'service', icon: 'wrench', tone: 'service', route: 'ServiceForm' },
-  expenseEntries: { name: 'expense', icon: 'receipt', tone: 'expense', route: 'ExpenseForm' },
+  fuelEntries: { name: 'fuel', icon: 'gas-pump', tone: 'fuel', route: 'FuelForm', tab: 'Fuel' },
+  serviceEntries: {
+    name: 'service',
+    icon: 'wrench',
+    tone: 'service',
+    route: 'ServiceForm',
+    tab: 'Service',
+  },
+  expenseEntries: {
+    name: 'expense',
+    icon: 'receipt',
+    tone: 'expense',
+    route: 'ExpenseForm',
+    tab: 'Expenses',
+  },
   modifications: {
     name: 'modification',
     icon: 'gears',
     tone: 'modification',
     route: 'ModificationForm',
+    tab: 'Mods',
   },
-  odometerReadings: { name: 'reading', icon: 'gauge-high', tone: 'neutral', route: 'OdometerForm' },
+  odometerReadings: {
+    name: 'reading',
+    icon: 'gauge-high',
+    tone: 'neutral',
+    route: 'OdometerForm',
+    tab: 'Overview',
+  },
 } as const satisfies Record<
   DatedTable,
-  { name: string; icon: IconName; tone: Tone; route: string }
+  { name: string; icon: IconName; tone: Tone; route: string; tab: string }
 >;
 
 const CHARGE_KIND = { ...RECORD_KINDS.fuelEntries, name: 'charge', icon: 'bolt' } as const;

@@ -22,6 +22,7 @@ import { useUndoOffer } from '../../hooks/useSaveWithUndo';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import type { RootScreenProps } from '../../navigation/routes';
+import { DeletedRecordNotice } from '../entries/form/DeletedRecordNotice';
 import { OdometerFields } from '../odometer/OdometerFields';
 import { useOdometerGuard } from '../odometer/useOdometerGuard';
 
@@ -96,6 +97,7 @@ function CompletionForm({ history, reminder }: { history: VehicleHistory; remind
         onSave={saveCompletion}
       >
         <ReadOnlyNotice vehicleId={vehicle.id} />
+        <DeletedRecordNotice recordId={reminder.id} records={history.reminders} />
         <ReminderSummary history={history} reminderId={reminder.id} />
         <OdometerFields guard={guard} showsLastReading />
         <NextDuePreview control={form.control} history={history} reminder={reminder} />

@@ -13,9 +13,11 @@ import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import type { Reminder, ReminderCategory, VehicleHistory } from '../../domain/records';
 import { listTemplateCategories } from '../../domain/reminders/templates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCloseSavedForm } from '../../hooks/useCloseSavedForm';
 import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useUndoableDelete } from '../../hooks/usePendingDeletions';
 import type { RootScreenProps } from '../../navigation/routes';
+import { DeletedRecordNotice } from '../entries/form/DeletedRecordNotice';
 
 export function ReminderFormScreen({ route: { params } }: RootScreenProps<'ReminderForm'>) {
   return (
@@ -40,6 +42,7 @@ function ReminderForm({ history, stored, initialCategory }: ReminderFormProps) {
   const { form, applyTemplate, saveReminder } = useReminderEditor(history, stored, initialCategory);
   const { vehicle } = history;
   const isReadOnly = useIsVehicleReadOnly(vehicle.id);
+  const closeForm = useCloseSavedForm({ vehicleId: vehicle.id, tab: 'Reminders', isNew: !stored });
   const storedMode = isReadOnly ? 'view' : 'edit';
   const categories = new Set<ReminderCategory>([
     ...listTemplateCategories(vehicle),
@@ -65,10 +68,12 @@ function ReminderForm({ history, stored, initialCategory }: ReminderFormProps) {
       subtitle={vehicle.nickname}
       isReadOnly={isReadOnly}
       onSave={saveReminder}
+      onSaved={closeForm}
       deletion={isReadOnly ? undefined : deletion}
     >
       <ReadOnlyNotice vehicleId={vehicle.id} />
       <RejectionNotice recordId={stored?.id} onDiscarded={() => navigation.goBack()} />
+      <DeletedRecordNotice recordId={stored?.id} records={history.reminders} />
       {stored && (
         <ReminderSummary history={history} reminderId={stored.id} hasActions={!isReadOnly} />
       )}

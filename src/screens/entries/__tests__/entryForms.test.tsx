@@ -14,7 +14,11 @@ import {
   pressControl,
 } from '../../../../test/renderApp';
 import { expectServerRecords } from '../../../../test/support/serverRecords';
-import { pushRecords, type RecordsByTable } from '../../../../test/support/testAccount';
+import {
+  pushDeletion,
+  pushRecords,
+  type RecordsByTable,
+} from '../../../../test/support/testAccount';
 
 async function openTab(tabName: string, records: RecordsByTable = {}) {
   const app = await launchSignedInApp({ records: { vehicles: [buildVehicle()], ...records } });
@@ -117,9 +121,7 @@ it('keeps a photo that is added to an entry which another device deleted meanwhi
   const { account } = await launchSignedInApp({ tier: 'pro', records });
   await openVehicle('Daily Corolla', 'Expenses');
   await pressButton(/40\.00/);
-  const deletedAt = new Date().toISOString();
-  const tombstone = { ...expense, updatedAt: deletedAt, deletedAt };
-  await pushRecords(account, { expenseEntries: [tombstone] });
+  await pushDeletion(account, 'expenseEntries', expense);
   await screen.findByText('No expenses yet', { includeHiddenElements: true });
 
   await pressButton('Add photo');

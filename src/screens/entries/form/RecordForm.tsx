@@ -8,9 +8,11 @@ import { RejectionNotice } from '../../../components/sync/RejectionNotice';
 import { listDeletionChanges } from '../../../domain/deletion';
 import type { DatedInput } from '../../../domain/entryForms';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCloseSavedForm } from '../../../hooks/useCloseSavedForm';
 import { useIsVehicleReadOnly } from '../../../hooks/useEntitlement';
 import { useSaveChanges } from '../../../hooks/useRecords';
 import { getRecordKind } from '../recordKinds';
+import { DeletedRecordNotice } from './DeletedRecordNotice';
 import type { RecordEditor } from './useRecordEditor';
 
 interface RecordFormProps<Input extends DatedInput, Fields> {
@@ -30,7 +32,8 @@ export function RecordForm<Input extends DatedInput, Fields>({
   const { vehicle } = history;
   const isReadOnly = useIsVehicleReadOnly(vehicle.id);
 
-  const { name } = getRecordKind(table, vehicle);
+  const { name, tab } = getRecordKind(table, vehicle);
+  const closeForm = useCloseSavedForm({ vehicleId: vehicle.id, tab, isNew: !stored });
   const storedMode = isReadOnly ? 'view' : 'edit';
   const deletion: FormDeletion = {
     label: t(`entries.kinds.${name}.delete`),
@@ -50,10 +53,12 @@ export function RecordForm<Input extends DatedInput, Fields>({
         isReadOnly={isReadOnly}
         hasOtherChanges={editor.hasPhotoChanges}
         onSave={editor.saveRecord}
+        onSaved={closeForm}
         deletion={stored && !isReadOnly ? deletion : undefined}
       >
         <ReadOnlyNotice vehicleId={vehicle.id} />
         <RejectionNotice recordId={stored?.id} onDiscarded={() => navigation.goBack()} />
+        <DeletedRecordNotice recordId={stored?.id} records={history[table]} />
         {children}
       </FormScreen>
     </FormProvider>

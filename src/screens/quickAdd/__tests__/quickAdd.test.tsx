@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFuelEntry, buildVehicle } from '../../../../test/builders';
-import { launchSignedInApp, pressButton, pressControl } from '../../../../test/renderApp';
+import {
+  fillField,
+  launchSignedInApp,
+  pressButton,
+  pressControl,
+} from '../../../../test/renderApp';
 
 const SECOND_VEHICLE_ID = '22222222-2222-4222-8222-222222222222';
 const vehicles = [
@@ -36,4 +41,27 @@ it('opens the vehicle form when there is no vehicle', async () => {
   await pressButton('Quick add');
 
   expect(await screen.findByLabelText('Nickname')).toBeOnTheScreen();
+});
+
+it('shows a saved entry in its list', async () => {
+  await launchSignedInApp({ records: { vehicles: [buildVehicle()] } });
+
+  await pressButton('Quick add');
+  await pressButton('Expense');
+  await fillField('Amount', '15');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('tab', { name: 'Expenses' })).toBeSelected();
+  expect(await screen.findByRole('button', { name: /15\.00/ })).toBeOnTheScreen();
+});
+
+it('shows a saved reminder in its list', async () => {
+  await launchSignedInApp({ records: { vehicles: [buildVehicle()] } });
+
+  await pressButton('Quick add');
+  await pressButton('Reminder');
+  await pressControl('radio', 'Oil change');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('tab', { name: 'Reminders' })).toBeSelected();
 });

@@ -67,6 +67,15 @@ it('offers to show everything when nothing matches', async () => {
   await expectSubtotal('7.00');
 });
 
+it('stays open after one of its entries is saved', async () => {
+  await openTimeline();
+  await pressButton(/Wash/);
+  await fillField('Amount', '5');
+  await pressButton('Save');
+
+  await expectSubtotal('8.00');
+});
+
 it('selects the vehicle whose Overview opened it', async () => {
   await launchSignedInApp({ records: RECORDS });
   await openVehicle('Van');
