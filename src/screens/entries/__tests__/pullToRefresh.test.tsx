@@ -3,8 +3,8 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { buildExpenseEntry, buildVehicle } from '../../../../test/builders';
 import { launchSignedInApp, openVehicle } from '../../../../test/renderApp';
-import type { TestDevice } from '../../../../test/support/testDevice';
 import { pushRecords } from '../../../../test/support/testAccount';
+import type { TestDevice } from '../../../../test/support/testDevice';
 
 /** The server refuses this path, so no live signal starts a sync round. */
 function disableLiveUpdates(device: TestDevice) {
