@@ -1,25 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useLayout, type ColorName, type Tone } from '../theme';
+import { spacing, useLayout, type Tone } from '../theme';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+import { ListRowText, type ListRowTextProps } from './ListRowText';
 import { useRowAccessibilityActions } from './rowAccessibilityActions';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ListRowProps {
-  title: string;
+const NARROW_ICON_SIZE = 32;
+
+interface ListRowProps extends ListRowTextProps {
   icon?: IconName;
   tone?: Tone;
-  /** Shown beside the title, such as a `Badge`. */
-  titleAccessory?: ReactNode;
-  subtitle?: string;
-  subtitleColor?: ColorName;
-  /** A figure at the end of the title line. */
-  value?: string;
-  /** Shown under `value`. */
-  detail?: ReactNode;
   /** Shown at the end, outside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -28,55 +21,26 @@ interface ListRowProps {
 }
 
 export function ListRow({
-  title,
   icon,
   tone,
-  titleAccessory,
-  subtitle,
-  subtitleColor = 'textSecondary',
-  value,
-  detail,
   trailing,
   onPress,
   accessibilityLabel,
+  ...textProps
 }: ListRowProps) {
-  const { isCompact } = useLayout();
+  const { isNarrow, isCompact } = useLayout();
   const accessibilityActions = useRowAccessibilityActions();
 
   const content = (
     <>
-      {icon && <IconCircle icon={icon} tone={tone} />}
-      <View style={[styles.columns, !isCompact && styles.sideBySide]}>
-        <View style={!isCompact && styles.description}>
-          <View style={styles.titleLine}>
-            <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            {titleAccessory}
-          </View>
-          {subtitle ? (
-            <Text variant="caption" color={subtitleColor} numberOfLines={isCompact ? 4 : 2}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
-        {(value !== undefined || detail !== undefined) && (
-          <View style={isCompact ? styles.stackedFigures : styles.figures}>
-            {value !== undefined && <Text variant="bodyStrong">{value}</Text>}
-            {typeof detail === 'string' ? (
-              <Text variant="caption" color="textSecondary">
-                {detail}
-              </Text>
-            ) : (
-              detail
-            )}
-          </View>
-        )}
-      </View>
+      {icon && (
+        <IconCircle icon={icon} tone={tone} size={isNarrow ? NARROW_ICON_SIZE : undefined} />
+      )}
+      <ListRowText {...textProps} />
     </>
   );
 
-  const mainStyle = [styles.main, !isCompact && styles.description];
+  const mainStyle = [styles.main, !isCompact && styles.besideTrailing];
   return (
     <View style={!isCompact && styles.row}>
       {onPress ? (
@@ -109,13 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  columns: { flex: 1 },
-  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  description: { flex: 1 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  title: { flexShrink: 1 },
-  figures: { alignItems: 'flex-end', maxWidth: '55%' },
-  stackedFigures: { alignItems: 'flex-start' },
+  besideTrailing: { flex: 1 },
   trailing: { paddingEnd: spacing.lg, maxWidth: '50%' },
   stackedTrailing: {
     alignItems: 'flex-end',

@@ -5,7 +5,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useSafeAreaPadding } from '../components/useSafeAreaPadding';
-import { createThemedStyles, sizes, spacing } from '../theme';
+import { createThemedStyles, sizes, spacing, useLayout } from '../theme';
 import type { TabItem } from './tabItems';
 
 interface BottomTabBarProps {
@@ -36,6 +36,7 @@ export function BottomTabBar({ items, centerButton }: BottomTabBarProps) {
 /** Six tabs fit a narrow phone only when each is as wide as its label needs. */
 function BottomTab({ item, hasEqualWidth }: { item: TabItem; hasEqualWidth: boolean }) {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   const color = item.isSelected ? 'accent' : 'textSecondary';
   return (
     <Touchable
@@ -55,6 +56,7 @@ function BottomTab({ item, hasEqualWidth }: { item: TabItem; hasEqualWidth: bool
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
+        style={isNarrow && !hasEqualWidth && styles.narrowLabel}
       >
         {item.label}
       </Text>
@@ -74,5 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
   },
   equalWidth: { flexGrow: 1, flexBasis: 0 },
+  narrowLabel: { fontSize: 11 },
   centerButton: { position: 'absolute', alignSelf: 'center', top: -sizes.addButton / 4 },
 }));

@@ -8,7 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useIsContentHidden } from '../../hooks/useIsContentHidden';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -46,6 +46,7 @@ export function DateInput({
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const { isNarrow } = useLayout();
   const { DatePicker } = useServices();
   // Android's picker is a system dialog, which would stay above the lock screen.
   const isContentHidden = useIsContentHidden();
@@ -53,6 +54,8 @@ export function DateInput({
   const controlStyle = useControlStyle({ isFocused: isOpen, hasError, isReadOnly });
   const text = value ? format.formatDate(value) : t('common.chooseDate');
   const hasClearButton = isClearable && value !== '' && !isReadOnly;
+  // Half of a narrow screen holds a date or the icon, but not both.
+  const hasIcon = !hasClearButton && !isNarrow;
 
   return (
     <View style={controlStyle}>
@@ -73,9 +76,7 @@ export function DateInput({
         >
           {text}
         </Text>
-        {!hasClearButton && (
-          <Icon name="calendar" size={14} color="textSecondary" style={styles.icon} />
-        )}
+        {hasIcon && <Icon name="calendar" size={14} color="textSecondary" style={styles.icon} />}
       </Touchable>
       {hasClearButton && (
         <IconButton
