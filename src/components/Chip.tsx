@@ -38,7 +38,13 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}>
+      <View
+        style={[
+          styles.chip,
+          isSelected && styles.selected,
+          isDisabled && !isSelected && styles.disabled,
+        ]}
+      >
         {icon && <Icon name={icon} size={13} color={isSelected ? 'onPrimary' : 'accent'} />}
         <Text
           color={textColor}

@@ -69,6 +69,7 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radii.input - TRACK_PADDING,
     borderWidth: 1,
     borderColor: colors.transparent,

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Button, type ButtonAction } from '../Button';
-import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
+import { FieldError } from './FieldError';
 
 export interface FieldFrameProps {
   label: string;
@@ -36,18 +36,14 @@ export function FieldFrame({
         <View style={styles.footer}>
           <View style={styles.message}>
             {error ? (
-              <Icon name="circle-exclamation" size={12} color="danger" style={styles.errorIcon} />
-            ) : null}
-            <Text
-              role={error ? 'alert' : undefined}
-              variant="caption"
-              color={error ? 'danger' : 'textSecondary'}
-              style={styles.messageText}
-            >
-              {error ?? hint}
-            </Text>
+              <FieldError message={error} />
+            ) : (
+              <Text variant="caption" color="textSecondary">
+                {hint}
+              </Text>
+            )}
           </View>
-          {action && <Button variant="link" {...action} />}
+          {action && <Button variant="link" style={styles.action} {...action} />}
         </View>
       ) : null}
     </View>
@@ -56,8 +52,13 @@ export function FieldFrame({
 
 const styles = StyleSheet.create({
   frame: { gap: spacing.xs },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  message: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: spacing.xs },
-  errorIcon: { height: 20 },
-  messageText: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.md,
+  },
+  // The label shares the first line of the message, and the touch target extends below it.
+  action: { alignItems: 'flex-start', paddingVertical: 0 },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

@@ -59,7 +59,7 @@ export function FormBody({ isReadOnly, footer, children }: FormBodyProps) {
       <KeyboardStickyView enabled={!isShort} offset={{ opened: insets.bottom }}>
         <View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.footer, { paddingHorizontal: gutter }]}
+          style={[Boolean(footer) && styles.footer, { paddingHorizontal: gutter }]}
         >
           {footer}
         </View>

@@ -86,12 +86,14 @@ export function FormScreen<Input extends FieldValues, Output>({
       <FormBody
         isReadOnly={isReadOnly}
         footer={
-          <>
-            {hasFailed && <Banner tone="danger" isAlert message={t('common.saveFailed')} />}
-            {!isReadOnly && (
-              <Button label={saveLabel ?? t('common.save')} onPress={() => void saveForm()} />
-            )}
-          </>
+          (hasFailed || !isReadOnly) && (
+            <>
+              {hasFailed && <Banner tone="danger" isAlert message={t('common.saveFailed')} />}
+              {!isReadOnly && (
+                <Button label={saveLabel ?? t('common.save')} onPress={() => void saveForm()} />
+              )}
+            </>
+          )
         }
       >
         {children}

@@ -13,7 +13,7 @@ export function useControlStyle(state: ControlState): StyleProp<ViewStyle> {
   const styles = useStyles();
   return [
     styles.control,
-    state.isFocused && styles.focused,
+    state.isFocused && !state.hasError && styles.focused,
     state.hasError && styles.invalid,
     state.isReadOnly && styles.readOnly,
   ];
@@ -29,7 +29,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.accent },
+  // In the light theme the accent alone resembles the error colour.
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1.5px ${colors.primary}` },
   invalid: { borderColor: colors.danger },
   readOnly: { borderColor: colors.border, backgroundColor: colors.background },
 }));

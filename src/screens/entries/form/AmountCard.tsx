@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 
+import { FieldError } from '../../../components/form/FieldError';
 import { formatNumberText } from '../../../components/form/NumberField';
 import { useField, type FieldProps } from '../../../components/form/useField';
 import { useKeyboardProps } from '../../../components/form/useKeyboardProps';
@@ -111,11 +112,7 @@ export function AmountCard<Input extends FieldValues, Output>({
           ]}
         />
       </View>
-      {error !== undefined && (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </Pressable>
   );
 }
