@@ -48,7 +48,7 @@ export function Banner({
         {actions && (
           <View style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} variant="link" {...action} />
+              <Button key={action.label} variant="link" style={styles.action} {...action} />
             ))}
           </View>
         )}
@@ -76,6 +76,8 @@ const styles = StyleSheet.create({
   },
   icon: { height: 21 },
   body: { flex: 1 },
+  // A label shorter than the touch target still starts under the message.
+  action: { justifyContent: 'flex-start' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -31,7 +31,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <View style={styles.description}>
-        <IconCircle icon={icon} tone={tone} size={112} />
+        <IconCircle icon={icon} tone={tone} size={112} isOpaque />
         <Text role="heading" variant="heading" isCentered style={styles.title}>
           {title}
         </Text>

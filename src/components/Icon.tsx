@@ -17,6 +17,7 @@ const DIRECTIONAL_ICONS: ReadonlySet<IconName> = new Set([
   'file-export',
   'file-import',
   'right-from-bracket',
+  'rotate-left',
 ]);
 
 /** The widest glyphs are 1.25 em. One width for all keeps the text beside icons aligned. */

@@ -27,7 +27,7 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, children }: Scr
       variant="caption"
       color="textSecondary"
       numberOfLines={1}
-      style={!isCompact && styles.subtitle}
+      style={[styles.text, !isCompact && styles.subtitle]}
     >
       {subtitle}
     </Text>
@@ -50,13 +50,14 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, children }: Scr
           style={styles.leadingButton}
         />
       )}
-      <View style={!isStacked && styles.title}>
+      <View style={[styles.titleColumn, !isStacked && styles.title]}>
         {title !== undefined && (
           <Text
             role="heading"
             variant={isLarge ? 'title' : 'subheading'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}
+            style={styles.text}
           >
             {title}
           </Text>
@@ -76,6 +77,9 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   // Aligns the glyph, not its touch target, with the content below.
   leadingButton: { marginStart: -spacing.md },
+  // A vehicle name in either script is truncated at its own end.
+  text: { maxWidth: '100%', writingDirection: 'auto' },
+  titleColumn: { alignItems: 'flex-start' },
   title: { flex: 1, marginEnd: spacing.sm },
   subtitle: { maxWidth: '35%' },
   actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },

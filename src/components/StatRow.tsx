@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, spacing, useLayout, type TextVariant } from '../theme';
+import { createThemedStyles, spacing, typography, useLayout, type TextVariant } from '../theme';
 import { Card } from './Card';
 import { Text } from './Text';
 
@@ -13,6 +13,13 @@ export interface Stat {
 
 /** The total length of the figures that fit side by side at full size on the narrowest phone. */
 const MAX_FULL_SIZE_LENGTH = 21;
+/** Figures up to this length get columns of equal width. */
+const MIN_COLUMN_WEIGHT = 8;
+
+/** A longer figure gets a wider column, so that it does not break between digits. */
+function getColumnWeight({ value, isPlaceholder }: Omit<Stat, 'label'>): number {
+  return isPlaceholder ? MIN_COLUMN_WEIGHT : Math.max(value.length, MIN_COLUMN_WEIGHT);
+}
 
 function selectValueVariant(stats: readonly Stat[]): TextVariant {
   const maxLength = Math.max(...stats.map((stat) => (stat.isPlaceholder ? 0 : stat.value.length)));
@@ -32,13 +39,15 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
           accessible
           style={[
             styles.stat,
-            !isCompact && styles.rowStat,
+            !isCompact && [styles.rowStat, { flexGrow: getColumnWeight({ value, isPlaceholder }) }],
             !isCompact && index > 0 && styles.divided,
           ]}
         >
-          <Text variant={isPlaceholder ? 'label' : valueVariant} isCentered style={styles.value}>
-            {value}
-          </Text>
+          <View style={[styles.valueLine, { minHeight: typography[valueVariant].lineHeight }]}>
+            <Text variant={isPlaceholder ? 'label' : valueVariant} isCentered style={styles.value}>
+              {value}
+            </Text>
+          </View>
           <Text variant="caption" color="textSecondary" isCentered>
             {label}
           </Text>
@@ -52,7 +61,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', paddingVertical: spacing.md },
   column: { gap: spacing.md, paddingVertical: spacing.md },
   stat: { paddingHorizontal: spacing.xs },
-  rowStat: { flexGrow: 1, flexShrink: 1, flexBasis: 0, justifyContent: 'center' },
+  rowStat: { flexShrink: 1, flexBasis: 0 },
   divided: { borderStartWidth: 1, borderColor: colors.border },
+  valueLine: { justifyContent: 'center' },
   value: { fontVariant: ['tabular-nums'] },
 }));

@@ -23,6 +23,8 @@ import type { ToastOptions } from './overlayContext';
 const DEFAULT_DURATION_MS = 5000;
 /** Clears the floating add button, and on a phone the tab bar under it. */
 const BOTTOM_OFFSETS = { phone: 144, tablet: 84 };
+/** Centred on the narrowest tablet, a toast of this width clears the side rail. */
+const TABLET_MAX_WIDTH = 336;
 
 /** Has the opposite theme's colours, so that it stands out from the cards under it. */
 export function Toast({
@@ -34,7 +36,8 @@ export function Toast({
   const styles = useStyles();
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const bottomOffset = useLayout().isTablet ? BOTTOM_OFFSETS.tablet : BOTTOM_OFFSETS.phone;
+  const { isTablet } = useLayout();
+  const bottomOffset = isTablet ? BOTTOM_OFFSETS.tablet : BOTTOM_OFFSETS.phone;
   useAnnouncement(message);
 
   useEffect(() => {
@@ -44,7 +47,10 @@ export function Toast({
 
   return (
     <View style={[styles.container, { bottom: insets.bottom + bottomOffset }]}>
-      <Animated.View entering={FadeInDown.duration(TRANSITION_MS)} style={styles.toast}>
+      <Animated.View
+        entering={FadeInDown.duration(TRANSITION_MS)}
+        style={[styles.toast, isTablet && styles.tabletToast]}
+      >
         <ThemeProvider preference={isDark ? 'light' : 'dark'}>
           <Text role="alert" style={styles.message}>
             {message}
@@ -85,5 +91,6 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     backgroundColor: (isDark ? lightTheme : darkTheme).colors.surface,
     boxShadow: `0 6px 20px -6px ${colors.scrim}`,
   },
+  tabletToast: { maxWidth: TABLET_MAX_WIDTH },
   message: { flex: 1, paddingVertical: spacing.md },
 }));
