@@ -144,7 +144,7 @@ defineScenario('charging an electric vehicle', async (app, capture) => {
       ],
     },
   });
-  await app.openVehicle('Ioniq', app.t('navigation.quickAdd.charge'));
+  await app.openVehicle('Ioniq', app.t('navigation.tabs.Charge'));
   await capture('charge-list');
   await app.pressButton(app.t('entries.kinds.charge.add'));
   await app.fillField(app.t('units.volumeName.kWh'), '48.2');
@@ -222,6 +222,7 @@ defineScenario('timeline', async (app, capture) => {
   await app.pressTab(app.t('navigation.tabs.Timeline'));
   await capture('timeline');
   await app.fillField(app.t('timeline.search'), SAMPLE_TEXTS[app.locale].provider);
+  await expect(app.page.getByText(app.t('entries.expenseCategories.wash'))).toHaveCount(0);
   await capture('timeline-search');
   await app.getControl('radio', app.t('entries.tables.fuelEntries')).click();
   await app.waitForText(app.t('timeline.noMatchesTitle'));

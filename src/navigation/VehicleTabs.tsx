@@ -74,7 +74,7 @@ export function VehicleTabs({ route, navigation }: RootScreenProps<'Vehicle'>) {
 function VehicleTabBar({ vehicle, ...props }: BottomTabBarProps & { vehicle: Vehicle }) {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const chargeTab = { label: t('navigation.quickAdd.charge'), icon: 'charging-station' } as const;
+  const chargeTab = { label: t('navigation.tabs.Charge'), icon: 'charging-station' } as const;
   const items = useTabItems(props, vehicle.fuelType === 'electric' ? { Fuel: chargeTab } : {});
   return isTablet ? (
     <SideRail items={items} header={<BackLink />} />

@@ -1,7 +1,7 @@
 export const odometer = {
-  historyTitle: 'سجلّ العدّاد',
+  historyTitle: 'سجل العدّاد',
   current: 'قراءة العدّاد الحالية',
-  start: 'قراءة البداية',
+  start: 'القراءة الأولى',
   outOfOrder: 'راجع القيمة',
   lastReading: 'آخر قراءة {{distance}}',
   lowerThanEarlier: 'القراءة أقل من سجل سابق',

@@ -13,7 +13,7 @@ export const photos = {
   awaitingDownload: 'لم تُنزَّل بعد',
   openSettings: 'فتح الإعدادات',
   errors: {
-    permissionDenied: 'لا يملك سجلّ إذن استخدام الكاميرا.',
+    permissionDenied: 'لا يملك التطبيق إذن استخدام الكاميرا.',
     failed: 'تعذّرت قراءة هذه الصورة. جرّب صورة أخرى.',
     quotaExceeded:
       'امتلأت مساحة صورك، لذا بقيت صورة على هذا الجهاز فقط. أزل صورًا قديمة لتوفير مساحة.',

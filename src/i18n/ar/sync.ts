@@ -10,8 +10,8 @@ export const sync = {
     offlinePending_few: 'لا يوجد اتصال · ستُزامَن {{count}} تغييرات عند عودة الاتصال',
     offlinePending_many: 'لا يوجد اتصال · سيُزامَن {{count}} تغييرًا عند عودة الاتصال',
     offlinePending_other: 'لا يوجد اتصال · سيُزامَن {{count}} تغيير عند عودة الاتصال',
-    serverFailure: 'يتعذّر الوصول إلى سجلّ الآن · نعيد المحاولة',
-    deviceFailure: 'يتعذّر الحفظ على هذا الجهاز · حرّر بعض المساحة',
+    serverFailure: 'يتعذّر الاتصال بالخادم الآن · نعيد المحاولة',
+    deviceFailure: 'يتعذّر الحفظ على هذا الجهاز · وفّر بعض المساحة',
     rejected_zero: 'لا تغييرات تعذّرت مزامنتها',
     rejected_one: 'تعذّرت مزامنة تغيير واحد · اضغط للمراجعة',
     rejected_two: 'تعذّرت مزامنة تغييرين · اضغط للمراجعة',
@@ -22,7 +22,7 @@ export const sync = {
   status: {
     offline: 'لا يوجد اتصال',
     syncing: 'جارٍ المزامنة…',
-    serverFailure: 'يتعذّر الوصول إلى سجلّ',
+    serverFailure: 'يتعذّر الاتصال بالخادم',
     deviceFailure: 'مساحة الجهاز ممتلئة',
     connected: 'متصل',
     lastSynced: 'آخر مزامنة {{date}}، {{time}}',
@@ -39,7 +39,7 @@ export const sync = {
   tables: {
     settings: 'الإعدادات',
     vehicles: 'مركبة',
-    odometerReadings: 'قراءة العداد',
+    odometerReadings: 'قراءة العدّاد',
     reminders: 'تذكير',
     attachments: 'صورة',
   },
@@ -54,7 +54,7 @@ export const sync = {
     VALIDATION_FAILED: 'لم تُقبل إحدى القيم. عدّلها ثم احفظ مجددًا.',
   },
   upgrade: 'ترقية',
-  retryAll: 'إعادة الكل',
+  retryAll: 'مزامنة الكل',
   discard: 'تجاهل',
   discardAll: 'تجاهل الكل',
   discardDialog: {

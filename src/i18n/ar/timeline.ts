@@ -11,6 +11,6 @@ export const timeline = {
   emptyMessage: 'تظهر هنا التعبئات والصيانة والمصاريف والتعديلات لجميع مركباتك.',
   addVehicle: 'إضافة مركبة',
   noMatchesTitle: 'لا توجد نتائج مطابقة',
-  noMatchesMessage: 'جرّب كلمات أخرى، أو ابحث في كل المركبات والأنواع.',
+  noMatchesMessage: 'جرّب كلمات أخرى، أو أزل عوامل التصفية.',
   clearFilters: 'عرض الكل',
 };

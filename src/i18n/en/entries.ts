@@ -100,9 +100,12 @@ export const entries = {
     thisYear: '{{currency}} this year',
     allTime: '{{currency}} in total',
     count: {
-      serviceEntries: 'Services',
-      expenseEntries: 'Expenses',
-      modifications: 'Mods',
+      serviceEntries_one: 'Service',
+      serviceEntries_other: 'Services',
+      expenseEntries_one: 'Expense',
+      expenseEntries_other: 'Expenses',
+      modifications_one: 'Mod',
+      modifications_other: 'Mods',
     },
   },
   fields: {
@@ -128,7 +131,7 @@ export const entries = {
   fuel: {
     station: 'Station',
     full: 'Full tank',
-    fullHint: 'Two full tanks give your consumption',
+    fullHint: 'Used to work out consumption',
     partialHint: 'Counts toward your next full tank',
     consumptionHint: '{{consumption}} since the last full tank',
     missed: 'Missed a fill-up',

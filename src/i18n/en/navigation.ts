@@ -8,6 +8,7 @@ export const navigation = {
     Overview: 'Overview',
     Service: 'Service',
     Fuel: 'Fuel',
+    Charge: 'Charge',
     Expenses: 'Expenses',
     Mods: 'Mods',
     Reminders: 'Reminders',

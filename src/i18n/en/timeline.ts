@@ -8,9 +8,9 @@ export const timeline = {
   allVehicles: 'All vehicles',
   allKinds: 'All',
   emptyTitle: 'Nothing logged yet',
-  emptyMessage: 'Fill-ups, services, expenses and mods of all your vehicles appear here.',
+  emptyMessage: 'Fill-ups, services, expenses and mods for all your vehicles appear here.',
   addVehicle: 'Add a vehicle',
   noMatchesTitle: 'No matching entries',
-  noMatchesMessage: 'Try other words, or search all vehicles and kinds.',
+  noMatchesMessage: 'Try other words, or clear the filters.',
   clearFilters: 'Show everything',
 };

@@ -59,7 +59,7 @@ export const vehicles = {
     done: 'This vehicle was deleted',
     title: 'Delete {{nickname}}?',
     message:
-      'All its fill-ups, services, expenses, mods, reminders and photos are deleted from every device. This cannot be undone.',
+      'All its fill-ups, services, expenses, mods, reminders and photos will be deleted from all your devices. This cannot be undone.',
   },
   missing: {
     title: 'This vehicle no longer exists',

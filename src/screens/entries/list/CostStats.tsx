@@ -28,7 +28,10 @@ export function CostStats({ history, table }: CostStatsProps) {
           label: t('entries.summary.allTime', { currency }),
           value: formatAmount(sumEntryCents(entries)),
         },
-        { label: t(`entries.summary.count.${table}`), value: formatNumber(entries.length) },
+        {
+          label: t(`entries.summary.count.${table}`, { count: entries.length }),
+          value: formatNumber(entries.length),
+        },
       ]}
     />
   );
