@@ -6,7 +6,7 @@ import { defineConfig } from '@playwright/test';
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const directories: string[] = process.env.PATH?.split(delimiter) ?? [];
+  const directories = process.env.PATH?.split(delimiter) ?? [];
   const candidates = CHROMIUM_NAMES.flatMap((name) => directories.map((path) => join(path, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH.');

@@ -11,10 +11,9 @@ const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const LAYOUT_DELAY_MS = 250;
 
 /** A comma-separated environment variable narrows each dimension. */
-const readList = (name: string, all: string) => (process.env[name] ?? all).split(',');
-const LOCALES = readList('SCREENSHOT_LOCALES', 'en,ar') as Locale[];
-const THEMES = readList('SCREENSHOT_THEMES', 'light,dark') as ('light' | 'dark')[];
-const WIDTHS = readList('SCREENSHOT_WIDTHS', '320,390,820,1180');
+const LOCALES = (process.env.SCREENSHOT_LOCALES ?? 'en,ar').split(',') as Locale[];
+const THEMES = (process.env.SCREENSHOT_THEMES ?? 'light,dark').split(',') as ('light' | 'dark')[];
+const WIDTHS = (process.env.SCREENSHOT_WIDTHS ?? '320,390,820,1180').split(',');
 
 /** Saves the current state at every width and in both themes, and checks it with axe. */
 export type CaptureState = (stateName: string) => Promise<void>;

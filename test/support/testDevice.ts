@@ -28,7 +28,7 @@ export function createTestDevice() {
     config: createDevAppConfig(getSharedServer().apiUrl),
     createId: randomUUID,
     layoutDirection: {
-      isRightToLeft: false as boolean,
+      isRightToLeft: false,
       reloadWithDirection: (_isRightToLeft: boolean) => Promise.resolve(),
     },
     httpAdapter,
