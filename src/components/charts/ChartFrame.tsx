@@ -11,11 +11,13 @@ import { ChartTouchArea, type ChartSelection } from './ChartTouchArea';
 
 const PLOT_HEIGHTS = { phone: 124, tablet: 200 };
 const LABEL_HEIGHT = typography.small.lineHeight;
-const LABEL_WIDTH = 72;
+const LABEL_WIDTH = 96;
+/** How far a time label may extend past the end of the plot, into the padding of its card. */
+const MAX_LABEL_OVERFLOW = spacing.sm;
 /** Centres the first and last value labels on their grid lines. */
 const PLOT_INSET = LABEL_HEIGHT / 2;
-/** An upper estimate of the width of a label's character. */
-const CHARACTER_WIDTH = 6.5;
+/** An estimate of the average width of a label's characters. */
+const CHARACTER_WIDTH = 7;
 
 export interface PlotSize {
   width: number;
@@ -31,6 +33,15 @@ interface ChartFrameProps extends ChartSelection {
   renderPlot: (size: PlotSize) => ReactNode;
 }
 
+function layOutTimeLabels(labels: readonly AxisLabel[], plotWidth: number): AxisLabel[] {
+  const clampedLabels = labels.map(({ text, position }) => {
+    const minEndDistance = (text.length * CHARACTER_WIDTH) / 2 - MAX_LABEL_OVERFLOW;
+    return { text, position: Math.min(position, 1 - minEndDistance / plotWidth) };
+  });
+  const maxTextWidth = Math.max(...labels.map(({ text }) => text.length)) * CHARACTER_WIDTH;
+  return selectSpacedLabels(clampedLabels, (maxTextWidth + spacing.xs) / plotWidth);
+}
+
 /**
  * The axes, grid and touch area of a chart. Time runs in the reading direction. Labels are native
  * text, because SVG text does not join Arabic letters on Android.
@@ -41,7 +52,7 @@ export function ChartFrame({ axis, labels, renderPlot, ...touchProps }: ChartFra
   const isRightToLeft = useIsRightToLeft();
   const height = useLayout().isTablet ? PLOT_HEIGHTS.tablet : PLOT_HEIGHTS.phone;
   const [width, setWidth] = useState(0);
-  const labelSpace = Math.max(...labels.map(({ text }) => text.length)) * CHARACTER_WIDTH;
+  const timeLabels = width > 0 ? layOutTimeLabels(labels, width) : [];
   const labelProps = { variant: 'small', color: 'textSecondary', allowFontScaling: false } as const;
 
   return (
@@ -71,7 +82,7 @@ export function ChartFrame({ axis, labels, renderPlot, ...touchProps }: ChartFra
           )}
         </View>
         <View aria-hidden style={styles.timeLabels}>
-          {selectSpacedLabels(labels, (labelSpace + spacing.xs) / width).map((label) => (
+          {timeLabels.map((label) => (
             <View
               key={label.position}
               style={[styles.timeLabel, { start: label.position * width - LABEL_WIDTH / 2 }]}
