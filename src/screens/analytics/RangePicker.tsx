@@ -31,7 +31,6 @@ export function RangePicker({ selection, range, onChange }: RangePickerProps) {
     <View style={styles.picker}>
       <ChipGroup
         label={t('analytics.range.label')}
-        isScrollable
         options={OPTIONS.map((value) => ({
           value,
           label: t(`analytics.range.short.${value}`),
