@@ -9,6 +9,9 @@ import { spacing, useLayout } from '../../theme';
 import { STATUS_TONES } from '../reminders/reminderAppearance';
 import { useReminderText } from '../reminders/useReminderText';
 
+/** The status wraps to a second line when it would leave the title less than this. */
+const MIN_TITLE_WIDTH = 88;
+
 interface NextReminderLineProps {
   next: OpenReminder | undefined;
   unit: DistanceUnit;
@@ -48,8 +51,9 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   sideBySide: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
 });
