@@ -11,6 +11,6 @@ export const exporting = {
   failure: 'The file could not be shared. Free up some storage and try again.',
   empty: {
     title: 'Nothing to export yet',
-    message: 'Add a vehicle, and its records can be exported here.',
+    message: 'Add a vehicle to export its records.',
   },
 };

@@ -35,10 +35,10 @@ export function RecordCounts({ title, counts }: { title: string; counts: RecordC
           <View key={table} accessible style={[styles.count, isCompact && styles.fullWidth]}>
             <IconCircle icon={icon} tone={tone} />
             <View style={styles.texts}>
-              <Text variant="bodyStrong">{formatNumber(counts[table] ?? 0)}</Text>
               <Text variant="caption" color="textSecondary">
                 {t(`importing.table.${table}`)}
               </Text>
+              <Text variant="bodyStrong">{formatNumber(counts[table] ?? 0)}</Text>
             </View>
           </View>
         ))}

@@ -13,7 +13,7 @@ export function useImportWording() {
       t('importing.rowCount', { count, number: formatNumber(count) }),
     describeRecordCount: (count: number) =>
       t('importing.recordCount', { count, number: formatNumber(count) }),
-    /** Joins names or values that come from the user's file. */
+    /** Joins names or values that can be in either script, such as those from the user's file. */
     joinTexts: (texts: readonly string[]) => texts.map(isolateUserText).join(separator),
     /** `Lines 2, 3, 4 and 12 more` */
     describeLines: (lines: readonly number[]) => {

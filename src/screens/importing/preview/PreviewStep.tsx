@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import type { ConsumptionCheck } from '../../../domain/import/plan/fills';
 import { ChooseAnotherFileButton } from '../ChooseAnotherFileButton';
 import { RecordCounts } from '../RecordCounts';
+import { StepIntro } from '../StepIntro';
 import { StepScreen } from '../StepScreen';
 import type { StepProps } from '../useImportFlow';
 import { useImportWording } from '../useImportWording';
@@ -34,7 +34,7 @@ function NothingNewPreview({ step, flow }: StepProps<'preview'>) {
     step.summary.duplicateLines.length > 0 || step.summary.rowErrors.length === 0;
   return (
     <StepScreen flow={flow} footer={<ChooseAnotherFileButton flow={flow} />}>
-      <EmptyState
+      <StepIntro
         icon={hasDuplicates ? 'clone' : 'triangle-exclamation'}
         tone={hasDuplicates ? 'accent' : 'danger'}
         title={t('importing.preview.nothingNewTitle')}

@@ -24,7 +24,7 @@ export function SummaryCard({ source, plans, summary }: ImportStep<'preview'>) {
       <Text variant="caption" color="onHero" numberOfLines={3}>
         {route.join(' · ')}
       </Text>
-      <Text role="heading" variant="title" color="onHero">
+      <Text role="heading" variant="title" color="onHero" style={styles.recordCount}>
         {describeRecordCount(summary.recordCount)}
       </Text>
       {dateRange && (
@@ -48,5 +48,7 @@ export function SummaryCard({ source, plans, summary }: ImportStep<'preview'>) {
 }
 
 const styles = StyleSheet.create({
+  // Arabic vowel marks rise above the line.
+  recordCount: { marginTop: spacing.xs },
   total: { marginTop: spacing.md },
 });

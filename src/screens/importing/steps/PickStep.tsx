@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { StepIntro } from '../StepIntro';
 import { StepScreen } from '../StepScreen';
 import type { ImportFlow } from '../useImportFlow';
+import { useImportWording } from '../useImportWording';
 
 const APP_FORMATS = ['fuelio', 'fuelly', 'drivvo', 'spritmonitor', 'lubelogger'] as const;
 
 export function PickStep({ flow }: { flow: ImportFlow }) {
   const { t } = useTranslation();
+  const { joinTexts } = useImportWording();
   const appNames = APP_FORMATS.map((format) => t(`importing.format.${format}`));
   return (
     <StepScreen
@@ -19,7 +21,7 @@ export function PickStep({ flow }: { flow: ImportFlow }) {
         <Button icon="file-csv" label={t('importing.pick.choose')} onPress={flow.chooseFile} />
       }
     >
-      <EmptyState
+      <StepIntro
         icon="file-import"
         title={t('importing.pick.title')}
         message={t('importing.pick.message')}
@@ -29,7 +31,7 @@ export function PickStep({ flow }: { flow: ImportFlow }) {
           icon="gas-pump"
           tone="fuel"
           title={t('importing.pick.apps')}
-          subtitle={appNames.join(t('importing.listSeparator'))}
+          subtitle={joinTexts(appNames)}
         />
         <ListRow
           icon="table"

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
@@ -14,6 +13,7 @@ import { listUndoDeletions } from '../../../domain/import/plan/changes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSaveChanges } from '../../../hooks/useRecords';
 import { playHaptic } from '../../../utils/haptics';
+import { StepIntro } from '../StepIntro';
 import { StepScreen } from '../StepScreen';
 import type { StepProps } from '../useImportFlow';
 import { useImportWording } from '../useImportWording';
@@ -62,7 +62,7 @@ export function ResultStep({ step: { plans, summary }, flow }: StepProps<'result
   );
   return (
     <StepScreen flow={flow} footer={footer}>
-      <EmptyState
+      <StepIntro
         icon="check"
         tone="success"
         title={t('importing.result.title')}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { canAddVehicle, FREE_VEHICLE_LIMIT } from '../../../domain/entitlement';
+import { canAddVehicle } from '../../../domain/entitlement';
 import { countNewVehicles } from '../../../domain/import/plan/assignments';
 import { useIsPro, useRequirePro } from '../../../hooks/useEntitlement';
 import { useVehicles } from '../../../hooks/useRecords';
@@ -47,7 +47,7 @@ export function VehiclesStep({ step, flow }: StepProps<'vehicles'>) {
           isAlert
           tone="accent"
           icon="crown"
-          title={t('importing.vehicles.limitTitle', { limit: FREE_VEHICLE_LIMIT })}
+          title={t('paywall.reason.vehicleLimit')}
           message={t('importing.vehicles.limitMessage')}
           actions={[{ label: t('paywall.upgrade'), onPress: () => requirePro('vehicleLimit') }]}
         />
