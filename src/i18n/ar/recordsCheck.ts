@@ -42,12 +42,12 @@ export const recordsCheck = {
   missedFill: {
     title: 'ربما فاتتك تعبئة',
     explanation:
-      'بلغ الاستهلاك {{consumption}} خلال {{distance}} قبل هذه التعبئة، والمعتاد {{typicalConsumption}}. تحديدها يستبعد هذه المسافة من المتوسط.',
-    fix: 'تحديد كفائتة',
+      'بلغ الاستهلاك {{consumption}} خلال {{distance}} قبل هذه التعبئة، والمعتاد {{typicalConsumption}}. إن أكّدت ذلك تُستبعد هذه المسافة من المتوسط.',
+    fix: 'نعم، فاتتني',
   },
   missedCharge: {
     title: 'ربما فاتتك شحنة',
     explanation:
-      'بلغ الاستهلاك {{consumption}} خلال {{distance}} قبل هذه الشحنة، والمعتاد {{typicalConsumption}}. تحديدها يستبعد هذه المسافة من المتوسط.',
+      'بلغ الاستهلاك {{consumption}} خلال {{distance}} قبل هذه الشحنة، والمعتاد {{typicalConsumption}}. إن أكّدت ذلك تُستبعد هذه المسافة من المتوسط.',
   },
 };
