@@ -8,14 +8,24 @@ interface BrandHeadingProps {
   title: string;
   message?: string;
   titleVariant?: Extract<TextVariant, 'display' | 'title'>;
+  hasLogo?: boolean;
 }
 
 /** The logo above a centred title and one sentence. */
-export function BrandHeading({ title, message, titleVariant = 'title' }: BrandHeadingProps) {
+export function BrandHeading({
+  title,
+  message,
+  titleVariant = 'title',
+  hasLogo = true,
+}: BrandHeadingProps) {
   return (
     <View style={styles.heading}>
-      <AppLogo />
-      <Text role="heading" variant={titleVariant} isCentered style={styles.title}>
+      {hasLogo && (
+        <View style={styles.logo}>
+          <AppLogo />
+        </View>
+      )}
+      <Text role="heading" variant={titleVariant} isCentered>
         {title}
       </Text>
       {message !== undefined && (
@@ -29,5 +39,5 @@ export function BrandHeading({ title, message, titleVariant = 'title' }: BrandHe
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', marginTop: spacing.sm, marginBottom: spacing.lg },
-  title: { marginTop: spacing.sm },
+  logo: { marginBottom: spacing.sm },
 });

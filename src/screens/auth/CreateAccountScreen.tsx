@@ -7,6 +7,7 @@ import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './credentialInputs';
 import { createEmailSchema, createNewPasswordSchema } from './credentialSchemas';
 import { GoogleSignInSection } from './GoogleSignInSection';
 import { LegalNotice } from './LegalNotice';
+import { useHasRoomForLogo } from './useHasRoomForLogo';
 import { Banner } from '../../components/Banner';
 import { BrandHeading } from '../../components/BrandHeading';
 import { Button } from '../../components/Button';
@@ -20,6 +21,7 @@ import type { AuthScreenProps } from '../../navigation/routes';
 
 export function CreateAccountScreen({ navigation, route }: AuthScreenProps<'CreateAccount'>) {
   const { t } = useTranslation();
+  const hasLogo = useHasRoomForLogo();
   const { createAccount } = useAuthentication();
   const { runRequest, isPending, failure, clearFailure } = useAccountRequest();
   const form = useZodForm(
@@ -36,7 +38,11 @@ export function CreateAccountScreen({ navigation, route }: AuthScreenProps<'Crea
 
   return (
     <AuthLayout header={<ScreenHeader onBack={() => navigation.goBack()} />}>
-      <BrandHeading title={t('auth.create.title')} message={t('auth.create.message')} />
+      <BrandHeading
+        hasLogo={hasLogo}
+        title={t('auth.create.title')}
+        message={t('auth.create.message')}
+      />
       <TextField
         {...EMAIL_INPUT}
         form={form}

@@ -8,6 +8,7 @@ import { createCurrentPasswordSchema, createEmailSchema } from './credentialSche
 import { GoogleSignInSection } from './GoogleSignInSection';
 import { LanguageButton } from './LanguageButton';
 import { SessionEndingNotice } from './SessionEndingNotice';
+import { useHasRoomForLogo } from './useHasRoomForLogo';
 import { Banner } from '../../components/Banner';
 import { BrandHeading } from '../../components/BrandHeading';
 import { Button } from '../../components/Button';
@@ -23,6 +24,7 @@ import { spacing } from '../../theme';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();
+  const hasLogo = useHasRoomForLogo();
   const { signIn } = useAuthentication();
   const { runRequest, isPending, failure, clearFailure } = useAccountRequest();
   const lastEnding = useSession((state) => state.lastEnding);
@@ -48,6 +50,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
       }
     >
       <BrandHeading
+        hasLogo={hasLogo}
         titleVariant="display"
         title={t('navigation.appName')}
         message={t('auth.tagline')}
