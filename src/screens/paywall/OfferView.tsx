@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BenefitList } from './BenefitList';
 import { PaywallHeading } from './PaywallHeading';
@@ -17,6 +18,8 @@ import { usePurchases } from '../../hooks/usePurchases';
 
 /** On a shorter screen the emblem would push the second product out of view. */
 const EMBLEM_MIN_WINDOW_HEIGHT = 740;
+/** In a shorter safe area an outcome's notice would cover a product, so it replaces the benefits. */
+const BENEFITS_WITH_NOTICE_MIN_HEIGHT = 760;
 
 interface OfferViewProps {
   reason: ProReason | undefined;
@@ -25,8 +28,12 @@ interface OfferViewProps {
 
 export function OfferView({ reason, onClose }: OfferViewProps) {
   const { t } = useTranslation();
-  const { storeAction, buyProduct, restorePurchases } = usePurchases((state) => state);
-  const hasEmblem = useWindowDimensions().height >= EMBLEM_MIN_WINDOW_HEIGHT;
+  const { storeAction, outcome, buyProduct, restorePurchases } = usePurchases((state) => state);
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const hasEmblem = height >= EMBLEM_MIN_WINDOW_HEIGHT;
+  const hasBenefits =
+    !outcome || height - insets.top - insets.bottom >= BENEFITS_WITH_NOTICE_MIN_HEIGHT;
   const listing = useProducts();
   const [selectedId, setSelectedId] = useState<string>();
   const product = listing.products.find(({ id }) => id === selectedId) ?? listing.products[0];
@@ -62,11 +69,11 @@ export function OfferView({ reason, onClose }: OfferViewProps) {
   return (
     <PaywallLayout header={header} actions={actions}>
       <PaywallHeading
-        emblem={hasEmblem && <IconCircle icon="crown" size={72} />}
+        emblem={hasEmblem && <IconCircle isOpaque icon="crown" size={72} />}
         title={t('paywall.title')}
         message={reason ? t(`paywall.reason.${reason}`) : t('paywall.subtitle')}
       />
-      <BenefitList />
+      {hasBenefits && <BenefitList />}
       <ProductPicker
         listing={listing}
         selectedProduct={product}

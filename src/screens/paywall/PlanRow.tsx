@@ -34,7 +34,7 @@ export function PlanRow() {
   return (
     <SettingsRow
       role="link"
-      icon="crown"
+      icon={entitlement.status === 'grace' ? 'triangle-exclamation' : 'crown'}
       label={t('paywall.title')}
       description={description}
       value={t('paywall.plan.manage')}

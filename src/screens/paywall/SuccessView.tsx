@@ -18,7 +18,7 @@ export function SuccessView({ onContinue }: { onContinue: () => void }) {
   return (
     <PaywallLayout isCentered actions={actions}>
       <PaywallHeading
-        emblem={<IconCircle icon="crown" size={96} />}
+        emblem={<IconCircle isOpaque icon="crown" size={96} />}
         title={t('paywall.success.title')}
         message={t('paywall.success.message')}
       />
