@@ -17,7 +17,6 @@ export interface ChipGroupProps<Value extends string> {
   options: readonly ChipOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
-  isScrollable?: boolean;
   isDisabled?: boolean;
 }
 
@@ -27,12 +26,11 @@ export function ChipGroup<Value extends string>({
   options,
   value,
   onChange,
-  isScrollable,
   isDisabled,
 }: ChipGroupProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label}>
-      <ChipRow isScrollable={isScrollable}>
+      <ChipRow>
         {options.map(({ value: optionValue, ...chipProps }) => (
           <Chip
             key={optionValue}

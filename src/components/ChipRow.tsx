@@ -1,33 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 
-interface ChipRowProps {
-  children: ReactNode;
-  /** Keeps the chips on one line that scrolls, instead of wrapping them. */
-  isScrollable?: boolean;
-}
-
-export function ChipRow({ children, isScrollable = false }: ChipRowProps) {
-  if (!isScrollable) {
-    return <View style={[styles.row, styles.wrapping]}>{children}</View>;
-  }
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.row}
-    >
-      {children}
-    </ScrollView>
-  );
+export function ChipRow({ children }: { children: ReactNode }) {
+  return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', columnGap: spacing.sm },
-  wrapping: { flexWrap: 'wrap' },
-  scrollView: { flexGrow: 0, flexShrink: 0 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
