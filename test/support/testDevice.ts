@@ -7,6 +7,7 @@ import { createDevAppConfig } from '../../dev/appConfig';
 import { createFakes } from '../../dev/fakes/createFakes';
 import { createFakeKeyValueStorage } from '../../dev/fakes/fakeKeyValueStorage';
 import { NativeDirectionProvider } from '../../src/services/platform/NativeDirectionProvider';
+import type { LayoutDirection } from '../../src/services/platform/platform';
 import type { Services } from '../../src/services/services';
 import { nodeAxios } from './nodeAxios';
 import { getSharedServer } from './sharedServer';
@@ -22,15 +23,16 @@ export function createTestDevice() {
     fakes.network.isOnline()
       ? sendHttpRequest(config)
       : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
+  const layoutDirection: LayoutDirection = {
+    isRightToLeft: false,
+    reloadWithDirection: () => Promise.resolve(),
+  };
 
   return {
     ...fakes,
     config: createDevAppConfig(getSharedServer().apiUrl),
     createId: randomUUID,
-    layoutDirection: {
-      isRightToLeft: false,
-      reloadWithDirection: (_isRightToLeft: boolean) => Promise.resolve(),
-    },
+    layoutDirection,
     httpAdapter,
     // Unlike a phone's WebSocket, this one throws an error event that has no listener.
     openWebSocket: (url: string) =>

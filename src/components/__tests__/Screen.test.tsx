@@ -17,7 +17,7 @@ interface ScreenOptions extends Pick<ComponentProps<typeof Screen>, 'edges'> {
 function renderScreen({ edges, width = 390, isRightToLeft = false }: ScreenOptions) {
   Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
   const device = createTestDevice();
-  device.layoutDirection.isRightToLeft = isRightToLeft;
+  device.layoutDirection = { ...device.layoutDirection, isRightToLeft };
   renderComponent(
     <SafeAreaInsetsContext value={INSETS}>
       <Screen edges={edges}>{null}</Screen>

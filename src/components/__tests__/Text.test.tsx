@@ -7,7 +7,7 @@ import { Text } from '../Text';
 
 function renderRightToLeftText(text: string) {
   const device = createTestDevice();
-  device.layoutDirection.isRightToLeft = true;
+  device.layoutDirection = { ...device.layoutDirection, isRightToLeft: true };
   renderComponent(<Text>{text}</Text>, device);
 }
 
