@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { searchCurrencies } from './currencySearch';
+import { getCurrencyName, listCurrencies, searchCurrencies } from './currencySearch';
 import { useSaveSettings } from './useSaveSettings';
 import { EmptyState } from '../../components/EmptyState';
 import { Input } from '../../components/form/Input';
@@ -17,7 +17,6 @@ import { useLocale } from '../../hooks/useLanguage';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import { CURRENCY_NAMES } from '../../i18n/currencyNames';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing, useLayout } from '../../theme';
 
@@ -31,9 +30,9 @@ export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>) {
   const { deviceLocale } = useServices();
   const { currency } = useSettings();
   const changeCurrency = useChangeCurrency();
-  const [firstCodes] = useState([currency, deviceLocale.currency]);
+  const [allCodes] = useState(() => listCurrencies([currency, deviceLocale.currency], locale));
   const [query, setQuery] = useState('');
-  const codes = searchCurrencies(query, firstCodes);
+  const codes = searchCurrencies(query, allCodes);
 
   async function selectCurrency(code: string) {
     if (code === currency || (await changeCurrency(code))) navigation.goBack();
@@ -70,7 +69,7 @@ export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>) {
             <SettingsRow
               role="radio"
               aria-checked={code === currency}
-              label={CURRENCY_NAMES[code]?.[locale] ?? code}
+              label={getCurrencyName(code, locale)}
               value={code}
               trailing={<Icon name="check" color={code === currency ? 'accent' : 'transparent'} />}
               onPress={() => void selectCurrency(code)}
