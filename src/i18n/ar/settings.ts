@@ -25,7 +25,7 @@ export const settings = {
     failed: 'تتعذّر المزامنة الآن · آخر مزامنة {{time}}',
   },
   elapsed: {
-    justNow: 'قبل لحظات',
+    justNow: 'قبل\u00a0لحظات',
     minutes_zero: 'قبل لحظات',
     minutes_one: 'قبل دقيقة',
     minutes_two: 'قبل دقيقتين',
@@ -65,7 +65,7 @@ export const settings = {
   notifications: 'الإشعارات',
   notificationsOn: 'مفعّلة',
   enableNotifications: 'تفعيل الإشعارات',
-  notificationsOffDescription: 'متوقفة · تظهر التذكيرات داخل التطبيق فقط',
+  notificationsOffDescription: 'التذكيرات تظهر داخل التطبيق فقط',
   import: 'استيراد',
   exportCsv: 'تصدير CSV',
   terms: 'شروط الاستخدام',
@@ -73,9 +73,9 @@ export const settings = {
   version: 'الإصدار',
   signOut: 'تسجيل الخروج',
   signOutDialog: {
-    title: 'الخروج وفقدان ما لم يُزامَن؟',
+    title: 'الخروج قبل اكتمال المزامنة؟',
     message:
-      'بعض التغييرات أو الصور موجودة على هذا الجهاز فقط، وتسجيل الخروج يحذفها. للاحتفاظ بها ابقَ في حسابك حتى تُزامَن.',
+      'بعض التغييرات أو الصور موجودة على هذا الجهاز فقط، وتسجيل الخروج يحذفها. للاحتفاظ بها ابقَ في حسابك حتى تكتمل المزامنة.',
     confirm: 'الخروج على أي حال',
     cancel: 'البقاء في حسابي',
   },
@@ -87,11 +87,11 @@ export const settings = {
     billingWarning:
       'حذف الحساب لا يلغي اشتراك سجلّ برو. يستمر App\u00a0Store أو Google\u00a0Play في خصم الرسوم حتى تلغيه من هناك.',
     manageSubscription: 'إدارة الاشتراك',
-    confirm: 'الحذف نهائيًا',
+    confirm: 'حذف نهائي',
     cancel: 'الاحتفاظ بحسابي',
   },
   crash: {
-    message: 'واجه سجلّ مشكلة في هذه الشاشة. كل ما حفظته سليم.',
+    message: 'حدثت مشكلة في هذه الشاشة. كل ما حفظته سليم.',
     recover: 'العودة إلى البداية',
   },
 };

@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'Every service, fill-up and cost in one place',
+  tagline: 'Every service, fill-up and cost in\u00a0one\u00a0place',
   email: 'Email',
   password: 'Password',
   signIn: 'Sign in',
@@ -12,7 +12,7 @@ export const auth = {
   accountDeleted: 'Your account and all its records have been deleted.',
   create: {
     title: 'Create your account',
-    message: 'Keep your records safe on all your devices',
+    message: 'Your records, safe on every device',
     passwordHint: 'At least {{minimum}} characters',
     agreement: 'By creating an account you agree to our',
   },
@@ -24,8 +24,8 @@ export const auth = {
     submit: 'Link and sign in',
   },
   reset: {
-    title: 'Forgot your password?',
-    message: 'We’ll email you a link to choose a new one',
+    title: 'Reset your password',
+    message: 'We’ll email you a reset link',
     submit: 'Send reset link',
     sentTitle: 'Check your email',
     sentMessage:
@@ -35,7 +35,7 @@ export const auth = {
   },
   firstSync: {
     title: 'Loading your garage',
-    message: 'After this, your records are on this device and open without a connection.',
+    message: 'Once they’ve loaded, your records open without a connection.',
     connecting: 'Connecting…',
     progress_one: '{{number}} record loaded',
     progress_other: '{{number}} records loaded',

@@ -26,7 +26,7 @@ export const paywall = {
   restoring: 'Restoring…',
   terms: 'Terms',
   privacy: 'Privacy',
-  linkFailed: 'That page could not be opened',
+  linkFailed: 'That page couldn’t be opened',
 
   offline: {
     title: 'You’re offline',
@@ -61,7 +61,7 @@ export const paywall = {
       message: 'This subscription belongs to another Sijil account. Sign in to it to use Pro.',
     },
     storeFailed: {
-      title: 'The store couldn’t finish',
+      title: 'That didn’t go through',
       message: 'Try again in a moment. If you were charged, tap Restore.',
     },
   },
@@ -73,7 +73,7 @@ export const paywall = {
   },
   success: {
     title: 'You’re on Pro',
-    message: 'Thank you. It works on all your devices.',
+    message: 'Thanks! Enjoy it on every device.',
     continue: 'Continue',
   },
 
@@ -90,11 +90,11 @@ export const paywall = {
   },
   plan: {
     free: 'Free plan',
-    freeDescription: 'Upgrade for unlimited vehicles, charts, photos and export',
+    freeDescription: 'Pro adds unlimited vehicles, charts, photos and export',
     ended: 'Pro ended on {{date}}',
     refunded: 'Pro was refunded',
     paidUntil: 'Paid until {{date}}',
-    paymentProblem: 'Payment failed. Update it in the store to keep Pro.',
+    paymentProblem: 'Payment failed. Update your payment method to keep Pro.',
     unconfirmed: 'Connect to the internet to confirm your plan',
     manage: 'Manage',
     upgrade: 'Upgrade',

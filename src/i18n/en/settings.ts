@@ -17,7 +17,7 @@ export const settings = {
     failed: 'Can’t sync right now · last synced {{time}}',
   },
   elapsed: {
-    justNow: 'just now',
+    justNow: 'just\u00a0now',
     minutes_one: '{{count}} minute ago',
     minutes_other: '{{count}} minutes ago',
     hours_one: '{{count}} hour ago',
@@ -49,7 +49,7 @@ export const settings = {
   notifications: 'Notifications',
   notificationsOn: 'On',
   enableNotifications: 'Enable notifications',
-  notificationsOffDescription: 'Off · reminders show only in the app',
+  notificationsOffDescription: 'Reminders show only in the app',
   import: 'Import',
   exportCsv: 'Export CSV',
   terms: 'Terms of Use',
@@ -67,7 +67,7 @@ export const settings = {
   deletion: {
     title: 'Delete your account?',
     message:
-      'Your account and all its vehicles, records and photos are deleted from our servers and this device. This can’t be undone.',
+      'Your account and all its vehicles, records and photos will be deleted from our servers and this device. This can’t be undone.',
     billingWarning:
       'Deleting the account doesn’t cancel a Pro subscription. The App Store or Google Play keeps billing you until you cancel it there.',
     manageSubscription: 'Manage subscription',
