@@ -46,7 +46,7 @@ var englishCatalog = catalog{
 		ConfirmationDone: {Title: "Email confirmed", Message: "You can close this page and go back to Sijil."},
 		DeletionRequestForm: {
 			Title:   "Delete your Sijil account",
-			Message: "Enter the email you sign in with, or that of your Google account. We’ll send a link that deletes the account with all its vehicles, records and photos.",
+			Message: "Enter your sign-in or Google email. We’ll send a link that deletes the account with all its vehicles, records and photos.",
 			Warning: englishBillingWarning,
 			Button:  "Send deletion link",
 		},
@@ -56,7 +56,7 @@ var englishCatalog = catalog{
 		},
 		DeletionForm: {
 			Title:   "Delete this account?",
-			Message: "All its vehicles, records and photos are deleted from our servers. This can’t be undone.",
+			Message: "All its vehicles, records and photos will be deleted from our servers. This can’t be undone.",
 			Warning: englishBillingWarning,
 			Button:  "Delete permanently",
 		},
@@ -92,13 +92,13 @@ var arabicCatalog = catalog{
 			Message: "بعد حفظها يُسجَّل خروجك من كل أجهزتك.",
 			Button:  "حفظ كلمة المرور",
 		},
-		ResetDone: {Title: "تغيّرت كلمة المرور", Message: "افتح سجلّ وسجّل الدخول بكلمة المرور الجديدة."},
+		ResetDone: {Title: "تم تغيير كلمة المرور", Message: "افتح التطبيق وسجّل الدخول بكلمة المرور الجديدة."},
 		ConfirmationForm: {
 			Title:   "أكّد بريدك الإلكتروني",
 			Message: "لا تؤكّد إلا إن كنت أنت من أنشأ هذا الحساب في سجلّ.",
 			Button:  "تأكيد البريد",
 		},
-		ConfirmationDone: {Title: "تم تأكيد البريد", Message: "يمكنك إغلاق هذه الصفحة والعودة إلى سجلّ."},
+		ConfirmationDone: {Title: "تم تأكيد البريد", Message: "يمكنك إغلاق هذه الصفحة والعودة إلى التطبيق."},
 		DeletionRequestForm: {
 			Title:   "حذف حسابك في سجلّ",
 			Message: "أدخل البريد الذي تسجّل الدخول به أو بريد حسابك في Google. سنرسل رابطًا يحذف الحساب مع كل مركباته وسجلاته وصوره.",
@@ -107,13 +107,13 @@ var arabicCatalog = catalog{
 		},
 		DeletionRequested: {
 			Title:   "تفقّد بريدك",
-			Message: "إن كان لهذا البريد حساب فالرابط في طريقه إليك. وهو صالح لمدة ساعة، ولن يُحذف شيء قبل تأكيدك.",
+			Message: "إن كان لهذا البريد حساب فالرابط في طريقه إليك، وهو صالح لمدة ساعة. لن يُحذف شيء قبل تأكيدك.",
 		},
 		DeletionForm: {
 			Title:   "حذف هذا الحساب؟",
 			Message: "ستُحذف كل مركباته وسجلاته وصوره من خوادمنا. لا يمكن التراجع عن ذلك.",
 			Warning: arabicBillingWarning,
-			Button:  "الحذف نهائيًا",
+			Button:  "حذف نهائي",
 		},
 		DeletionDone: {
 			Title:   "تم حذف الحساب",
@@ -121,7 +121,7 @@ var arabicCatalog = catalog{
 		},
 		LinkInvalid: {Title: "هذا الرابط لم يعد صالحًا", Message: "انتهت صلاحيته أو سبق استخدامه. اطلب رابطًا جديدًا وحاول مجددًا."},
 		RateLimited: {Title: "محاولات كثيرة", Message: "انتظر 10 دقائق ثم حاول مجددًا."},
-		ServerError: {Title: "حدث خطأ ما", Message: "سجلّ لا يستجيب الآن. حاول مجددًا بعد قليل."},
+		ServerError: {Title: "حدث خطأ", Message: "الخادم لا يستجيب الآن. حاول مجددًا بعد قليل."},
 	},
 	FieldErrors: map[FieldError]string{
 		EmailInvalid:     "أدخل بريدًا صحيحًا مثل name@example.com",
