@@ -19,7 +19,7 @@ func NewAccountOptions(publicURL string, sender mail.Sender) account.Options {
 		Config: account.Config{
 			TokenSecret:        strings.Repeat("development", 3),
 			PublicURL:          publicURL,
-			BcryptCost:         bcrypt.DefaultCost,
+			BcryptCost:         bcrypt.MinCost,
 			AttemptsPerAddress: 100_000,
 		},
 		MailSender:     sender,

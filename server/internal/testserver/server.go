@@ -16,7 +16,6 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"golang.org/x/crypto/bcrypt"
 
 	"sijil/server/dev/fakes"
 	"sijil/server/internal/app"
@@ -67,7 +66,6 @@ func start(tb testing.TB, pool *pgxpool.Pool, redisServer *miniredis.Miniredis, 
 		Redis:  redisClient,
 	}
 	dependencies.Accounts = fakes.NewAccountOptions(server.BaseURL, fakes.LoggingMailSender{Logger: dependencies.Logger})
-	dependencies.Accounts.Config.BcryptCost = bcrypt.MinCost
 	for _, option := range options {
 		option(&dependencies)
 	}
