@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 import { z } from 'zod';
 
+import { createDeviceServices } from './src/createDeviceServices';
 import { registerApp } from './src/registerApp';
 import { createStoreBilling } from './src/services/billing/storeBilling';
-import { createDeviceServices } from './src/createDeviceServices';
 import { createNativeGoogleSignIn } from './src/services/googleSignIn/nativeGoogleSignIn';
 
 const buildSettingsSchema = z.object({

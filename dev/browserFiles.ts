@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { FakeDocumentPicker } from './fakes/fakeDocumentPicker';
-import type { FakeSharing } from './fakes/fakeSharing';
 import type { DocumentPicker } from '../src/services/documentPicker/documentPicker';
 import type { Sharing } from '../src/services/sharing/sharing';
+import type { FakeDocumentPicker } from './fakes/fakeDocumentPicker';
+import type { FakeSharing } from './fakes/fakeSharing';
 
 /** Opens the browser's file chooser, unless a test has set the fake's next document. */
 export function createBrowserDocumentPicker(fake: FakeDocumentPicker): DocumentPicker {

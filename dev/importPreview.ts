@@ -1,12 +1,12 @@
 import { readFileSync, statSync } from 'node:fs';
 
-import { previewImportFile } from './previewImportFile';
 import { ImportError } from '../src/domain/import/importError';
 import { checkFileSize } from '../src/domain/import/limits';
 import { listImportWrites } from '../src/domain/import/plan/changes';
 import type { RecordWrite, TableName } from '../src/domain/records';
 import { createI18n } from '../src/i18n/createI18n';
 import { describeImportError, describeRowError } from '../src/i18n/importMessages';
+import { previewImportFile } from './previewImportFile';
 
 const GENERATED_FIELDS = ['id', 'vehicleId', 'reminderId', 'lastServiceId', 'createdAt'];
 

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import { createExpoBiometrics } from './services/biometrics/expoBiometrics';
 import { NativeDatePicker } from './components/form/NativeDatePicker';
+import { createExpoBiometrics } from './services/biometrics/expoBiometrics';
 import { createExpoDocumentPicker } from './services/documentPicker/expoDocumentPicker';
 import { createExpoLocation } from './services/location/expoLocation';
 import { createExpoNotifications } from './services/notifications/expoNotifications';

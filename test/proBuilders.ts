@@ -1,5 +1,5 @@
-import { buildVehicle } from './builders';
 import type { Entitlement, Vehicle } from '../src/domain/records';
+import { buildVehicle } from './builders';
 
 export function buildEntitlement(overrides: Partial<Entitlement> = {}): Entitlement {
   return {

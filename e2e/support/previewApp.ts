@@ -2,10 +2,10 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { Fakes } from '../../dev/fakes/createFakes';
+import { createFakeKeyValueStorage } from '../../dev/fakes/fakeKeyValueStorage';
 import type { Locale } from '../../src/domain/records';
 import { createI18n } from '../../src/i18n/createI18n';
 import { writeStoredSession } from '../../src/services/session/storedSession';
-import { createFakeKeyValueStorage } from '../../dev/fakes/fakeKeyValueStorage';
 import { getSharedServer } from '../../test/support/sharedServer';
 import {
   createTestAccount,

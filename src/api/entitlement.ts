@@ -1,6 +1,6 @@
+import type { Entitlement } from '../domain/records';
 import type { ApiClient } from './client';
 import type { components } from './schema.gen';
-import type { Entitlement } from '../domain/records';
 
 export function verifyReceipt(
   api: ApiClient,

@@ -1,10 +1,10 @@
 import type { AxiosRequestConfig } from 'axios';
 
+import type { Operation } from '../domain/operations';
+import type { TableName } from '../domain/records';
 import { ApiError } from './apiError';
 import type { ApiClient } from './client';
 import type { components } from './schema.gen';
-import type { Operation } from '../domain/operations';
-import type { TableName } from '../domain/records';
 
 type Schemas = components['schemas'];
 

@@ -6,10 +6,10 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { useServices } from '../hooks/useServices';
 import { createThemedStyles, spacing } from '../theme';
+import { playHaptic } from '../utils/haptics';
 import { Icon } from './Icon';
 import { RowAccessibilityActionsContext } from './rowAccessibilityActions';
 import { Text } from './Text';
-import { playHaptic } from '../utils/haptics';
 
 /** The drag distance from which releasing the row deletes it. */
 const DELETE_THRESHOLD = 120;

@@ -1,8 +1,8 @@
+import { login, loginWithGoogle, register, requestPasswordReset } from '../api/auth';
 import { useAppStores } from './useAppStores';
 import { useLocale } from './useLanguage';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
-import { login, loginWithGoogle, register, requestPasswordReset } from '../api/auth';
 
 interface Credentials {
   email: string;

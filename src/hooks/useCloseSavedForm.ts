@@ -1,5 +1,5 @@
-import { useAppNavigation } from './useAppNavigation';
 import type { VehicleTabParams } from '../navigation/routes';
+import { useAppNavigation } from './useAppNavigation';
 
 interface SavedFormOptions {
   vehicleId: string;

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { openUserDocument } from '../services/storage/userDocument';
 import { useServices } from './useServices';
 import { useUserStores } from './useUserStores';
-import { openUserDocument } from '../services/storage/userDocument';
 
 /**
  * The ids of the vehicle's findings that the user dismissed on this device, or undefined until they

@@ -2,13 +2,13 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useAppNavigation } from './useAppNavigation';
-import { useRecords } from './useRecords';
-import { useUserStores } from './useUserStores';
 import { canAddVehicle, isVehicleReadOnly, type ProReason } from '../domain/entitlement';
 import type { Vehicle } from '../domain/records';
 import type { EntitlementState } from '../store/entitlementStore';
 import type { RecordsState } from '../store/recordsStore';
+import { useAppNavigation } from './useAppNavigation';
+import { useRecords } from './useRecords';
+import { useUserStores } from './useUserStores';
 
 export function useEntitlement<Selected>(
   selector: (state: EntitlementState) => Selected,

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { useAppStores } from './useAppStores';
 import type { Locale } from '../domain/records';
+import { useAppStores } from './useAppStores';
 
 export function useLocale(): Locale {
   return useStore(useAppStores().language, (state) => state.locale);

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useUserStores } from './useUserStores';
 import type { PendingDeletionState } from '../store/pendingDeletionStore';
+import { useUserStores } from './useUserStores';
 
 export function usePendingDeletions<Value>(selector: (state: PendingDeletionState) => Value) {
   return useStore(useUserStores().pendingDeletions, selector);

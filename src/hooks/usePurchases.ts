@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { useUserStores } from './useUserStores';
 import type { PurchaseState } from '../store/purchaseStore';
+import { useUserStores } from './useUserStores';
 
 export function usePurchases<Selected>(selector: (state: PurchaseState) => Selected): Selected {
   return useStore(useUserStores().purchases, selector);

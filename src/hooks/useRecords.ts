@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import { useUserStores } from './useUserStores';
 import type { SyncMark, Vehicle, VehicleHistory } from '../domain/records';
 import type { RecordsState } from '../store/recordsStore';
+import { useUserStores } from './useUserStores';
 
 /** `selector` must return a stored value or a primitive, not a new object. */
 export function useRecords<Selected>(selector: (state: RecordsState) => Selected): Selected {

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { useVisibleRows } from './usePendingDeletions';
-import { useToday } from './useToday';
 import type { Reminder, VehicleHistory } from '../domain/records';
 import { assessReminders, type ReminderAssessment } from '../domain/reminders/assessment';
+import { useVisibleRows } from './usePendingDeletions';
+import { useToday } from './useToday';
 
 const getReminderId = ({ id }: Reminder) => id;
 

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createNotificationText } from '../i18n/notificationText';
 import { useAppNavigation } from './useAppNavigation';
 import { useFormat } from './useFormat';
 import { useServices } from './useServices';
 import { useUserStores } from './useUserStores';
-import { createNotificationText } from '../i18n/notificationText';
 
 /**
  * Keeps notifications in the app's language, and opens the reminder of a tapped one. A tap only

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSaveChanges } from './useRecords';
-import { useTryWrite } from './useTryWrite';
 import { useToast } from '../components/overlay/useToast';
 import type { RecordChange } from '../domain/records';
 import { playHaptic } from '../utils/haptics';
+import { useSaveChanges } from './useRecords';
+import { useTryWrite } from './useTryWrite';
 
 interface UndoableSave {
   changes: readonly RecordChange[];

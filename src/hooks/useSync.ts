@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useUserStores } from './useUserStores';
 import type { SyncState } from '../store/syncStore';
+import { useUserStores } from './useUserStores';
 
 export type { SyncState };
 

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePendingDeletions } from './usePendingDeletions';
 import { useToast } from '../components/overlay/useToast';
+import { usePendingDeletions } from './usePendingDeletions';
 
 /** Offers Undo for the latest pending deletion, and reports one that could not be saved. */
 export function useUndoToast(): void {

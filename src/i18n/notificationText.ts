@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { Formatters } from './formatters';
 import type { DateEvent, DistanceEvent } from '../domain/reminders/notificationSchedule';
+import type { Formatters } from './formatters';
 
 export interface NotificationText {
   channelName: string;

@@ -1,10 +1,10 @@
 import type { i18n as I18n } from 'i18next';
 
+import { type ApiClient, createApiClient } from '../api/client';
+import type { Services } from '../services/services';
 import { type CalendarStore, createCalendarStore } from './calendarStore';
 import { createLanguageStore, type LanguageStore, readDeviceLanguage } from './languageStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
-import { type ApiClient, createApiClient } from '../api/client';
-import type { Services } from '../services/services';
 
 /** The state that exists with or without a signed-in user. */
 export interface AppStores {

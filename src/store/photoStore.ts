@@ -1,7 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { RecordsStore } from './recordsStore';
-import type { SyncStore } from './syncStore';
 import { ApiError } from '../api/apiError';
 import type { ApiClient } from '../api/client';
 import { downloadPhoto, uploadPhoto } from '../api/photos';
@@ -9,6 +7,8 @@ import { isTombstone } from '../domain/recordTable';
 import { openPhotoLibrary, type PhotoLocation } from '../services/photos/photoLibrary';
 import type { Services } from '../services/services';
 import { createRoundScheduler } from '../services/sync/roundScheduler';
+import type { RecordsStore } from './recordsStore';
+import type { SyncStore } from './syncStore';
 
 export type UploadRefusal = 'quotaExceeded' | 'refused';
 

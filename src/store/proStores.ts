@@ -1,11 +1,11 @@
-import { type EntitlementStore, openEntitlementStore } from './entitlementStore';
-import { openPurchaseStore, type PurchaseStore } from './purchaseStore';
-import type { RecordsStore } from './recordsStore';
-import type { SyncStore } from './syncStore';
 import type { ApiClient } from '../api/client';
 import { isRejectedForLackOfPro } from '../domain/entitlement';
 import { openProStorage } from '../services/billing/proStorage';
 import type { Services } from '../services/services';
+import { type EntitlementStore, openEntitlementStore } from './entitlementStore';
+import { openPurchaseStore, type PurchaseStore } from './purchaseStore';
+import type { RecordsStore } from './recordsStore';
+import type { SyncStore } from './syncStore';
 
 interface ProStoresOptions {
   userId: string;

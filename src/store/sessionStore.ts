@@ -1,7 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { LanguageStore } from './languageStore';
-import { openUserStores, type UserStores } from './userStores';
 import { deleteAccount, logout, type SessionResponse } from '../api/auth';
 import type { ApiClient } from '../api/client';
 import type { Services } from '../services/services';
@@ -15,6 +13,8 @@ import {
   type StoredSession,
   writeStoredSession,
 } from '../services/session/storedSession';
+import type { LanguageStore } from './languageStore';
+import { openUserStores, type UserStores } from './userStores';
 
 /** After `expired`, the server refused the token and the user's files are still on the device. */
 export type SessionEnding =

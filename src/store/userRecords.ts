@@ -1,11 +1,11 @@
-import { createRecordsStore, type RecordsStore } from './recordsStore';
-import { countChanges, createSyncStore, type SyncStore } from './syncStore';
 import type { AuthorizedApiClient } from '../api/client';
 import type { Clock } from '../services/platform/platform';
 import { openUserStorage, type StorageServices } from '../services/storage/userStorage';
 import { loadReplica } from '../services/sync/loadReplica';
 import { createSyncEngine } from '../services/sync/syncEngine';
 import { startSyncTriggers, type TriggerServices } from '../services/sync/syncTriggers';
+import { createRecordsStore, type RecordsStore } from './recordsStore';
+import { countChanges, createSyncStore, type SyncStore } from './syncStore';
 
 export interface UserRecordsServices extends StorageServices, TriggerServices {
   clock: Pick<Clock, 'now'>;

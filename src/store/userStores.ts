@@ -1,12 +1,12 @@
+import type { AuthorizedApiClient } from '../api/client';
+import type { User } from '../domain/records';
+import { type EditableSettings, resolveSettings } from '../domain/settings';
+import type { Services } from '../services/services';
 import { createNotificationStore } from './notificationStore';
 import { createPendingDeletionStore } from './pendingDeletionStore';
 import { createPhotoStore } from './photoStore';
 import { openProStores } from './proStores';
 import { openUserRecords, type UserRecords } from './userRecords';
-import type { AuthorizedApiClient } from '../api/client';
-import type { User } from '../domain/records';
-import { type EditableSettings, resolveSettings } from '../domain/settings';
-import type { Services } from '../services/services';
 
 interface UserStoreOptions {
   user: User;

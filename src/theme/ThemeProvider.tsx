@@ -1,8 +1,8 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { darkTheme, lightTheme, type Theme } from './themes';
 import type { ThemePreference } from '../domain/records';
+import { darkTheme, lightTheme, type Theme } from './themes';
 
 const ThemeContext = createContext<Theme>(lightTheme);
 

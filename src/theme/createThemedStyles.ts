@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { memoizeByReference } from '../domain/memoize';
 import { useTheme } from './ThemeProvider';
 import type { Theme } from './themes';
-import { memoizeByReference } from '../domain/memoize';
 
 /** Returns a hook that gives the style sheet for the current theme, created once per theme. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -1,6 +1,5 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import type { Account } from './account';
 import { createFakeFileStorage } from '../../dev/fakes/fakeFileStorage';
 import { createFakeKeyValueStorage } from '../../dev/fakes/fakeKeyValueStorage';
 import {
@@ -13,6 +12,7 @@ import { type ApiClient, authorizeApiClient } from '../../src/api/client';
 import type { ChildTable, RecordChange } from '../../src/domain/records';
 import { type SyncRecord, TABLE_NAMES } from '../../src/domain/recordTable';
 import { openUserRecords, type UserRecords } from '../../src/store/userRecords';
+import type { Account } from './account';
 
 export const CHILD_TABLES = TABLE_NAMES.filter(
   (table): table is ChildTable => table !== 'settings' && table !== 'vehicles',

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 
 import { buildServerBinary } from '../../dev/serverProcess';
 import { buildVehicle, VEHICLE_ID } from '../builders';
-import { registerAccount } from './account';
-import { createDeviceLauncher, listOdometers, writeFuel } from './scenarioHelpers';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../support/temporaryDatabase';
 import { startServerOnDatabase, type TestServer } from '../support/testServer';
+import { registerAccount } from './account';
+import { createDeviceLauncher, listOdometers, writeFuel } from './scenarioHelpers';
 
 const launchDevice = createDeviceLauncher();
 const databases: TemporaryDatabase[] = [];

@@ -1,9 +1,9 @@
-import type { Account } from './account';
-import type { Device } from './device';
-import { Simulation } from './simulation';
 import { isTombstone, type SyncRecord } from '../../src/domain/recordTable';
 import { openUserStorage } from '../../src/services/storage/userStorage';
 import { startTestServer, type TestServer } from '../support/testServer';
+import type { Account } from './account';
+import type { Device } from './device';
+import { Simulation } from './simulation';
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 10);

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { ApiError } from '../../src/api/apiError';
+import type { components } from '../../src/api/schema.gen';
+import { isRejected, type Operation } from '../../src/domain/operations';
 import { type Account, registerAccount } from './account';
 import { createNetworkError, Device, type RequestInterceptor } from './device';
 import { createRandom, type Random } from './random';
 import { pickChange } from './randomChanges';
 import { WriteLog } from './writeLog';
-import { ApiError } from '../../src/api/apiError';
-import type { components } from '../../src/api/schema.gen';
-import { isRejected, type Operation } from '../../src/domain/operations';
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 120;

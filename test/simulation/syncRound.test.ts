@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { RecordChange } from '../../src/domain/records';
 import { getUserDirectory } from '../../src/services/storage/userStorage';
 import { buildFuelEntry, buildVehicle, VEHICLE_ID } from '../builders';
+import { startTestServer, type TestServer } from '../support/testServer';
 import { registerAccount } from './account';
 import { createNetworkError, type Device } from './device';
 import { createDeviceLauncher, listOdometers, writeFuel } from './scenarioHelpers';
-import { startTestServer, type TestServer } from '../support/testServer';
 
 const DAY_MS = 24 * 60 * 60_000;
 

@@ -1,8 +1,8 @@
-import type { StoredRecord } from './account';
-import type { Device } from './device';
 import type { OperationResult } from '../../src/api/sync';
 import { isRejected, type Operation } from '../../src/domain/operations';
 import { isTombstone, type SyncRecord } from '../../src/domain/recordTable';
+import type { StoredRecord } from './account';
+import type { Device } from './device';
 
 /** A change whose save returned, so the user believes that it is safe. */
 interface SavedWrite {

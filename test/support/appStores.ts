@@ -1,7 +1,7 @@
-import type { TestDevice } from './testDevice';
 import { createI18n } from '../../src/i18n/createI18n';
 import { type AppStores, openAppStores } from '../../src/store/appStores';
 import type { UserStores } from '../../src/store/userStores';
+import type { TestDevice } from './testDevice';
 
 /** Returns a function that opens the app's stores without its screens. They close after the test. */
 export function createStoresOpener(): (device: TestDevice) => Promise<AppStores> {

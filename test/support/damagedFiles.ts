@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { historiesArbitrary } from './recordArbitraries';
 import { buildExportCsv } from '../../src/domain/export/buildExportCsv';
 import * as samples from '../fixtures/importSamples';
+import { historiesArbitrary } from './recordArbitraries';
 
 const BOUNDARY_CELLS = [
   ...[

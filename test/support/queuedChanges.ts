@@ -1,7 +1,7 @@
-import type { RecordsByTable, TestAccount } from './testAccount';
 import type { Operation } from '../../src/domain/operations';
 import type { RecordByTable, TableName } from '../../src/domain/records';
 import { openUserStorage, type StorageServices } from '../../src/services/storage/userStorage';
+import type { RecordsByTable, TestAccount } from './testAccount';
 
 /** Leaves `records` in the device's queue, as if they were saved offline before the launch. */
 export function queueRecords(

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { pullRecords, type TestAccount } from './testAccount';
 import type { RecordByTable, TableName } from '../../src/domain/records';
+import { pullRecords, type TestAccount } from './testAccount';
 
 /** Waits until the server's records of `table` have the fields of `expected`, in write order. */
 export async function expectServerRecords<Table extends TableName>(

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { nodeAxios } from './nodeAxios';
-import { getSharedServer } from './sharedServer';
 import type { components } from '../../src/api/schema.gen';
 import type { RecordByTable, TableName, User } from '../../src/domain/records';
+import { nodeAxios } from './nodeAxios';
+import { getSharedServer } from './sharedServer';
 
 type Schemas = components['schemas'];
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { findNearestIndex } from './axis';
 import { useIsRightToLeft } from '../../hooks/useIsRightToLeft';
+import { findNearestIndex } from './axis';
 
 /** A drag selects only once it is clearly horizontal, so that the screen still scrolls. */
 const DRAG_THRESHOLD = 8;

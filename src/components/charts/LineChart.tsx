@@ -1,9 +1,9 @@
 import { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
+import { useTheme, type Tone } from '../../theme';
 import { createValueAxis, scaleValue } from './axis';
 import { ChartFrame, type PlotSize } from './ChartFrame';
 import type { ChartSelection } from './ChartTouchArea';
-import { useTheme, type Tone } from '../../theme';
 
 /** The share of the width at each end that keeps the marker and its label inside the plot. */
 const EDGE_INSET = 0.04;

@@ -1,9 +1,9 @@
 import { G, Rect } from 'react-native-svg';
 
+import { useTheme, type ColorName } from '../../theme';
 import { createValueAxis, scaleValue } from './axis';
 import { ChartFrame, type PlotSize } from './ChartFrame';
 import type { ChartSelection } from './ChartTouchArea';
-import { useTheme, type ColorName } from '../../theme';
 
 const MAX_BAR_WIDTH = 32;
 const BAR_WIDTH_RATIO = 0.62;

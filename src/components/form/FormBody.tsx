@@ -7,8 +7,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FormContext } from './formContext';
 import { createThemedStyles, spacing, useLayout } from '../../theme';
+import { FormContext } from './formContext';
 
 /** Room under the focused input for its hint or error. */
 const MESSAGE_HEIGHT = 44;

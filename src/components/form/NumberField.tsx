@@ -1,6 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from './TextField';
 import { AMOUNT_PLACES, toAmount } from '../../domain/money';
 import {
   countDecimalPlaces,
@@ -9,6 +8,7 @@ import {
   parseIntegerInput,
 } from '../../domain/numberInput';
 import { useServices } from '../../hooks/useServices';
+import { TextField, type TextFieldProps } from './TextField';
 
 type NumberKind = 'integer' | 'amount' | 'decimal';
 

@@ -3,9 +3,9 @@ import { useController, type FieldPath, type FieldValues } from 'react-hook-form
 import { useTranslation } from 'react-i18next';
 import type { TextInput, View } from 'react-native';
 
+import { isFieldErrorCode } from '../../domain/fieldSchemas';
 import { FormContext } from './formContext';
 import type { Form } from './useZodForm';
-import { isFieldErrorCode } from '../../domain/fieldSchemas';
 
 export interface FieldProps<Input extends FieldValues, Output> {
   form: Form<Input, Output>;

@@ -1,8 +1,8 @@
 import type { OdometerPoint } from '../odometer';
 import type { RecordChange, RecordWrite, VehicleHistory } from '../records';
+import { withReminderChanges } from '../reminders/serviceLink';
 import type { MissedFillFinding } from './missedFills';
 import type { ExtraDigitFinding } from './odometerErrors';
-import { withReminderChanges } from '../reminders/serviceLink';
 
 function buildOdometerWrites(
   history: VehicleHistory,

@@ -1,8 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RangePicker } from './RangePicker';
-import { ReportCards } from './ReportCards';
 import { EmptyState } from '../../components/EmptyState';
 import { resolvePeriod, type RangeSelection } from '../../domain/analytics/periods';
 import { buildAnalyticsReport } from '../../domain/analytics/report';
@@ -11,6 +9,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEditableVehicles } from '../../hooks/useEntitlement';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
+import { RangePicker } from './RangePicker';
+import { ReportCards } from './ReportCards';
 
 export function AnalyticsReportView({ histories }: { histories: readonly VehicleHistory[] }) {
   const { t } = useTranslation();

@@ -1,9 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnalyticsPreview } from './AnalyticsPreview';
-import { AnalyticsReportView } from './AnalyticsReportView';
-import { VehiclePicker } from './VehiclePicker';
 import { EmptyState } from '../../components/EmptyState';
 import { ProLockedState } from '../../components/pro/ProLockedState';
 import { Screen } from '../../components/Screen';
@@ -12,6 +9,9 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import { useAddVehicle, useIsPro } from '../../hooks/useEntitlement';
 import { useRecords, useVehicleHistory, useVehicles } from '../../hooks/useRecords';
 import { usePullToRefresh } from '../../hooks/useSync';
+import { AnalyticsPreview } from './AnalyticsPreview';
+import { AnalyticsReportView } from './AnalyticsReportView';
+import { VehiclePicker } from './VehiclePicker';
 
 export function AnalyticsScreen() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { TrendCard } from './TrendCard';
 import type { Trend } from '../../domain/analytics/trend';
 import type { VehicleUnits } from '../../domain/units';
 import { useFormat } from '../../hooks/useFormat';
+import { TrendCard } from './TrendCard';
 
 export function ConsumptionTrendCard({ trend, units }: { trend: Trend; units: VehicleUnits }) {
   const { t } = useTranslation();

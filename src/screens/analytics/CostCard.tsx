@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { COST_COLORS, CostLegend } from './CostLegend';
-import { PeriodChange } from './PeriodChange';
-import { useBucketLabels } from './useBucketLabels';
-import type { BucketSelection } from './useBucketSelection';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { StackedBarChart } from '../../components/charts/StackedBarChart';
@@ -17,6 +13,10 @@ import type { DateRange } from '../../domain/dates';
 import { ENTRY_TABLES } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
+import { COST_COLORS, CostLegend } from './CostLegend';
+import { PeriodChange } from './PeriodChange';
+import { useBucketLabels } from './useBucketLabels';
+import type { BucketSelection } from './useBucketSelection';
 
 interface CostCardProps {
   report: AnalyticsReport;

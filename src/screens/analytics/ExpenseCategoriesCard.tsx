@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { BarListCard } from './BarListCard';
 import type { Costs } from '../../domain/analytics/costBreakdown';
 import { FIELD_LIMITS } from '../../domain/fieldLimits.gen';
 import { useFormat } from '../../hooks/useFormat';
+import { BarListCard } from './BarListCard';
 
 /** Renders nothing when `costs` has no expenses. */
 export function ExpenseCategoriesCard({ costs, caption }: { costs: Costs; caption?: string }) {

@@ -1,6 +1,10 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ReportPeriod } from '../../domain/analytics/periods';
+import type { AnalyticsReport } from '../../domain/analytics/report';
+import type { DateRange } from '../../domain/dates';
+import { spacing, useLayout } from '../../theme';
 import { ConsumptionTrendCard } from './ConsumptionTrendCard';
 import { CostCard } from './CostCard';
 import { DistanceStats } from './DistanceStats';
@@ -9,10 +13,6 @@ import { UnitPriceTrendCard } from './UnitPriceTrendCard';
 import { useBucketLabels } from './useBucketLabels';
 import { useBucketSelection } from './useBucketSelection';
 import { VehicleComparisonCard } from './VehicleComparisonCard';
-import type { ReportPeriod } from '../../domain/analytics/periods';
-import type { AnalyticsReport } from '../../domain/analytics/report';
-import type { DateRange } from '../../domain/dates';
-import { spacing, useLayout } from '../../theme';
 
 interface ReportCardsProps {
   report: AnalyticsReport;

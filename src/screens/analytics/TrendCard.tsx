@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useBucketLabels } from './useBucketLabels';
-import { useBucketSelection } from './useBucketSelection';
 import { Card } from '../../components/Card';
 import { LineChart } from '../../components/charts/LineChart';
 import { Text } from '../../components/Text';
 import type { Trend } from '../../domain/analytics/trend';
 import { spacing, type Tone } from '../../theme';
+import { useBucketLabels } from './useBucketLabels';
+import { useBucketSelection } from './useBucketSelection';
 
 interface TrendCardProps {
   title: string;

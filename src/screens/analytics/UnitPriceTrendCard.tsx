@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { TrendCard } from './TrendCard';
 import type { Trend } from '../../domain/analytics/trend';
 import type { VehicleUnits } from '../../domain/units';
 import { useFormat } from '../../hooks/useFormat';
+import { TrendCard } from './TrendCard';
 
 /** The axis steps by at least this share of the price, so that a small change looks small. */
 const MIN_STEP_SHARE = 0.02;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { BarListCard } from './BarListCard';
 import type { AnalyticsReport, VehicleSummary } from '../../domain/analytics/report';
 import { useFormat } from '../../hooks/useFormat';
+import { BarListCard } from './BarListCard';
 
 export function VehicleComparisonCard({ report }: { report: AnalyticsReport }) {
   const { t } = useTranslation();

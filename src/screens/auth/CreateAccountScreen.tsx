@@ -2,12 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
-import { AuthLayout } from './AuthLayout';
-import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './credentialInputs';
-import { createEmailSchema, createNewPasswordSchema } from './credentialSchemas';
-import { GoogleSignInSection } from './GoogleSignInSection';
-import { LegalNotice } from './LegalNotice';
-import { useHasRoomForLogo } from './useHasRoomForLogo';
 import { Banner } from '../../components/Banner';
 import { BrandHeading } from '../../components/BrandHeading';
 import { Button } from '../../components/Button';
@@ -18,6 +12,12 @@ import { MIN_PASSWORD_LENGTH } from '../../domain/credentials';
 import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { useAuthentication } from '../../hooks/useAuthentication';
 import type { AuthScreenProps } from '../../navigation/routes';
+import { AuthLayout } from './AuthLayout';
+import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './credentialInputs';
+import { createEmailSchema, createNewPasswordSchema } from './credentialSchemas';
+import { GoogleSignInSection } from './GoogleSignInSection';
+import { LegalNotice } from './LegalNotice';
+import { useHasRoomForLogo } from './useHasRoomForLogo';
 
 export function CreateAccountScreen({ navigation, route }: AuthScreenProps<'CreateAccount'>) {
   const { t } = useTranslation();

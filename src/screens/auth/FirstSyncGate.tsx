@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { FirstSyncScreen } from './FirstSyncScreen';
 import { useSync } from '../../hooks/useSync';
+import { FirstSyncScreen } from './FirstSyncScreen';
 
 /** Withholds the app until the account's records have arrived, so the Garage is never falsely empty. */
 export function FirstSyncGate({ children }: { children: ReactNode }) {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LinkGoogleForm } from './LinkGoogleForm';
 import { hasErrorCode } from '../../api/apiError';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { useAuthentication } from '../../hooks/useAuthentication';
 import { useServices } from '../../hooks/useServices';
+import { LinkGoogleForm } from './LinkGoogleForm';
 
 interface GoogleSignInSectionProps {
   isDisabled: boolean;

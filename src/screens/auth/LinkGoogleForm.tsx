@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { CURRENT_PASSWORD_INPUT } from './credentialInputs';
-import { createCurrentPasswordSchema } from './credentialSchemas';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Text } from '../../components/Text';
 import { useAccountRequest } from '../../hooks/useAccountRequest';
+import { CURRENT_PASSWORD_INPUT } from './credentialInputs';
+import { createCurrentPasswordSchema } from './credentialSchemas';
 
 interface LinkGoogleFormProps {
   onSubmit: (password: string) => Promise<void>;

@@ -3,9 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { AuthLayout } from './AuthLayout';
-import { EMAIL_INPUT } from './credentialInputs';
-import { createEmailSchema } from './credentialSchemas';
 import { Banner } from '../../components/Banner';
 import { BrandHeading } from '../../components/BrandHeading';
 import { Button } from '../../components/Button';
@@ -19,6 +16,9 @@ import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { useAuthentication } from '../../hooks/useAuthentication';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
+import { AuthLayout } from './AuthLayout';
+import { EMAIL_INPUT } from './credentialInputs';
+import { createEmailSchema } from './credentialSchemas';
 
 export function ResetPasswordScreen({ navigation, route }: AuthScreenProps<'ResetPassword'>) {
   const { t } = useTranslation();

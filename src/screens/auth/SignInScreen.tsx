@@ -2,13 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { AuthLayout } from './AuthLayout';
-import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from './credentialInputs';
-import { createCurrentPasswordSchema, createEmailSchema } from './credentialSchemas';
-import { GoogleSignInSection } from './GoogleSignInSection';
-import { LanguageButton } from './LanguageButton';
-import { SessionEndingNotice } from './SessionEndingNotice';
-import { useHasRoomForLogo } from './useHasRoomForLogo';
 import { Banner } from '../../components/Banner';
 import { BrandHeading } from '../../components/BrandHeading';
 import { Button } from '../../components/Button';
@@ -21,6 +14,13 @@ import { useAuthentication } from '../../hooks/useAuthentication';
 import { useSession } from '../../hooks/useSession';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
+import { AuthLayout } from './AuthLayout';
+import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from './credentialInputs';
+import { createCurrentPasswordSchema, createEmailSchema } from './credentialSchemas';
+import { GoogleSignInSection } from './GoogleSignInSection';
+import { LanguageButton } from './LanguageButton';
+import { SessionEndingNotice } from './SessionEndingNotice';
+import { useHasRoomForLogo } from './useHasRoomForLogo';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();

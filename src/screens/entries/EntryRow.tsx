@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { describeEntry } from './describeEntry';
-import { getRecordKind } from './recordKinds';
-import { useEntryContext } from './useEntryContext';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -13,6 +10,9 @@ import { getEntryCost, getEntryDate, type Entry } from '../../domain/entries';
 import { toCents } from '../../domain/money';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { describeEntry } from './describeEntry';
+import { getRecordKind } from './recordKinds';
+import { useEntryContext } from './useEntryContext';
 
 export interface EntryRowProps {
   entry: Entry;

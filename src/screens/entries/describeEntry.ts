@@ -1,5 +1,11 @@
 import type { TFunction } from 'i18next';
 
+import type { IconName } from '../../components/Icon';
+import { calculateConsumption } from '../../domain/consumption';
+import type { Entry } from '../../domain/entries';
+import type { FuelEntry } from '../../domain/records';
+import { fromLitres, resolveVehicleUnits } from '../../domain/units';
+import type { Formatters } from '../../i18n/formatters';
 import {
   EXPENSE_CATEGORY_ICONS,
   getFuelKind,
@@ -7,12 +13,6 @@ import {
   SERVICE_TYPE_ICONS,
 } from './recordKinds';
 import type { EntryContext } from './useEntryContext';
-import type { IconName } from '../../components/Icon';
-import { calculateConsumption } from '../../domain/consumption';
-import type { Entry } from '../../domain/entries';
-import type { FuelEntry } from '../../domain/records';
-import { fromLitres, resolveVehicleUnits } from '../../domain/units';
-import type { Formatters } from '../../i18n/formatters';
 
 export interface EntryDescription {
   icon: IconName;

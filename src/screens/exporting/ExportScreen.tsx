@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { ExportContent } from './ExportContent';
 import { EmptyState } from '../../components/EmptyState';
 import { ProLockedState } from '../../components/pro/ProLockedState';
 import { Screen } from '../../components/Screen';
@@ -8,6 +7,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAddVehicle, useIsPro } from '../../hooks/useEntitlement';
 import { useRecords } from '../../hooks/useRecords';
+import { ExportContent } from './ExportContent';
 
 export function ExportScreen() {
   const { t } = useTranslation();

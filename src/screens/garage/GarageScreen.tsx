@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyGarage } from './EmptyGarage';
-import { VehicleGrid } from './VehicleGrid';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAddVehicle } from '../../hooks/useEntitlement';
 import { useRecords } from '../../hooks/useRecords';
 import { usePullToRefresh } from '../../hooks/useSync';
+import { EmptyGarage } from './EmptyGarage';
+import { VehicleGrid } from './VehicleGrid';
 
 export function GarageScreen() {
   const { t } = useTranslation();

@@ -2,8 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NextReminderLine } from './NextReminderLine';
-import { VehicleHero } from './VehicleHero';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
@@ -15,6 +13,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { useReminderAssessment } from '../../hooks/useReminderAssessment';
 import { spacing } from '../../theme';
 import { HEALTH_TONES } from '../reminders/reminderAppearance';
+import { NextReminderLine } from './NextReminderLine';
+import { VehicleHero } from './VehicleHero';
 
 export const VehicleCard = memo(function VehicleCard({ history }: { history: VehicleHistory }) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { FlatList, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { VehicleCard } from './VehicleCard';
 import { useListContentStyle } from '../../components/Screen';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import type { VehicleHistory } from '../../domain/records';
 import { useRecords } from '../../hooks/useRecords';
 import { usePullToRefresh } from '../../hooks/useSync';
 import { spacing, useLayout, useTheme } from '../../theme';
+import { VehicleCard } from './VehicleCard';
 
 const THREE_COLUMN_MIN_WIDTH = 1280;
 const INITIAL_ROW_COUNT = 4;

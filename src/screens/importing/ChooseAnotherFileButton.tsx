@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ImportFlow } from './useImportFlow';
 import { Button } from '../../components/Button';
+import type { ImportFlow } from './useImportFlow';
 
 export function ChooseAnotherFileButton({ flow }: { flow: ImportFlow }) {
   const { t } = useTranslation();

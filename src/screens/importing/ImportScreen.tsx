@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { PreviewStep } from './preview/PreviewStep';
 import { ColumnsStep } from './steps/ColumnsStep';
 import { PickStep } from './steps/PickStep';
@@ -10,7 +11,6 @@ import { ResultStep } from './steps/ResultStep';
 import { VehicleDetailsStep } from './steps/VehicleDetailsStep';
 import { VehiclesStep } from './steps/VehiclesStep';
 import { useImportFlow } from './useImportFlow';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 

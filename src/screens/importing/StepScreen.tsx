@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ImportFlow } from './useImportFlow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
@@ -10,6 +9,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
+import type { ImportFlow } from './useImportFlow';
 
 interface StepScreenProps {
   flow: ImportFlow;

@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportProgress, ImportStep } from './importSteps';
-import { toRefusal, useStepStack, type ProgressReporter } from './useStepStack';
-import { useWritableHistories } from './useWritableHistories';
 import { parseSpreadsheet } from '../../domain/import/formats/spreadsheet';
 import { checkFileSize } from '../../domain/import/limits';
 import { suggestAssignments, type VehicleAssignment } from '../../domain/import/plan/assignments';
@@ -19,6 +16,9 @@ import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import type { PickedDocument } from '../../services/documentPicker/documentPicker';
 import { playHaptic } from '../../utils/haptics';
+import type { ImportProgress, ImportStep } from './importSteps';
+import { toRefusal, useStepStack, type ProgressReporter } from './useStepStack';
+import { useWritableHistories } from './useWritableHistories';
 
 export type ImportFlow = ReturnType<typeof useImportFlow>;
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { ImportProgress, ImportStep } from './importSteps';
 import { ImportError } from '../../domain/import/importError';
 import { yieldToRenderer } from '../../utils/yieldToRenderer';
+import type { ImportProgress, ImportStep } from './importSteps';
 
 /** Shows `share`, and rejects if the user has cancelled the task. */
 export type ProgressReporter = (share: number) => Promise<void>;

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppSwitcherCover } from './AppSwitcherCover';
-import { LockScreen } from './LockScreen';
 import { ContentHiddenContext } from '../../hooks/useIsContentHidden';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useSettings } from '../../hooks/useSettings';
 import { useUserStores } from '../../hooks/useUserStores';
 import { createLockStore } from '../../store/lockStore';
+import { AppSwitcherCover } from './AppSwitcherCover';
+import { LockScreen } from './LockScreen';
 
 /**
  * Hides `children` while the app is locked or not in front. They stay mounted, so a half-filled form

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePointSource } from './usePointSource';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import type { OdometerPoint } from '../../domain/odometer';
 import type { Vehicle } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
+import { usePointSource } from './usePointSource';
 
 /** Opens the earlier record that contradicts a typed odometer value. */
 export function ConflictLink({ point, vehicle }: { point: OdometerPoint; vehicle: Vehicle }) {

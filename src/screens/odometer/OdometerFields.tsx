@@ -3,9 +3,6 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ConflictLink } from './ConflictLink';
-import { useFormatDifference } from './useFormatDifference';
-import type { OdometerGuard } from './useOdometerGuard';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField } from '../../components/form/NumberField';
@@ -16,6 +13,9 @@ import { findLastReading } from '../../domain/odometerHistory';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
+import { ConflictLink } from './ConflictLink';
+import { useFormatDifference } from './useFormatDifference';
+import type { OdometerGuard } from './useOdometerGuard';
 
 interface OdometerFieldsProps {
   guard: OdometerGuard;

@@ -1,10 +1,10 @@
-import { CurrentOdometerCard } from './CurrentOdometerCard';
-import { OdometerFields } from './OdometerFields';
 import { readingSchema, toReadingInput } from '../../domain/entryForms';
 import type { RootScreenProps } from '../../navigation/routes';
 import { RecordForm } from '../entries/form/RecordForm';
 import { RecordLoader, type FormTarget } from '../entries/form/RecordLoader';
 import { useRecordEditor } from '../entries/form/useRecordEditor';
+import { CurrentOdometerCard } from './CurrentOdometerCard';
+import { OdometerFields } from './OdometerFields';
 
 export function OdometerFormScreen({ route }: RootScreenProps<'OdometerForm'>) {
   return (

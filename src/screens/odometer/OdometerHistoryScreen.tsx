@@ -1,8 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CurrentOdometerCard } from './CurrentOdometerCard';
-import { OdometerRow } from './OdometerRow';
 import { FloatingAddButton } from '../../components/FloatingAddButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -16,6 +14,8 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { MissingRecord } from '../entries/form/RecordLoader';
 import { ListHeader } from '../entries/list/ListHeader';
 import { MonthList } from '../entries/list/MonthList';
+import { CurrentOdometerCard } from './CurrentOdometerCard';
+import { OdometerRow } from './OdometerRow';
 
 const getRowId = ({ point }: OdometerHistoryRow) => point.recordId;
 const getRowDate = ({ point }: OdometerHistoryRow) => point.date;

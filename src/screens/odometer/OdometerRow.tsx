@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatDifference } from './useFormatDifference';
-import { usePointSource } from './usePointSource';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { SyncMarkLabel } from '../../components/sync/SyncMarkLabel';
@@ -10,6 +8,8 @@ import type { OdometerHistoryRow } from '../../domain/odometerHistory';
 import type { Vehicle } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { DeletableRow } from '../entries/list/DeletableRow';
+import { useFormatDifference } from './useFormatDifference';
+import { usePointSource } from './usePointSource';
 
 /** Opens the record that holds the value. Only a manual reading can be swiped away. */
 export function OdometerRow({ row, vehicle }: { row: OdometerHistoryRow; vehicle: Vehicle }) {

@@ -2,12 +2,12 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ScoreRing } from './ScoreRing';
 import { HeroCard } from '../../components/HeroCard';
 import { Text } from '../../components/Text';
 import type { ReminderAssessment } from '../../domain/reminders/assessment';
 import { spacing } from '../../theme';
 import { HEALTH_TONES } from '../reminders/reminderAppearance';
+import { ScoreRing } from './ScoreRing';
 
 function describeCounts({ health, open, completed }: ReminderAssessment, t: TFunction): string {
   if (open.length + completed.length === 0) return t('overview.health.noReminders');

@@ -1,5 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { VehicleHistory } from '../../domain/records';
+import { useIsPro } from '../../hooks/useEntitlement';
+import { useReminderAssessment } from '../../hooks/useReminderAssessment';
+import { spacing, useLayout } from '../../theme';
+import { ConsumptionCard } from '../analytics/ConsumptionCard';
 import { AlertCard } from './AlertCard';
 import { ComingUp } from './ComingUp';
 import { CostSummary } from './CostSummary';
@@ -7,11 +12,6 @@ import { HealthCard } from './HealthCard';
 import { OdometerCard } from './OdometerCard';
 import { RecentEntries } from './RecentEntries';
 import { RecordLinks } from './RecordLinks';
-import type { VehicleHistory } from '../../domain/records';
-import { useIsPro } from '../../hooks/useEntitlement';
-import { useReminderAssessment } from '../../hooks/useReminderAssessment';
-import { spacing, useLayout } from '../../theme';
-import { ConsumptionCard } from '../analytics/ConsumptionCard';
 
 export function OverviewCards({ history }: { history: VehicleHistory }) {
   const { isTablet, hasColumns } = useLayout();

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { OverviewCards } from './OverviewCards';
 import { Banner } from '../../components/Banner';
 import { ReadOnlyNotice } from '../../components/pro/ReadOnlyNotice';
 import { Screen } from '../../components/Screen';
@@ -9,6 +8,7 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import { useVehicleHistory } from '../../hooks/useRecords';
 import { usePullToRefresh } from '../../hooks/useSync';
 import type { VehicleTabProps } from '../../navigation/routes';
+import { OverviewCards } from './OverviewCards';
 
 export function OverviewScreen({ vehicleId }: VehicleTabProps) {
   const { t } = useTranslation();

@@ -3,6 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '../../components/Button';
+import { IconCircle } from '../../components/IconCircle';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { ProReason } from '../../domain/entitlement';
+import { usePurchases } from '../../hooks/usePurchases';
 import { BenefitList } from './BenefitList';
 import { PaywallHeading } from './PaywallHeading';
 import { PaywallLayout } from './PaywallLayout';
@@ -10,11 +15,6 @@ import { PaywallNotice } from './PaywallNotice';
 import { ProductPicker } from './ProductPicker';
 import { PurchaseTerms } from './PurchaseTerms';
 import { useProducts } from './useProducts';
-import { Button } from '../../components/Button';
-import { IconCircle } from '../../components/IconCircle';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import type { ProReason } from '../../domain/entitlement';
-import { usePurchases } from '../../hooks/usePurchases';
 
 /** On a shorter screen the emblem would push the second product out of view. */
 const EMBLEM_MIN_WINDOW_HEIGHT = 740;

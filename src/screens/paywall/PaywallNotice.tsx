@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ProductListing } from './useProducts';
 import { Banner } from '../../components/Banner';
 import type { IconName } from '../../components/Icon';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { usePurchases } from '../../hooks/usePurchases';
 import type { PurchaseOutcome } from '../../store/purchaseStore';
 import type { Tone } from '../../theme';
+import type { ProductListing } from './useProducts';
 
 const OUTCOME_STYLES: Record<PurchaseOutcome, { tone: Tone; icon?: IconName }> = {
   cancelled: { tone: 'neutral' },

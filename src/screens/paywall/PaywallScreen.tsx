@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
-import { OfferView } from './OfferView';
-import { SuccessView } from './SuccessView';
-import { VerifyingView } from './VerifyingView';
 import { useIsPro } from '../../hooks/useEntitlement';
 import { usePurchases } from '../../hooks/usePurchases';
 import type { RootScreenProps } from '../../navigation/routes';
+import { OfferView } from './OfferView';
+import { SuccessView } from './SuccessView';
+import { VerifyingView } from './VerifyingView';
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>) {
   const isPro = useIsPro();

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOpenUrl } from './useOpenUrl';
 import { Icon } from '../../components/Icon';
 import { SettingsRow } from '../../components/SettingsRow';
 import { toCalendarDate } from '../../domain/dates';
@@ -10,6 +9,7 @@ import { useEntitlement } from '../../hooks/useEntitlement';
 import { useFormat } from '../../hooks/useFormat';
 import { usePurchases } from '../../hooks/usePurchases';
 import { useServices } from '../../hooks/useServices';
+import { useOpenUrl } from './useOpenUrl';
 
 /** The Settings row that shows the plan, and leads to the Paywall or to the store's management page. */
 export function PlanRow() {

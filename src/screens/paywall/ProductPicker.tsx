@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProductOption } from './ProductOption';
-import type { ProductListing } from './useProducts';
 import { Skeleton } from '../../components/Skeleton';
 import { calculateSavingsPercent, type Product } from '../../domain/products';
 import { spacing } from '../../theme';
+import { ProductOption } from './ProductOption';
+import type { ProductListing } from './useProducts';
 
 const OPTION_HEIGHTS = [58, 58];
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useOpenUrl } from './useOpenUrl';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Product } from '../../domain/products';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
+import { useOpenUrl } from './useOpenUrl';
 
 /** The renewal terms of `product`, and the links that both stores require beside a subscription. */
 export function PurchaseTerms({ product }: { product: Product | undefined }) {

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BenefitList } from './BenefitList';
-import { PaywallHeading } from './PaywallHeading';
-import { PaywallLayout } from './PaywallLayout';
 import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/IconCircle';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { playHaptic } from '../../utils/haptics';
+import { BenefitList } from './BenefitList';
+import { PaywallHeading } from './PaywallHeading';
+import { PaywallLayout } from './PaywallLayout';
 
 export function SuccessView({ onContinue }: { onContinue: () => void }) {
   const { t } = useTranslation();

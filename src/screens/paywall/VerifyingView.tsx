@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { PaywallHeading } from './PaywallHeading';
-import { PaywallLayout } from './PaywallLayout';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { createThemedStyles, radii, useTheme } from '../../theme';
+import { PaywallHeading } from './PaywallHeading';
+import { PaywallLayout } from './PaywallLayout';
 
 const EMBLEM_SIZE = 96;
 

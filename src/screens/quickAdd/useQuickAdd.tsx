@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { findLastUsedVehicleId } from '../../domain/lastUsedVehicle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAddVehicle, useEditableVehicles } from '../../hooks/useEntitlement';
 import { useUserStores } from '../../hooks/useUserStores';
-import { findLastUsedVehicleId } from '../../domain/lastUsedVehicle';
 import { QuickAddSheet } from './QuickAddSheet';
 
 export function useQuickAdd() {

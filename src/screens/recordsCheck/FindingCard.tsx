@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFindingDetails } from './useFindingDetails';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -13,6 +12,7 @@ import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { usePointSource } from '../odometer/usePointSource';
+import { useFindingDetails } from './useFindingDetails';
 
 interface FindingCardProps {
   finding: Finding;

@@ -2,7 +2,6 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { FindingCard } from './FindingCard';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ReadOnlyNotice } from '../../components/pro/ReadOnlyNotice';
@@ -15,6 +14,7 @@ import { useDismissedFindings } from '../../hooks/useDismissedFindings';
 import { useVisibleRows } from '../../hooks/usePendingDeletions';
 import { useTryWrite } from '../../hooks/useTryWrite';
 import { spacing } from '../../theme';
+import { FindingCard } from './FindingCard';
 
 const CARD_HEIGHT = 180;
 const NO_FINDINGS: readonly Finding[] = [];

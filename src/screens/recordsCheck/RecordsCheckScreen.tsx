@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { FindingList } from './FindingList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useVehicleHistory } from '../../hooks/useRecords';
 import type { RootScreenProps } from '../../navigation/routes';
 import { MissingRecord } from '../entries/form/RecordLoader';
+import { FindingList } from './FindingList';
 
 export function RecordsCheckScreen({ route, navigation }: RootScreenProps<'RecordsCheck'>) {
   const { t } = useTranslation();

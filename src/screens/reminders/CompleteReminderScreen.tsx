@@ -1,9 +1,6 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { NextDuePreview } from './NextDuePreview';
-import { ReminderLoader } from './ReminderLoader';
-import { ReminderSummary } from './ReminderSummary';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useZodForm } from '../../components/form/useZodForm';
 import { ReadOnlyNotice } from '../../components/pro/ReadOnlyNotice';
@@ -25,6 +22,9 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { DeletedRecordNotice } from '../entries/form/DeletedRecordNotice';
 import { OdometerFields } from '../odometer/OdometerFields';
 import { useOdometerGuard } from '../odometer/useOdometerGuard';
+import { NextDuePreview } from './NextDuePreview';
+import { ReminderLoader } from './ReminderLoader';
+import { ReminderSummary } from './ReminderSummary';
 
 export function CompleteReminderScreen({ route: { params } }: RootScreenProps<'CompleteReminder'>) {
   return (

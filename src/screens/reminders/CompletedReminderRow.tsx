@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { STATUS_TONES } from './reminderAppearance';
-import { useReminderActions } from './useReminderActions';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { SwipeableRow } from '../../components/SwipeableRow';
@@ -11,6 +9,8 @@ import { undoCompletion } from '../../domain/reminders/completion';
 import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useFormat } from '../../hooks/useFormat';
 import { useSaveWithUndo } from '../../hooks/useSaveWithUndo';
+import { STATUS_TONES } from './reminderAppearance';
+import { useReminderActions } from './useReminderActions';
 
 interface CompletedReminderRowProps {
   reminder: Reminder;

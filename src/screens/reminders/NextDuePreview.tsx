@@ -1,11 +1,11 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useReminderText } from './useReminderText';
 import { Banner } from '../../components/Banner';
 import type { Reminder, VehicleHistory } from '../../domain/records';
 import { completeReminder, isRepeating, type Completion } from '../../domain/reminders/completion';
 import { completionSchema, type CompletionFormValues } from '../../domain/reminders/reminderForm';
+import { useReminderText } from './useReminderText';
 
 interface NextDuePreviewProps {
   control: Control<CompletionFormValues, unknown, Completion>;

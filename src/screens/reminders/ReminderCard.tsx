@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getReminderIcon, STATUS_TONES } from './reminderAppearance';
-import { useReminderActions } from './useReminderActions';
-import { useReminderText } from './useReminderText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -15,6 +12,9 @@ import { Text } from '../../components/Text';
 import type { DistanceUnit } from '../../domain/records';
 import type { OpenReminder } from '../../domain/reminders/assessment';
 import { sizes, spacing } from '../../theme';
+import { getReminderIcon, STATUS_TONES } from './reminderAppearance';
+import { useReminderActions } from './useReminderActions';
+import { useReminderText } from './useReminderText';
 
 interface ReminderCardProps {
   openReminder: OpenReminder;

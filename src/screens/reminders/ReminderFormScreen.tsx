@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { ReminderLoader } from './ReminderLoader';
-import { ReminderSummary } from './ReminderSummary';
-import { ScheduleFields } from './ScheduleFields';
-import { useReminderEditor } from './useReminderEditor';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen, type FormDeletion } from '../../components/form/FormScreen';
 import { SwitchField } from '../../components/form/SwitchField';
@@ -18,6 +14,10 @@ import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useUndoableDelete } from '../../hooks/usePendingDeletions';
 import type { RootScreenProps } from '../../navigation/routes';
 import { DeletedRecordNotice } from '../entries/form/DeletedRecordNotice';
+import { ReminderLoader } from './ReminderLoader';
+import { ReminderSummary } from './ReminderSummary';
+import { ScheduleFields } from './ScheduleFields';
+import { useReminderEditor } from './useReminderEditor';
 
 export function ReminderFormScreen({ route: { params } }: RootScreenProps<'ReminderForm'>) {
   return (

@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
-import { CompletedReminderRow } from './CompletedReminderRow';
-import { NotificationsOffBanner } from './NotificationsOffBanner';
-import { ReminderCard } from './ReminderCard';
-import { SuggestedReminders } from './SuggestedReminders';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroupItem } from '../../components/ListGroupItem';
 import { ReadOnlyNotice } from '../../components/pro/ReadOnlyNotice';
@@ -18,6 +14,10 @@ import { useUndoableDelete } from '../../hooks/usePendingDeletions';
 import { useReminderAssessment } from '../../hooks/useReminderAssessment';
 import { usePullToRefresh } from '../../hooks/useSync';
 import { spacing, useTheme } from '../../theme';
+import { CompletedReminderRow } from './CompletedReminderRow';
+import { NotificationsOffBanner } from './NotificationsOffBanner';
+import { ReminderCard } from './ReminderCard';
+import { SuggestedReminders } from './SuggestedReminders';
 
 type Row =
   | { kind: 'open'; key: string; openReminder: OpenReminder }

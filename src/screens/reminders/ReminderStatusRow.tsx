@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { getReminderIcon, STATUS_TONES } from './reminderAppearance';
-import { useReminderText } from './useReminderText';
 import { ListRow } from '../../components/ListRow';
 import type { DistanceUnit } from '../../domain/records';
 import type { OpenReminder } from '../../domain/reminders/assessment';
+import { getReminderIcon, STATUS_TONES } from './reminderAppearance';
+import { useReminderText } from './useReminderText';
 
 interface ReminderStatusRowProps {
   openReminder: OpenReminder;

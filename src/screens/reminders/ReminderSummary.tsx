@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ReminderStatusRow } from './ReminderStatusRow';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { VehicleHistory } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useReminderAssessment } from '../../hooks/useReminderAssessment';
 import { spacing } from '../../theme';
+import { ReminderStatusRow } from './ReminderStatusRow';
 
 interface ReminderSummaryProps {
   history: VehicleHistory;

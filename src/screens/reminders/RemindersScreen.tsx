@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { ReminderList } from './ReminderList';
 import { FloatingAddButton } from '../../components/FloatingAddButton';
 import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useVehicleHistory } from '../../hooks/useRecords';
 import type { VehicleTabProps } from '../../navigation/routes';
+import { ReminderList } from './ReminderList';
 
 export function RemindersScreen({ vehicleId }: VehicleTabProps) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useSyncSummary } from './useSyncSummary';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
 import { Text } from '../../components/Text';
 import { useIsPro } from '../../hooks/useEntitlement';
 import { useUserStores } from '../../hooks/useUserStores';
 import { spacing } from '../../theme';
+import { useSyncSummary } from './useSyncSummary';
 
 export function AccountRow() {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useSaveSettings } from './useSaveSettings';
 import { Banner } from '../../components/Banner';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { spacing } from '../../theme';
+import { useSaveSettings } from './useSaveSettings';
 
 export function BiometricLockRow() {
   const { t } = useTranslation();

@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { getCurrencyName, listCurrencies, searchCurrencies } from './currencySearch';
-import { useSaveSettings } from './useSaveSettings';
 import { EmptyState } from '../../components/EmptyState';
 import { Input } from '../../components/form/Input';
 import { Icon } from '../../components/Icon';
@@ -19,6 +17,8 @@ import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing, useLayout } from '../../theme';
+import { getCurrencyName, listCurrencies, searchCurrencies } from './currencySearch';
+import { useSaveSettings } from './useSaveSettings';
 
 const INITIAL_ROW_COUNT = 20;
 

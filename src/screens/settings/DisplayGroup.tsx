@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { OptionRow } from './OptionRow';
-import { useSaveSettings } from './useSaveSettings';
-import { useSwitchLanguage } from './useSwitchLanguage';
 import { ListGroup } from '../../components/ListGroup';
 import { SettingsRow } from '../../components/SettingsRow';
 import { FIELD_LIMITS } from '../../domain/fieldLimits.gen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLanguage';
 import { useSettings } from '../../hooks/useSettings';
+import { OptionRow } from './OptionRow';
+import { useSaveSettings } from './useSaveSettings';
+import { useSwitchLanguage } from './useSwitchLanguage';
 
 export function DisplayGroup() {
   const { t } = useTranslation();

@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { ListGroup } from '../../components/ListGroup';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SettingsRow } from '../../components/SettingsRow';
+import { PlanRow } from '../paywall/PlanRow';
 import { AboutGroup } from './AboutGroup';
 import { AccountRow } from './AccountRow';
 import { BiometricLockRow } from './BiometricLockRow';
@@ -9,11 +14,6 @@ import { EmailConfirmationNotice } from './EmailConfirmationNotice';
 import { NotificationsRow } from './NotificationsRow';
 import { RecordsGroup } from './RecordsGroup';
 import { useSignOut } from './useSignOut';
-import { ListGroup } from '../../components/ListGroup';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SettingsRow } from '../../components/SettingsRow';
-import { PlanRow } from '../paywall/PlanRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

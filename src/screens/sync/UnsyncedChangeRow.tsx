@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { describeChange, getChangeKind } from './describeChange';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import type { RejectionActions } from '../../components/sync/useRejectionActions';
@@ -12,6 +11,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useVehicleHistory } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
+import { describeChange, getChangeKind } from './describeChange';
 
 interface UnsyncedChangeRowProps {
   change: Operation;

@@ -2,8 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { SyncStatusCard } from './SyncStatusCard';
-import { UnsyncedChangeRow } from './UnsyncedChangeRow';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroupItem } from '../../components/ListGroupItem';
@@ -17,6 +15,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
 import { usePullToRefresh } from '../../hooks/useSync';
 import { spacing } from '../../theme';
+import { SyncStatusCard } from './SyncStatusCard';
+import { UnsyncedChangeRow } from './UnsyncedChangeRow';
 
 export function UnsyncedChangesScreen() {
   const { t } = useTranslation();

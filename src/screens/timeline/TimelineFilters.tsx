@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { TimelineFilter } from './useTimelineEntries';
 import { ChipGroup, type ChipOption } from '../../components/ChipGroup';
 import { Input } from '../../components/form/Input';
 import { IconButton } from '../../components/IconButton';
 import { FIELD_LIMITS } from '../../domain/fieldLimits.gen';
 import { ENTRY_TABLES, type Vehicle } from '../../domain/records';
 import { spacing, useLayout } from '../../theme';
+import type { TimelineFilter } from './useTimelineEntries';
 
 const ALL = 'all';
 

@@ -3,9 +3,6 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyTimeline } from './EmptyTimeline';
-import { TimelineFilters } from './TimelineFilters';
-import { useTimelineEntries, type TimelineFilter } from './useTimelineEntries';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -15,6 +12,9 @@ import { useRecords, useVehicles } from '../../hooks/useRecords';
 import type { HomeTabParams } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { EntryList } from '../entries/list/EntryList';
+import { EmptyTimeline } from './EmptyTimeline';
+import { TimelineFilters } from './TimelineFilters';
+import { useTimelineEntries, type TimelineFilter } from './useTimelineEntries';
 
 export function TimelineScreen({ route }: BottomTabScreenProps<HomeTabParams, 'Timeline'>) {
   const { t } = useTranslation();

@@ -1,12 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { VehicleFields } from './VehicleFields';
-import {
-  createBlankInput,
-  createVehicleFormSchema,
-  type VehicleFormValues,
-} from './vehicleFormSchema';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useZodForm } from '../../components/form/useZodForm';
 import { PhotoField } from '../../components/photos/PhotoField';
@@ -18,6 +12,12 @@ import { useSaveChanges } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
+import { VehicleFields } from './VehicleFields';
+import {
+  createBlankInput,
+  createVehicleFormSchema,
+  type VehicleFormValues,
+} from './vehicleFormSchema';
 
 export function AddVehicleForm() {
   const { t } = useTranslation();

@@ -1,14 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ArchiveRow } from './ArchiveRow';
-import { VehicleFields } from './VehicleFields';
-import {
-  createVehicleFormSchema,
-  toFormInput,
-  toFormValues,
-  type VehicleFormValues,
-} from './vehicleFormSchema';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useZodForm } from '../../components/form/useZodForm';
 import { useConfirm } from '../../components/overlay/useConfirm';
@@ -25,6 +17,14 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePhotoDraft } from '../../hooks/usePhotoDraft';
 import { useSaveChanges } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { ArchiveRow } from './ArchiveRow';
+import { VehicleFields } from './VehicleFields';
+import {
+  createVehicleFormSchema,
+  toFormInput,
+  toFormValues,
+  type VehicleFormValues,
+} from './vehicleFormSchema';
 
 export function EditVehicleForm({ history }: { history: VehicleHistory }) {
   const { vehicle } = history;

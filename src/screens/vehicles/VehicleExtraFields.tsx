@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { VehicleForm } from './vehicleFormSchema';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { TextField } from '../../components/form/TextField';
 import { FIELD_LIMITS } from '../../domain/fieldLimits.gen';
 import { CONSUMPTION_UNITS } from '../../domain/units';
 import { normalizeVin } from '../../domain/vehicle';
+import type { VehicleForm } from './vehicleFormSchema';
 
 /** The fuel units, which an electric vehicle does not choose, and the VIN. */
 export function VehicleExtraFields({ form }: { form: VehicleForm }) {

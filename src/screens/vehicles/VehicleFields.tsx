@@ -1,9 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FuelTypeField } from './FuelTypeField';
-import { VehicleExtraFields } from './VehicleExtraFields';
-import type { VehicleForm } from './vehicleFormSchema';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField } from '../../components/form/NumberField';
@@ -13,6 +10,9 @@ import { normalizeDigits } from '../../domain/numberInput';
 import type { DistanceUnit } from '../../domain/records';
 import { getDefaultUnits } from '../../domain/units';
 import { useServices } from '../../hooks/useServices';
+import { FuelTypeField } from './FuelTypeField';
+import { VehicleExtraFields } from './VehicleExtraFields';
+import type { VehicleForm } from './vehicleFormSchema';
 
 interface VehicleFieldsProps {
   form: VehicleForm;

@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AddVehicleForm } from './AddVehicleForm';
-import { EditVehicleForm } from './EditVehicleForm';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVehicleHistory } from '../../hooks/useRecords';
 import type { RootScreenProps } from '../../navigation/routes';
+import { AddVehicleForm } from './AddVehicleForm';
+import { EditVehicleForm } from './EditVehicleForm';
 
 export function VehicleFormScreen({ route }: RootScreenProps<'VehicleForm'>) {
   const vehicleId = route.params?.vehicleId;

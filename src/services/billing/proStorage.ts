@@ -1,7 +1,7 @@
-import type { Receipt } from './billing';
 import type { EntitlementCache } from '../../domain/entitlement';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 import { FORMAT_VERSION, parseVersioned, stringifyVersioned } from '../storage/storedJson';
+import type { Receipt } from './billing';
 
 /**
  * A copy of something that the server or the store can send again, so a storage failure reads as

@@ -1,10 +1,10 @@
-import type { Billing, Receipt } from './billing';
-import type { CachedValue } from './proStorage';
 import { ApiError, type ApiErrorCode } from '../../api/apiError';
 import type { ApiClient } from '../../api/client';
 import { verifyReceipt } from '../../api/entitlement';
 import type { Entitlement } from '../../domain/records';
 import { calculateBackoffMs } from '../sync/backoff';
+import type { Billing, Receipt } from './billing';
+import type { CachedValue } from './proStorage';
 
 /** `retrying` follows a request that got no definite answer. */
 export type VerificationPhase = 'idle' | 'verifying' | 'retrying';

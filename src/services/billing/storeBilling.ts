@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
-import type { Billing, Receipt } from './billing';
 import { loadNativeBilling, type NativePurchase } from '../../../modules/billing';
 import { PRO_PRODUCT_IDS, type BillingPeriod } from '../../domain/products';
+import type { Billing, Receipt } from './billing';
 
 const PERIOD_BY_DURATION: Partial<Record<string, BillingPeriod>> = { P1M: 'month', P1Y: 'year' };
 

@@ -1,5 +1,5 @@
-import type { PhotoFiles } from './photos';
 import { getUserDirectory } from '../storage/userStorage';
+import type { PhotoFiles } from './photos';
 
 const EXTENSION = '.jpg';
 

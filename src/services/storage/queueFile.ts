@@ -1,7 +1,7 @@
+import type { Operation } from '../../domain/operations';
 import { completeInterruptedMove, readReplacedFile, replaceFile } from './fileReplacement';
 import type { FileStorage } from './fileStorage';
 import { FORMAT_VERSION, parseVersioned, stringifyVersioned } from './storedJson';
-import type { Operation } from '../../domain/operations';
 
 /** The only copy of the changes that the server has not accepted: one JSON line per save. */
 export interface QueueFile {

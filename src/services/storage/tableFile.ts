@@ -1,8 +1,8 @@
+import type { TableName } from '../../domain/records';
+import type { RecordTable } from '../../domain/recordTable';
 import { readReplacedFile, replaceFile } from './fileReplacement';
 import type { FileStorage } from './fileStorage';
 import { FORMAT_VERSION, parseVersioned, stringifyVersioned } from './storedJson';
-import type { TableName } from '../../domain/records';
-import type { RecordTable } from '../../domain/recordTable';
 
 /** What the server sent for one table, up to `cursor`. */
 export interface TableSnapshot {

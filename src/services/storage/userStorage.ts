@@ -1,9 +1,9 @@
+import type { TableName } from '../../domain/records';
 import type { FileStorage } from './fileStorage';
 import type { KeyValueStorage } from './keyValueStorage';
 import { createQueueFile, type QueueFile } from './queueFile';
 import { FORMAT_VERSION, parseVersioned, stringifyVersioned } from './storedJson';
 import { createTableFiles, type TableFiles } from './tableFile';
-import type { TableName } from '../../domain/records';
 
 export type Cursors = Partial<Record<TableName, string>>;
 

@@ -1,5 +1,5 @@
-import { calculateBackoffMs } from './backoff';
 import { formatLiveAuthentication } from '../../api/sync';
+import { calculateBackoffMs } from './backoff';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 

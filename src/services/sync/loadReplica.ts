@@ -1,6 +1,6 @@
-import { createReplica, type Replica } from './replica';
 import { EMPTY_TABLE, mapTables, TABLE_NAMES } from '../../domain/recordTable';
 import type { Cursors, SyncMetadata, UserStorage } from '../storage/userStorage';
+import { createReplica, type Replica } from './replica';
 
 export interface LoadedReplica {
   replica: Replica;

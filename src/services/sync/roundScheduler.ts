@@ -1,5 +1,5 @@
-import { calculateBackoffMs } from './backoff';
 import { ApiError } from '../../api/apiError';
+import { calculateBackoffMs } from './backoff';
 
 export type SyncPhase = 'idle' | 'syncing' | 'failed';
 

@@ -1,4 +1,3 @@
-import type { LoadedReplica } from './loadReplica';
 import { hasErrorCode } from '../../api/apiError';
 import type { ApiClient } from '../../api/client';
 import { fetchSyncStatus, MAX_PUSH_OPERATIONS, pullPage, pushOperations } from '../../api/sync';
@@ -8,6 +7,7 @@ import { applyRecords, EMPTY_TABLE, type SyncRecord, TABLE_NAMES } from '../../d
 import type { Clock } from '../platform/platform';
 import type { TableSnapshot } from '../storage/tableFile';
 import type { SyncMetadata, UserStorage } from '../storage/userStorage';
+import type { LoadedReplica } from './loadReplica';
 
 export interface ServerEntitlement {
   entitlement: Entitlement;

@@ -1,7 +1,7 @@
-import { createLiveConnection, type LiveSocket } from './liveConnection';
 import type { AuthorizedApiClient } from '../../api/client';
 import { getLiveUrl } from '../../api/sync';
 import type { AppConfig, AppLifecycle, Network, Unsubscribe } from '../platform/platform';
+import { createLiveConnection, type LiveSocket } from './liveConnection';
 
 export interface TriggerServices {
   config: Pick<AppConfig, 'apiUrl'>;

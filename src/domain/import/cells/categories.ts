@@ -1,5 +1,5 @@
-import { createKeywordMatcher } from './words';
 import type { ExpenseCategory, ReminderCategory, ServiceType } from '../../records';
+import { createKeywordMatcher } from './words';
 
 /** Brakes come first, because Arabic calls brake fluid "brake oil". */
 export const findServiceType = createKeywordMatcher<ServiceType>([

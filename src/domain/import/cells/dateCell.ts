@@ -1,8 +1,8 @@
-import { createKeywordMatcher } from './words';
 import { addDays, isCalendarDate } from '../../dates';
 import { BIDI_CONTROLS } from '../../numberInput';
 import type { CalendarDate } from '../../records';
 import { normalizeSearchText } from '../../search';
+import { createKeywordMatcher } from './words';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 

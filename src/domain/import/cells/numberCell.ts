@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
-import { isUnitName } from './unitNames';
 import { BIDI_CONTROLS, normalizeDigits, parseDecimalInput } from '../../numberInput';
+import { isUnitName } from './unitNames';
 
 export type DecimalMark = '.' | ',';
 

@@ -1,6 +1,6 @@
-import { createKeywordMatcher } from './words';
 import type { DistanceUnit } from '../../records';
 import type { FuelUnit } from '../../units';
+import { createKeywordMatcher } from './words';
 
 /** `gallon` does not say which gallon. No vehicle keeps fuel in `kg`. */
 export type SourceVolumeUnit = FuelUnit | 'gallon' | 'kg';

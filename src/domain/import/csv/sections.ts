@@ -1,5 +1,5 @@
-import type { CsvRow } from './parseCsv';
 import { toKey } from '../cells/words';
+import type { CsvRow } from './parseCsv';
 
 /** The rows below a marker such as `## Log`. */
 export interface Section {

@@ -1,5 +1,5 @@
-import type { VehiclePlan } from './planImport';
 import type { RecordDeletion, RecordWrite } from '../../records';
+import type { VehiclePlan } from './planImport';
 
 /** Returns the writes of an import, to be saved together. A vehicle comes before its records. */
 export function listImportWrites(plans: readonly VehiclePlan[]): RecordWrite[] {

@@ -1,7 +1,7 @@
-import { getRecordDate, getRecordOdometer, type ImportedRecord } from './importedRecord';
 import { countLeading } from '../../binarySearch';
 import { compareOdometerPoints, listOdometerPoints, type OdometerPoint } from '../../odometer';
 import type { VehicleHistory } from '../../records';
+import { getRecordDate, getRecordOdometer, type ImportedRecord } from './importedRecord';
 
 function needsOdometer({ notices }: ImportedRecord): boolean {
   return notices.includes('previousOdometer');

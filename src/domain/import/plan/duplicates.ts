@@ -1,6 +1,6 @@
-import type { ImportedRecord, ImportedWrite } from './importedRecord';
 import { memoizeByReference } from '../../memoize';
 import type { VehicleHistory } from '../../records';
+import type { ImportedRecord, ImportedWrite } from './importedRecord';
 
 /**
  * Records with equal keys describe the same event. A service's key leaves out the odometer, which

@@ -1,7 +1,7 @@
-import { useRecordEditor, type EditorOptions } from './useRecordEditor';
 import type { DatedInput } from '../../../domain/entryForms';
 import type { EntryTable } from '../../../domain/records';
 import { usePhotoDraft } from '../../../hooks/usePhotoDraft';
+import { useRecordEditor, type EditorOptions } from './useRecordEditor';
 
 /** `useRecordEditor` for the kinds that can have photos. */
 export function useEntryEditor<Input extends DatedInput, Fields extends object>(

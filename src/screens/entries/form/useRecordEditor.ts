@@ -2,7 +2,6 @@ import { useState } from 'react';
 import type { DefaultValues } from 'react-hook-form';
 import type { z } from 'zod';
 
-import type { FormTarget } from './RecordLoader';
 import { useZodForm, type Form } from '../../../components/form/useZodForm';
 import { pickChangedFields } from '../../../domain/changedFields';
 import type { DatedInput } from '../../../domain/entryForms';
@@ -11,6 +10,7 @@ import type { RecordChange, RecordWrite } from '../../../domain/records';
 import { withReminderChanges } from '../../../domain/reminders/serviceLink';
 import { useSaveChanges } from '../../../hooks/useRecords';
 import { useOdometerGuard, type OdometerGuard } from '../../odometer/useOdometerGuard';
+import type { FormTarget } from './RecordLoader';
 
 interface RecordIdentity {
   id: string;

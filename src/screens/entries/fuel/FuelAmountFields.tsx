@@ -1,7 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFuelAmounts } from './useFuelAmounts';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { NumberField } from '../../../components/form/NumberField';
 import type { FuelInput } from '../../../domain/fuelForm';
@@ -9,6 +8,7 @@ import { resolveVehicleUnits } from '../../../domain/units';
 import { useFormat } from '../../../hooks/useFormat';
 import { AmountCard } from '../form/AmountCard';
 import type { FormTarget } from '../form/RecordLoader';
+import { useFuelAmounts } from './useFuelAmounts';
 
 export function FuelAmountFields({ target }: { target: FormTarget<'fuelEntries'> }) {
   const { t } = useTranslation();
