@@ -3,7 +3,7 @@ import type { FileStorage } from './fileStorage';
 const getTemporaryPath = (path: string) => `${path}.tmp`;
 
 /**
- * Finishes a `replaceFile` that stopped after it deleted `path`. Every access to `path` starts with
+ * Finishes a `replaceFile` that stopped after it deleted `path`. Every write to `path` starts with
  * this, because until then the temporary file is the only copy.
  */
 export function completeInterruptedMove(files: FileStorage, path: string): void {
@@ -25,11 +25,14 @@ export function replaceFile(files: FileStorage, path: string, text: string): voi
   files.moveFile(temporaryPath, path);
 }
 
-/** Resolves to `undefined` only when the file does not exist. */
+/**
+ * Resolves to `undefined` only when the file does not exist. It writes nothing, so the content of an
+ * interrupted move is readable even while writes fail.
+ */
 export async function readReplacedFile(
   files: FileStorage,
   path: string,
 ): Promise<string | undefined> {
-  completeInterruptedMove(files, path);
-  return files.exists(path) ? files.readText(path) : undefined;
+  const existingPath = [path, getTemporaryPath(path)].find((candidate) => files.exists(candidate));
+  return existingPath && files.readText(existingPath);
 }
