@@ -12,8 +12,9 @@ import { isTombstone, type RecordTables } from './recordTable';
 export type PushOutcomes = ReadonlyMap<string, RejectionCode | undefined>;
 
 /**
- * Removes acknowledged operations and marks rejected ones. A rejected operation is dropped when
- * `serverTables` hold a version that is as new, or when this device deleted its vehicle.
+ * Removes acknowledged operations and marks rejected ones. Any operation is dropped when
+ * `serverTables` hold a version that is as new, and a rejected one also when this device deleted its
+ * vehicle.
  */
 export function applyPushOutcomes(
   queue: readonly Operation[],
@@ -31,11 +32,11 @@ export function applyPushOutcomes(
 
   const vehicleVersions = [...findOperationTargets(serverTables, vehicleDeletions).values()];
   const deletedVehicleIds = new Set(vehicleVersions.filter(isTombstone).map(({ id }) => id));
-  const serverVersions = findOperationTargets(serverTables, remaining.filter(isRejected));
-  const isObsolete = ({ record }: Operation) =>
-    (serverVersions.get(record.id)?.updatedAt ?? '') >= record.updatedAt ||
-    isOwnedBy(record, deletedVehicleIds);
-  return remaining.filter((operation) => !isRejected(operation) || !isObsolete(operation));
+  const serverVersions = findOperationTargets(serverTables, remaining);
+  const isObsolete = (operation: Operation) =>
+    (serverVersions.get(operation.record.id)?.updatedAt ?? '') >= operation.record.updatedAt ||
+    (isRejected(operation) && isOwnedBy(operation.record, deletedVehicleIds));
+  return remaining.filter((operation) => !isObsolete(operation));
 }
 
 export function clearRejection({ id, table, record }: Operation): Operation {

@@ -35,6 +35,14 @@ describe('applyPushOutcomes', () => {
     expect(applyPushOutcomes([rejectedFuel], new Map(), buildTables(fuel))).toEqual([]);
   });
 
+  test('drops an operation that was retried during the round that deleted its record', () => {
+    const record = { id: fuel.record.id, updatedAt: LATER, deletedAt: LATER };
+    const deletion: Operation = { id: 'deletion', table: 'fuelEntries', record };
+    const outcomes = new Map([['deletion', undefined]]);
+
+    expect(applyPushOutcomes([fuel, deletion], outcomes, buildTables(deletion))).toEqual([]);
+  });
+
   test('drops the rejected entries of a vehicle that this device deleted', () => {
     const outcomes = new Map([['deletion', undefined]]);
     const queue = [rejectedFuel, vehicleDeletion];
