@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { hasArabicLetter } from '../i18n/formatters';
 import { spacing, useLayout } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -27,7 +28,7 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, children }: Scr
       variant="caption"
       color="textSecondary"
       numberOfLines={1}
-      style={[styles.text, !isCompact && styles.subtitle]}
+      style={[getTextStyle(subtitle), !isCompact && styles.subtitle]}
     >
       {subtitle}
     </Text>
@@ -57,7 +58,7 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, children }: Scr
             variant={isLarge ? 'title' : 'subheading'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}
-            style={styles.text}
+            style={getTextStyle(title)}
           >
             {title}
           </Text>
@@ -72,13 +73,18 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, children }: Scr
   );
 }
 
+/** A vehicle name in either script is truncated at its own end. */
+function getTextStyle(text: string) {
+  return hasArabicLetter(text) ? styles.arabicText : styles.latinText;
+}
+
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingTop: spacing.xs },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   // Aligns the glyph, not its touch target, with the content below.
   leadingButton: { marginStart: -spacing.md },
-  // A vehicle name in either script is truncated at its own end.
-  text: { maxWidth: '100%', writingDirection: 'auto' },
+  arabicText: { maxWidth: '100%', writingDirection: 'rtl' },
+  latinText: { maxWidth: '100%', writingDirection: 'ltr' },
   titleColumn: { alignItems: 'flex-start' },
   title: { flex: 1, marginEnd: spacing.sm },
   subtitle: { maxWidth: '35%' },

@@ -48,6 +48,10 @@ export type Formatters = ReturnType<typeof createFormatters>;
 /** A number, or a decimal string as the records store it. */
 type Numeric = number | string;
 
+export function hasArabicLetter(text: string): boolean {
+  return ARABIC_LETTER.test(text);
+}
+
 /** A line never breaks between a number and its unit. */
 function joinUnit(value: string, unit: string): string {
   return `${value}${NO_BREAK_SPACE}${unit}`;
@@ -119,7 +123,7 @@ export function createFormatters({ t, locale, currency, decimalSeparator, today 
       locale === 'ar' ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_ISOLATE}` : text,
     /** Keeps the user's text, in either script, from reordering the text around it. */
     isolateUserText: (text: string) =>
-      locale === 'ar' || ARABIC_LETTER.test(text)
+      locale === 'ar' || hasArabicLetter(text)
         ? `${FIRST_STRONG_ISOLATE}${text}${POP_ISOLATE}`
         : text,
   };
