@@ -6,13 +6,13 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { NumberField } from '../../components/form/NumberField';
 import { TextField } from '../../components/form/TextField';
 import { FIELD_LIMITS } from '../../domain/fieldLimits.gen';
-import { normalizeDigits } from '../../domain/numberInput';
 import type { DistanceUnit } from '../../domain/records';
 import { getDefaultUnits } from '../../domain/units';
 import { useServices } from '../../hooks/useServices';
 import { FuelTypeField } from './FuelTypeField';
 import { VehicleExtraFields } from './VehicleExtraFields';
 import type { VehicleForm } from './vehicleFormSchema';
+import { YearField } from './YearField';
 
 interface VehicleFieldsProps {
   form: VehicleForm;
@@ -57,14 +57,7 @@ export function VehicleFields({ form, startOdometerHint }: VehicleFieldsProps) {
         />
       </FieldRow>
       <FieldRow>
-        <NumberField
-          form={form}
-          name="year"
-          kind="integer"
-          label={t('vehicles.fields.year')}
-          formatValue={normalizeDigits}
-          nextField="plate"
-        />
+        <YearField form={form} name="year" nextField="plate" />
         <TextField
           form={form}
           name="plate"
