@@ -19,6 +19,7 @@ import {
   systemLinks,
 } from './services/platform/nativePlatform';
 import type { AppConfig } from './services/platform/platform';
+import { nativeScreenReader } from './services/screenReader/nativeScreenReader';
 import type { Services } from './services/services';
 import { createExpoSharing } from './services/sharing/expoSharing';
 import { createExpoFileStorage } from './services/storage/expoFileStorage';
@@ -46,6 +47,7 @@ export function createDeviceServices(
     location: createExpoLocation(),
     notifications: createExpoNotifications(),
     photoPicker: expoPhotoPicker,
+    screenReader: nativeScreenReader,
     sharing: createExpoSharing(),
     DatePicker: NativeDatePicker,
     DirectionProvider: NativeDirectionProvider,

@@ -14,6 +14,7 @@ import {
   createFakeLinks,
   createFakeNetwork,
 } from './fakePlatform';
+import { createFakeScreenReader } from './fakeScreenReader';
 import { createFakeSharing } from './fakeSharing';
 
 export type Fakes = ReturnType<typeof createFakes>;
@@ -43,6 +44,7 @@ export function createFakes(filePersistence?: FilePersistence) {
     location: createFakeLocation(),
     notifications: createFakeNotifications(),
     photoPicker: createFakePhotoPicker(),
+    screenReader: createFakeScreenReader(),
     sharing: createFakeSharing(),
     DatePicker: FakeDatePicker,
   };

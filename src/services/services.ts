@@ -19,6 +19,7 @@ import type {
   Network,
   SecureStorage,
 } from './platform/platform';
+import type { ScreenReader } from './screenReader/screenReader';
 import type { Sharing } from './sharing/sharing';
 import type { FileStorage } from './storage/fileStorage';
 import type { KeyValueStorage } from './storage/keyValueStorage';
@@ -51,6 +52,7 @@ export interface Services {
   location: LocationService;
   notifications: Notifications;
   photoPicker: PhotoPicker;
+  screenReader: ScreenReader;
   sharing: Sharing;
 
   DatePicker: DatePickerComponent;
