@@ -62,8 +62,8 @@ paths:
       operationId: loginWithGoogle
       description: |
         Signs in or creates the account of a Google identity. PASSWORD_REQUIRED means that the email
-        belongs to an account and Google does not prove ownership of that mailbox: repeat the
-        request with `password`.
+        belongs to an account that this identity is not linked to: repeat the request with
+        `password`.
       security: []
       requestBody:
         required: true
@@ -112,7 +112,8 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/PasswordResetConfirmation' }
       responses:
-        '204': { description: The password is replaced and every session is revoked. }
+        '204':
+          description: The password is replaced, Google is unlinked and every session is revoked.
         default: { $ref: '#/components/responses/Error' }
   /auth/confirmation:
     post:
@@ -133,7 +134,10 @@ paths:
     delete:
       operationId: deleteAccount
       responses:
-        '204': { description: All server data of the user is removed. }
+        '204':
+          description: |
+            All server data of the user is removed. Until they expire, the user's tokens get 401
+            ACCOUNT_DELETED on every route.
         default: { $ref: '#/components/responses/Error' }
 
   /sync:
@@ -190,7 +194,7 @@ paths:
       description: |
         WebSocket. The client's first message is a LiveAuthentication. The server sends a LiveSignal
         once the subscription is active and after each change. It closes with code 4401 when the
-        token is not valid.
+        token is not valid, and with 1013 when the user has too many connections.
       security: []
       responses:
         '101': { description: Switching to the WebSocket protocol. }
@@ -286,6 +290,7 @@ components:
       enum:
         - VALIDATION_FAILED
         - UNAUTHORIZED
+        - ACCOUNT_DELETED
         - NOT_FOUND
         - PAYLOAD_TOO_LARGE
         - UNSUPPORTED_MEDIA_TYPE
@@ -307,6 +312,7 @@ components:
       x-enum-varnames:
         - ValidationFailed
         - Unauthorized
+        - AccountDeleted
         - NotFound
         - PayloadTooLarge
         - UnsupportedMediaType

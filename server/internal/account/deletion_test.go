@@ -14,6 +14,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sijil/server/dev/demo"
+	"sijil/server/internal/apitypes"
 	"sijil/server/internal/testserver"
 )
 
@@ -22,7 +23,7 @@ func countUserRows(t *testing.T, server *testserver.Server) map[string]int {
 	t.Helper()
 	rows, err := server.Pool.Query(t.Context(), `
 		SELECT tablename FROM pg_tables
-		WHERE schemaname = 'public' AND tablename NOT IN ('goose_db_version', 'sync_epoch', 'photo_deletions')`)
+		WHERE schemaname = 'public' AND tablename NOT IN ('goose_db_version', 'sync_epoch', 'photo_deletions', 'deleted_users')`)
 	require.NoError(t, err)
 	tables, err := pgx.CollectRows(rows, pgx.RowTo[string])
 	require.NoError(t, err)
@@ -83,13 +84,36 @@ func TestDeleteAccountKeepsRowsOfOtherUsers(t *testing.T) {
 	assert.Equal(t, expectedRowCounts, countUserRows(t, server.Server))
 }
 
-func TestDeleteAccountRevokesItsToken(t *testing.T) {
+func TestTokenOfDeletedAccountGetsAccountDeleted(t *testing.T) {
 	t.Parallel()
 	user := testserver.New(t).NewUser()
 
 	deleteAccount(t, user)
 
-	requireSignedOut(user.Client)
+	user.Get("/sync/status").RequireError(http.StatusUnauthorized, apitypes.ErrorCodeAccountDeleted)
+}
+
+func TestTokenOfAccountThatARestoredBackupLacksGetsUnauthorized(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).NewUser()
+
+	restoredServer := testserver.New(t)
+
+	requireSignedOut(user.On(restoredServer.BaseURL))
+}
+
+func TestIDOfDeletedAccountIsKeptUntilItsTokensExpire(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	deleteAccount(t, server.NewUser())
+	countAfter := func(duration time.Duration) int {
+		server.Clock.Advance(duration)
+		require.NoError(t, server.App.Accounts.DeleteExpiredRows(t.Context()))
+		return countRows(t, server, "deleted_users")
+	}
+
+	assert.Equal(t, 1, countAfter(89*day))
+	assert.Equal(t, 0, countAfter(2*day))
 }
 
 func TestEmailOfDeletedAccountCanRegisterAgain(t *testing.T) {

@@ -14,8 +14,8 @@ import (
 	"sijil/server/internal/recordsync"
 )
 
-// LoginWithGoogle signs in the account of a Google identity. An identity without one is linked to
-// the account of its email, or gets a new account.
+// LoginWithGoogle signs in the account of a Google identity. An identity without one gets a new
+// account, or is linked to the account of its email, which takes that account's password.
 func (s *Service) LoginWithGoogle(ctx context.Context, request apitypes.GoogleLoginRequest) (response apitypes.SessionResponse, err error) {
 	settings, err := parseInitialSettings(request.Locale, request.Currency, request.DefaultUnit)
 	if err != nil {
@@ -64,9 +64,9 @@ func (s *Service) resolveGoogleUser(ctx context.Context, tx pgx.Tx, identity goo
 		return user.id, nil
 	case identity.OwnsMailbox && !user.isEmailConfirmed:
 		return user.id, s.claimUnconfirmedAccount(ctx, tx, user.id, identity.Subject)
-	case identity.OwnsMailbox && user.googleSubject == "":
-		return user.id, setGoogleSubject(ctx, tx, user.id, identity.Subject)
 	default:
+		// A confirmed email does not prove that the owner of the mailbox chose the password: they can
+		// have confirmed someone else's registration.
 		return uuid.Nil, apperror.New(apitypes.ErrorCodePasswordRequired, "linking to the account of this email requires its password")
 	}
 }

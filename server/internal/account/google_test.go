@@ -70,13 +70,32 @@ func TestGoogleOnlyAccountAcceptsNoPassword(t *testing.T) {
 	requireInvalidCredentials(login(server.Client, gmailAddress, ""))
 }
 
-func TestGoogleLoginLinksConfirmedAccountAndKeepsItsPassword(t *testing.T) {
+func TestGoogleLoginRequiresPasswordOfConfirmedAccount(t *testing.T) {
 	t.Parallel()
 	server := newMailServer(t)
-	owner, confirmationLink := server.registerOwner(gmailAddress)
-	server.submitForm(confirmationLink.RequestURI(), nil)
+	server.registerConfirmed(gmailAddress)
 
-	googleUser := decodeSession(loginWithGoogle(server.Client, gmailAddress, nil)).User
+	requirePasswordRequired(loginWithGoogle(server.Client, gmailAddress, nil))
+}
+
+func TestOwnerWhoConfirmedAnotherPersonsRegistrationTakesTheAccountByReset(t *testing.T) {
+	t.Parallel()
+	server := newMailServer(t)
+	registrant := server.registerConfirmed(gmailAddress)
+
+	confirmReset(server.Client, server.requestResetLink(gmailAddress))
+	decodeSession(loginWithGoogle(server.Client, gmailAddress, new(newPassword)))
+
+	requireSignedOut(registrant)
+	requireInvalidCredentials(login(server.Client, gmailAddress, testserver.Password))
+}
+
+func TestLinkingConfirmedAccountKeepsItsPasswordAndSessions(t *testing.T) {
+	t.Parallel()
+	server := newMailServer(t)
+	owner := server.registerConfirmed(gmailAddress)
+
+	googleUser := decodeSession(loginWithGoogle(server.Client, gmailAddress, new(testserver.Password))).User
 
 	assert.Equal(t, getAccount(owner).ID, googleUser.ID)
 	assert.Equal(t, http.StatusOK, login(server.Client, gmailAddress, testserver.Password).Status)
@@ -131,11 +150,11 @@ func TestGoogleLoginWithWrongPasswordLinksNothing(t *testing.T) {
 	requirePasswordRequired(loginWithGoogle(server.Client, user.Email, nil))
 }
 
-func TestResetUnlinksGoogleIdentityOfUnconfirmedAccount(t *testing.T) {
+func TestResetUnlinksGoogleIdentityEvenAfterConfirmation(t *testing.T) {
 	t.Parallel()
 	server := newMailServer(t)
 	decodeSession(loginWithGoogle(server.Client, ownerEmail, nil))
-	server.inbox.Receive()
+	requirePage(t, server.submitForm(server.receiveLink().RequestURI(), nil), http.StatusOK, "Email confirmed")
 
 	require.Equal(t, http.StatusNoContent, confirmReset(server.Client, server.requestResetLink(ownerEmail)).Status)
 

@@ -60,6 +60,14 @@ func (s mailServer) registerOwner(email string) (testserver.Client, *url.URL) {
 	return client, s.receiveLink()
 }
 
+// registerConfirmed returns a client of a new account whose email is confirmed.
+func (s mailServer) registerConfirmed(email string) testserver.Client {
+	s.t.Helper()
+	client, link := s.registerOwner(email)
+	requirePage(s.t, s.submitForm(link.RequestURI(), nil), http.StatusOK, "Email confirmed")
+	return client
+}
+
 func (s mailServer) requestResetLink(email string) *url.URL {
 	s.t.Helper()
 	require.Equal(s.t, http.StatusNoContent, requestReset(s.Client, email).Status)

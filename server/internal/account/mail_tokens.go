@@ -48,7 +48,8 @@ func (s *Service) FindTokenEmail(ctx context.Context, purpose Purpose, token str
 	return email, translateTokenError(err)
 }
 
-// ResetPassword replaces the password of the token's account and signs out all of its devices.
+// ResetPassword makes password the only credential of the token's account, and signs out all of its
+// devices. The token proves ownership of the mailbox, and any earlier credential can be someone else's.
 func (s *Service) ResetPassword(ctx context.Context, token, password string) error {
 	email, err := s.FindTokenEmail(ctx, PurposeReset, token)
 	if err != nil {
@@ -62,13 +63,8 @@ func (s *Service) ResetPassword(ctx context.Context, token, password string) err
 		return err
 	}
 	err = s.redeemToken(ctx, PurposeReset, token, func(tx pgx.Tx, userID uuid.UUID) error {
-		// The token proves ownership of the mailbox. A Google identity linked before any such proof
-		// can be someone else's.
 		_, err := tx.Exec(ctx, `
-			UPDATE users SET
-				password_hash = $2,
-				google_subject = CASE WHEN email_confirmed_at IS NOT NULL THEN google_subject END,
-				email_confirmed_at = coalesce(email_confirmed_at, $3)
+			UPDATE users SET password_hash = $2, google_subject = NULL, email_confirmed_at = coalesce(email_confirmed_at, $3)
 			WHERE id = $1`, userID, passwordHash, s.deps.Now())
 		if err != nil {
 			return fmt.Errorf("update password: %w", err)
@@ -96,7 +92,7 @@ func (s *Service) ConfirmEmail(ctx context.Context, token string) error {
 // DeleteAccountByToken removes the token's account.
 func (s *Service) DeleteAccountByToken(ctx context.Context, token string) error {
 	return s.redeemToken(ctx, PurposeDeletion, token, func(tx pgx.Tx, userID uuid.UUID) error {
-		return deleteUser(ctx, tx, userID)
+		return s.deleteUser(ctx, tx, userID)
 	})
 }
 

@@ -93,13 +93,14 @@ func validateConfig(config Config) error {
 	return nil
 }
 
-// DeleteExpiredRows removes expired sessions and mail tokens.
+// DeleteExpiredRows removes expired sessions, mail tokens and ids of deleted accounts.
 func (s *Service) DeleteExpiredRows(ctx context.Context) error {
 	_, err := s.deps.Pool.Exec(ctx, `
-		WITH deleted_sessions AS (DELETE FROM sessions WHERE expires_at < $1)
+		WITH deleted_sessions AS (DELETE FROM sessions WHERE expires_at < $1),
+		     deleted_ids AS (DELETE FROM deleted_users WHERE expires_at < $1)
 		DELETE FROM mail_tokens WHERE expires_at < $1`, s.deps.Now())
 	if err != nil {
-		return fmt.Errorf("delete expired sessions and mail tokens: %w", err)
+		return fmt.Errorf("delete expired rows: %w", err)
 	}
 	return nil
 }

@@ -27,7 +27,8 @@ type sessionClaims struct {
 	SessionID uuid.UUID `json:"sid"`
 }
 
-// Authenticate returns the session of token, or UNAUTHORIZED. It costs one primary-key lookup.
+// Authenticate returns the session of token, or else UNAUTHORIZED or ACCOUNT_DELETED. A valid token
+// costs one primary-key lookup.
 func (s *Service) Authenticate(ctx context.Context, token string) (Session, error) {
 	session, err := s.parseToken(token)
 	if err != nil {
@@ -40,7 +41,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 		return Session{}, fmt.Errorf("select session: %w", err)
 	}
 	if !isActive {
-		return Session{}, newUnauthorizedError()
+		return Session{}, s.classifyMissingSession(ctx, session.UserID)
 	}
 	return session, nil
 }

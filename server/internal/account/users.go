@@ -87,15 +87,3 @@ func readUser(ctx context.Context, db database.Querier, userID uuid.UUID) (apity
 	}
 	return user, nil
 }
-
-// DeleteAccount removes the user. Foreign keys and a trigger remove every other row of that user.
-func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
-	return deleteUser(ctx, s.deps.Pool, userID)
-}
-
-func deleteUser(ctx context.Context, db database.Querier, userID uuid.UUID) error {
-	if _, err := db.Exec(ctx, "DELETE FROM users WHERE id = $1", userID); err != nil {
-		return fmt.Errorf("delete user: %w", err)
-	}
-	return nil
-}

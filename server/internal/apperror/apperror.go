@@ -37,6 +37,11 @@ func Invalid(format string, args ...any) *Error {
 	return New(apitypes.ErrorCodeValidationFailed, format, args...)
 }
 
+// AccountDeleted returns the error on which a device removes its copy of the user's records.
+func AccountDeleted() *Error {
+	return New(apitypes.ErrorCodeAccountDeleted, "the account of the bearer token was deleted")
+}
+
 func (e *Error) Error() string {
 	if e.Cause != nil {
 		return fmt.Sprintf("%s: %s: %v", e.Code, e.Message, e.Cause)
@@ -59,7 +64,8 @@ func (e *Error) HTTPStatus() int {
 	switch e.Code {
 	case apitypes.ErrorCodeValidationFailed, apitypes.ErrorCodeResetTokenInvalid, apitypes.ErrorCodeReceiptInvalid:
 		return http.StatusBadRequest
-	case apitypes.ErrorCodeUnauthorized, apitypes.ErrorCodeInvalidCredentials, apitypes.ErrorCodeGoogleTokenInvalid:
+	case apitypes.ErrorCodeUnauthorized, apitypes.ErrorCodeAccountDeleted, apitypes.ErrorCodeInvalidCredentials,
+		apitypes.ErrorCodeGoogleTokenInvalid:
 		return http.StatusUnauthorized
 	case apitypes.ErrorCodeQuotaExceeded:
 		return http.StatusForbidden

@@ -54,7 +54,10 @@ func (h *handlers) serveLiveConnection(ctx context.Context, connection *websocke
 	if err != nil {
 		return toCloseCode(err)
 	}
-	signals, unsubscribe := h.Live.Subscribe(session.UserID)
+	signals, unsubscribe, err := h.Live.Subscribe(session.UserID)
+	if err != nil {
+		return toCloseCode(err)
+	}
 	defer unsubscribe()
 
 	disconnected := watchConnection(connection)
@@ -107,7 +110,7 @@ func watchConnection(connection *websocket.Conn) <-chan struct{} {
 }
 
 func toCloseCode(err error) int {
-	if apperror.HasCode(err, apitypes.ErrorCodeUnauthorized) {
+	if apperror.HasCode(err, apitypes.ErrorCodeUnauthorized) || apperror.HasCode(err, apitypes.ErrorCodeAccountDeleted) {
 		return closeUnauthorized
 	}
 	return websocket.CloseTryAgainLater

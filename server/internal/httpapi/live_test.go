@@ -100,6 +100,30 @@ func TestLiveConnectionOfARevokedSessionClosesAtTheNextChange(t *testing.T) {
 	assert.Equal(t, 4401, readCloseCode(t, connection))
 }
 
+func TestLiveConnectionOfADeletedAccountClosesWith4401(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).NewUser()
+	user.Send(http.MethodDelete, "/account", nil, nil)
+	connection := dialLive(t, user.Client)
+
+	require.NoError(t, connection.WriteJSON(apitypes.LiveAuthentication{Token: user.Token}))
+
+	assert.Equal(t, 4401, readCloseCode(t, connection))
+}
+
+func TestLiveConnectionBeyondTheUsersLimitClosesWithTryAgainLater(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).NewUser()
+	for range live.MaxSubscribersPerUser {
+		subscribeLive(t, user.Client)
+	}
+	connection := dialLive(t, user.Client)
+
+	require.NoError(t, connection.WriteJSON(apitypes.LiveAuthentication{Token: user.Token}))
+
+	assert.Equal(t, websocket.CloseTryAgainLater, readCloseCode(t, connection))
+}
+
 func TestLiveConnectionRefusesAnOversizedMessage(t *testing.T) {
 	t.Parallel()
 	connection := dialLive(t, testserver.New(t).Client)

@@ -3,6 +3,7 @@
 package live
 
 import (
+	"errors"
 	"log/slog"
 	"sync"
 
@@ -10,7 +11,15 @@ import (
 	"github.com/redis/go-redis/v9"
 )
 
-const outboxCapacity = 4096
+const (
+	// MaxSubscribersPerUser applies to each instance separately.
+	MaxSubscribersPerUser = 20
+
+	outboxCapacity = 4096
+)
+
+// ErrTooManySubscribers is the error of Subscribe beyond MaxSubscribersPerUser.
+var ErrTooManySubscribers = errors.New("the user has too many subscribers")
 
 // Hub delivers signals to the subscribers of this instance directly, and to those of other
 // instances through Redis pub/sub.
@@ -49,12 +58,15 @@ func (h *Hub) Publish(userID uuid.UUID) {
 
 // Subscribe returns a channel that holds a value whenever a signal is pending for the user. One is
 // pending from the start, to cover the changes made before the subscription.
-func (h *Hub) Subscribe(userID uuid.UUID) (signals <-chan struct{}, unsubscribe func()) {
+func (h *Hub) Subscribe(userID uuid.UUID) (signals <-chan struct{}, unsubscribe func(), err error) {
 	subscriber := make(chan struct{}, 1)
 	signal(subscriber)
 
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	if len(h.subscribersByUser[userID]) >= MaxSubscribersPerUser {
+		return nil, nil, ErrTooManySubscribers
+	}
 	if h.subscribersByUser[userID] == nil {
 		h.subscribersByUser[userID] = map[chan struct{}]struct{}{}
 	}
@@ -67,7 +79,7 @@ func (h *Hub) Subscribe(userID uuid.UUID) (signals <-chan struct{}, unsubscribe 
 		if len(h.subscribersByUser[userID]) == 0 {
 			delete(h.subscribersByUser, userID)
 		}
-	}
+	}, nil
 }
 
 // Stopped returns a channel that is closed when Run has returned.

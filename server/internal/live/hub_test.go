@@ -23,7 +23,8 @@ func newHub(t *testing.T, redisURL string) *live.Hub {
 // subscribe returns a subscription whose first signal has been read.
 func subscribe(t *testing.T, hub *live.Hub, userID uuid.UUID) <-chan struct{} {
 	t.Helper()
-	signals, unsubscribe := hub.Subscribe(userID)
+	signals, unsubscribe, err := hub.Subscribe(userID)
+	require.NoError(t, err)
 	t.Cleanup(unsubscribe)
 	waitForSignal(t, signals)
 	return signals
@@ -60,7 +61,8 @@ func TestPublishSignalsOnlyThatUsersSubscribers(t *testing.T) {
 func TestUnsubscribedDeviceGetsNoSignal(t *testing.T) {
 	t.Parallel()
 	hub, userID := newHub(t, testredis.NewURL(t)), uuid.New()
-	signals, unsubscribe := hub.Subscribe(userID)
+	signals, unsubscribe, err := hub.Subscribe(userID)
+	require.NoError(t, err)
 	waitForSignal(t, signals)
 	unsubscribe()
 

@@ -1,4 +1,5 @@
-// Package ratelimit counts attempts in Redis, so that all instances share each limit.
+// Package ratelimit counts attempts in Redis, so that all instances share each limit. While Redis
+// is unreachable, each instance applies the limits to the attempts that it has seen itself.
 package ratelimit
 
 import (
@@ -14,7 +15,7 @@ import (
 )
 
 const (
-	redisTimeout     = 250 * time.Millisecond
+	redisTimeout     = time.Second
 	ipv6PrefixLength = 64
 )
 
@@ -27,26 +28,29 @@ type Limit struct {
 
 // Limiter applies limits to subjects, such as an email or a client address.
 type Limiter struct {
-	limiter *redis_rate.Limiter
+	shared *redis_rate.Limiter
+	local *localLimiter
 	logger  *slog.Logger
 }
 
 // NewLimiter returns a Limiter. redisClient must have ContextTimeoutEnabled set.
 func NewLimiter(redisClient redis.UniversalClient, logger *slog.Logger) *Limiter {
-	return &Limiter{limiter: redis_rate.NewLimiter(redisClient), logger: logger}
+	return &Limiter{shared: redis_rate.NewLimiter(redisClient), local: newLocalLimiter(), logger: logger}
 }
 
 // RecordAttempt counts one attempt of subject. When the limit is exceeded, retryAfter is the time
-// until the next attempt is allowed. While Redis is unreachable every attempt is allowed, so that
-// an outage does not stop sign-in.
+// until the next attempt is allowed.
 func (l *Limiter) RecordAttempt(ctx context.Context, limit Limit, subject string) (retryAfter time.Duration, isAllowed bool) {
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
+	key := buildKey(limit, subject)
+	// Every attempt also counts locally, so an outage does not start with a full allowance.
+	localRetryAfter := l.local.recordAttempt(key, limit)
 	rate := redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period}
-	result, err := l.limiter.Allow(ctx, buildKey(limit, subject), rate)
+	result, err := l.shared.Allow(ctx, key, rate)
 	if err != nil {
-		l.logger.WarnContext(ctx, "rate limit not applied", "limit", limit.Name, "error", err)
-		return 0, true
+		l.logger.WarnContext(ctx, "rate limit applied to this instance only", "limit", limit.Name, "error", err)
+		return localRetryAfter, localRetryAfter == 0
 	}
 	return max(result.RetryAfter, 0), result.Allowed > 0
 }
@@ -55,7 +59,9 @@ func (l *Limiter) RecordAttempt(ctx context.Context, limit Limit, subject string
 func (l *Limiter) ClearAttempts(ctx context.Context, limit Limit, subject string) {
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
-	if err := l.limiter.Reset(ctx, buildKey(limit, subject)); err != nil {
+	key := buildKey(limit, subject)
+	l.local.clearAttempts(key)
+	if err := l.shared.Reset(ctx, key); err != nil {
 		l.logger.WarnContext(ctx, "rate limit not cleared", "limit", limit.Name, "error", err)
 	}
 }

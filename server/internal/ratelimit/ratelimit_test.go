@@ -57,14 +57,39 @@ func TestClearAttemptsRestoresAllowance(t *testing.T) {
 	assert.True(t, isAllowed)
 }
 
-func TestAttemptIsAllowedWhileRedisIsDown(t *testing.T) {
+// newLimiterWithoutRedis returns a limiter whose Redis stopped after subject used its one attempt.
+func newLimiterWithoutRedis(t *testing.T) (limiter *ratelimit.Limiter, subject string) {
+	t.Helper()
 	server := miniredis.RunT(t)
-	limiter := newLimiter(t, "redis://"+server.Addr())
-	subject := newExhaustedSubject(t, limiter)
+	limiter = newLimiter(t, "redis://"+server.Addr())
+	subject = newExhaustedSubject(t, limiter)
 	server.Close()
+	return limiter, subject
+}
+
+func TestLimitHoldsWhileRedisIsDown(t *testing.T) {
+	limiter, subject := newLimiterWithoutRedis(t)
+
+	retryAfter, isAllowed := limiter.RecordAttempt(t.Context(), oneAttemptPerHour, subject)
+
+	assert.False(t, isAllowed)
+	assert.Equal(t, time.Hour, retryAfter)
+}
+
+func TestAttemptWithinLimitIsAllowedWhileRedisIsDown(t *testing.T) {
+	limiter, _ := newLimiterWithoutRedis(t)
+
+	_, isAllowed := limiter.RecordAttempt(t.Context(), oneAttemptPerHour, rand.Text())
+
+	assert.True(t, isAllowed)
+}
+
+func TestClearAttemptsRestoresAllowanceWhileRedisIsDown(t *testing.T) {
+	limiter, subject := newLimiterWithoutRedis(t)
+
+	limiter.ClearAttempts(t.Context(), oneAttemptPerHour, subject)
 
 	_, isAllowed := limiter.RecordAttempt(t.Context(), oneAttemptPerHour, subject)
-
 	assert.True(t, isAllowed)
 }
 

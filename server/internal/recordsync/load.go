@@ -12,6 +12,7 @@ import (
 	"github.com/jackc/pgx/v5/pgtype"
 
 	"sijil/server/internal/apitypes"
+	"sijil/server/internal/apperror"
 	"sijil/server/internal/entitlement"
 )
 
@@ -32,7 +33,7 @@ func lockAndLoadState(ctx context.Context, tx pgx.Tx, userID uuid.UUID, operatio
 	batch.Queue(limitLockSQL)
 	batch.Queue(lockUserSQL, userID).QueryRow(func(row pgx.Row) error { return row.Scan(&state.newestVersion) })
 	if err := tx.SendBatch(ctx, batch).Close(); errors.Is(err, pgx.ErrNoRows) {
-		return nil, newAccountDeletedError()
+		return nil, apperror.AccountDeleted()
 	} else if err != nil {
 		return nil, fmt.Errorf("lock user: %w", err)
 	}

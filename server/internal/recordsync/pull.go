@@ -61,7 +61,7 @@ func resolveCursor(ctx context.Context, tx pgx.Tx, userID uuid.UUID, since strin
 		QueryRow(func(row pgx.Row) error { return row.Scan(&newest.epoch, &newest.version) })
 	batch.Queue(useIndexesSQL)
 	if err := tx.SendBatch(ctx, batch).Close(); errors.Is(err, pgx.ErrNoRows) {
-		return cursor{}, newAccountDeletedError()
+		return cursor{}, apperror.AccountDeleted()
 	} else if err != nil {
 		return cursor{}, fmt.Errorf("read sync epoch: %w", err)
 	}

@@ -10,9 +10,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
-
-	"sijil/server/internal/apitypes"
-	"sijil/server/internal/apperror"
 )
 
 // useIndexesSQL makes the rest of the transaction scan indexes in order. Statistics describe a new
@@ -31,8 +28,4 @@ type Service struct {
 // NewService returns a Service that calls onChange after each push that changed a record.
 func NewService(pool *pgxpool.Pool, now func() time.Time, onChange func(userID uuid.UUID)) *Service {
 	return &Service{pool: pool, now: now, onChange: onChange}
-}
-
-func newAccountDeletedError() error {
-	return apperror.New(apitypes.ErrorCodeUnauthorized, "the account no longer exists")
 }
