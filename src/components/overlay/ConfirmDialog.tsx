@@ -5,6 +5,7 @@ import { createThemedStyles, spacing } from '../../theme';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { ModalFrame } from './ModalFrame';
+import { ModalTitle } from './ModalTitle';
 
 export interface ConfirmOptions {
   title: string;
@@ -27,9 +28,7 @@ export function ConfirmDialog({
   return (
     <ModalFrame label={title} placement="center" maxWidth={400} onDismiss={() => onAnswer(false)}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Text role="heading" variant="subheading">
-          {title}
-        </Text>
+        <ModalTitle title={title} />
         {message !== undefined && <Text color="textSecondary">{message}</Text>}
         <View style={styles.buttons}>
           <Button

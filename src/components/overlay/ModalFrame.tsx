@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   FadeIn,
@@ -11,12 +12,12 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, sizes, spacing, TRANSITION_MS } from '../../theme';
-import { useAnnouncement } from '../useAnnouncement';
+import { useDragToDismiss } from './useDragToDismiss';
 
 interface ModalFrameProps {
   label: string;
   placement: 'bottom' | 'center';
-  /** Called on Android's back button, the screen reader's escape gesture and a tap outside. */
+  /** Called on a tap outside, a downward drag, Android's back and a screen reader's escape. */
   onDismiss: () => void;
   maxWidth?: number;
   children: ReactNode;
@@ -33,7 +34,7 @@ export function ModalFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAtBottom = placement === 'bottom';
-  useAnnouncement(label);
+  const { dragGesture, dragStyle } = useDragToDismiss(isAtBottom, onDismiss);
 
   const handleBackPress = useEffectEvent(() => {
     onDismiss();
@@ -70,13 +71,20 @@ export function ModalFrame({
             aria-label={label}
             entering={(isAtBottom ? SlideInDown : FadeInDown).duration(TRANSITION_MS)}
             exiting={(isAtBottom ? SlideOutDown : FadeOut).duration(TRANSITION_MS)}
-            style={[
-              styles.panel,
-              isAtBottom ? [styles.bottomPanel, { paddingBottom: insets.bottom }] : undefined,
-              { maxWidth },
-            ]}
+            style={[styles.dialog, { maxWidth }]}
           >
-            {children}
+            <GestureDetector gesture={dragGesture}>
+              <Animated.View
+                style={[
+                  styles.panel,
+                  isAtBottom && [styles.bottomPanel, { paddingBottom: insets.bottom }],
+                  dragStyle,
+                ]}
+              >
+                {isAtBottom && <View style={styles.dragHandle} />}
+                {children}
+              </Animated.View>
+            </GestureDetector>
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
@@ -90,9 +98,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   passThrough: { flex: 1, pointerEvents: 'box-none' },
   bottom: { alignItems: 'center', justifyContent: 'flex-end' },
   center: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  dialog: { flexShrink: 1, width: '100%' },
   panel: {
     flexShrink: 1,
-    width: '100%',
     overflow: 'hidden',
     borderRadius: radii.sheet,
     borderWidth: 1,
@@ -100,4 +108,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   bottomPanel: { borderBottomStartRadius: 0, borderBottomEndRadius: 0, borderBottomWidth: 0 },
+  dragHandle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: -spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.controlBorder,
+  },
 }));

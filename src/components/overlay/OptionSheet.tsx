@@ -5,7 +5,7 @@ import { ListGroup } from '../ListGroup';
 import { SettingsRow } from '../SettingsRow';
 import { Sheet, type SheetProps } from './Sheet';
 
-export interface SheetOption<Value extends string> {
+interface SheetOption<Value extends string> {
   value: Value;
   label: string;
   description?: string;

@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing, useLayout } from '../../theme';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
 import { ModalFrame } from './ModalFrame';
+import { ModalTitle } from './ModalTitle';
 import { Portal } from './Portal';
 
 export interface SheetProps {
@@ -26,9 +26,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
     <Portal>
       <ModalFrame label={title} placement={isTablet ? 'center' : 'bottom'} onDismiss={onClose}>
         <View style={styles.header}>
-          <Text role="heading" variant="subheading" style={styles.title}>
-            {title}
-          </Text>
+          <ModalTitle title={title} style={styles.title} />
           <IconButton
             icon="xmark"
             color="textSecondary"
@@ -36,7 +34,12 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
             onPress={onClose}
           />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          // Content that fits does not scroll, which leaves a drag on it to the sheet.
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
       </ModalFrame>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,33 +20,33 @@ import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 import type { ToastOptions } from './overlayContext';
 
-const DEFAULT_DURATION_MS = 5000;
+const DURATION_MS = 5000;
 /** Clears the floating add button, and on a phone the tab bar under it. */
 const BOTTOM_OFFSETS = { phone: 144, tablet: 84 };
+/** Clears a form's Save button above the keyboard. */
+const KEYBOARD_OFFSET = 84;
 /** Centred on the narrowest tablet, a toast of this width clears the side rail. */
 const TABLET_MAX_WIDTH = 336;
 
 /** Has the opposite theme's colours, so that it stands out from the cards under it. */
-export function Toast({
-  message,
-  action,
-  durationMs = DEFAULT_DURATION_MS,
-  onHide,
-}: ToastOptions & { onHide: () => void }) {
+export function Toast({ message, action, onHide }: ToastOptions & { onHide: () => void }) {
   const styles = useStyles();
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const { isTablet } = useLayout();
-  const bottomOffset = isTablet ? BOTTOM_OFFSETS.tablet : BOTTOM_OFFSETS.phone;
-  useAnnouncement(message);
+  const bottom = insets.bottom + (isTablet ? BOTTOM_OFFSETS.tablet : BOTTOM_OFFSETS.phone);
+  useAnnouncement(action ? `${message}, ${action.label}` : message);
 
   useEffect(() => {
-    const timeout = setTimeout(onHide, durationMs);
+    const timeout = setTimeout(onHide, DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [onHide, durationMs]);
+  }, [onHide]);
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + bottomOffset }]}>
+    <KeyboardStickyView
+      offset={{ opened: bottom - KEYBOARD_OFFSET }}
+      style={[styles.container, { bottom }]}
+    >
       <Animated.View
         entering={FadeInDown.duration(TRANSITION_MS)}
         style={[styles.toast, isTablet && styles.tabletToast]}
@@ -67,7 +67,7 @@ export function Toast({
           )}
         </ThemeProvider>
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -6,7 +6,6 @@ import type { ButtonAction } from '../Button';
 export interface ToastOptions {
   message: string;
   action?: ButtonAction;
-  durationMs?: number;
 }
 
 export interface OverlayHost {

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ContentHiddenContext } from '../../hooks/useIsContentHidden';
@@ -65,6 +65,11 @@ function useLockStore() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // `display: 'none'` would destroy the native views on iOS, and with them every scroll offset.
-  hidden: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+  hidden: Platform.select({
+    // On iOS, `display: 'none'` would destroy the native views, and with them every scroll offset.
+    // UIKit gives no keyboard focus to a view that is transparent or takes no touches.
+    ios: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+    // Android keeps the views, and a hardware keyboard reaches all that are merely transparent.
+    default: { display: 'none' },
+  }),
 });

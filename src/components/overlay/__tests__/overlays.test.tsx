@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Dimensions } from 'react-native';
+import { State, type PanGesture } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { pressButton } from '../../../../test/renderApp';
 import { renderComponent } from '../../../../test/support/renderComponent';
+import { createTestDevice } from '../../../../test/support/testDevice';
 import { Button } from '../../Button';
 import { Sheet } from '../Sheet';
 import { useConfirm } from '../useConfirm';
@@ -37,7 +40,78 @@ function ToastButton({ onUndo }: { onUndo: () => void }) {
   return <Button label="Delete" onPress={() => showToast({ message: 'Deleted', action })} />;
 }
 
+function renderSheet(windowWidth: number) {
+  Dimensions.set({ window: { width: windowWidth, height: 844, scale: 2, fontScale: 1 } });
+  const onClose = jest.fn();
+  renderComponent(
+    <Sheet isVisible title="Options" onClose={onClose}>
+      {null}
+    </Sheet>,
+  );
+  return onClose;
+}
+
+function dragSheet(translationY: number, velocityY: number, finalState: State = State.END) {
+  fireGestureHandler<PanGesture>(getByGestureTestId('dragToDismiss'), [
+    { state: State.ACTIVE, translationY },
+    { state: finalState, translationY, velocityY },
+  ]);
+  jest.runAllTimers();
+}
+
 afterEach(() => jest.useRealTimers());
+
+describe('a drag on a sheet', () => {
+  const PHONE_WIDTH = 390;
+  const TABLET_WIDTH = 820;
+
+  beforeEach(() => jest.useFakeTimers());
+
+  it.each([
+    ['a long drag', 120, 0],
+    ['a short, fast drag', 40, 1000],
+  ])('closes it after %s', (_description, distance, velocity) => {
+    const onClose = renderSheet(PHONE_WIDTH);
+    dragSheet(distance, velocity);
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['a short, slow drag', 119, 0],
+    ['a long drag that ends upward', 200, -1000],
+  ])('leaves it open after %s', (_description, distance, velocity) => {
+    const onClose = renderSheet(PHONE_WIDTH);
+    dragSheet(distance, velocity);
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('leaves it open when the system cancels the gesture', () => {
+    const onClose = renderSheet(PHONE_WIDTH);
+    dragSheet(200, 0, State.CANCELLED);
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('leaves the centred panel of a tablet open', () => {
+    const onClose = renderSheet(TABLET_WIDTH);
+    dragSheet(200, 0);
+    expect(onClose).not.toHaveBeenCalled();
+  });
+});
+
+it.each([
+  ['a sheet', ['Open'], 'Options'],
+  ['a dialog', ['Open', 'Remove'], 'Remove?'],
+])("moves the screen reader's focus to the title of %s", (_description, buttonNames, title) => {
+  jest.useFakeTimers();
+  const device = createTestDevice();
+  renderComponent(<SheetWithDialog onAnswer={jest.fn()} />, device);
+
+  for (const name of buttonNames) fireEvent.press(screen.getByRole('button', { name }));
+  jest.runAllTimers();
+
+  const heading = screen.getByRole('heading', { name: title });
+  expect(device.screenReader.focusedView).toBe(heading.parent?.instance);
+});
 
 describe('a dialog over a sheet', () => {
   it('resolves with true when confirmed', async () => {
