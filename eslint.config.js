@@ -61,6 +61,15 @@ const UI_SYNTAX_RESTRICTIONS = [
   },
 ];
 
+const NOT_IN_HERMES = [
+  ...['toSorted', 'toReversed', 'toSpliced'].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((api) => ({ ...api, message: 'Node and Chromium have this API, but Hermes may not.' }));
+
 module.exports = defineConfig(
   globalIgnores(['build', 'android', 'ios', 'server', '**/.expo', '**/*.gen.ts']),
   expoConfig,
@@ -101,6 +110,7 @@ module.exports = defineConfig(
     rules: {
       'no-restricted-imports': ['error', { patterns: [NO_DEV_CODE] }],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'process', 'Buffer'],
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
     },
   },
   Object.entries(FORBIDDEN_LAYERS).map(restrictLayer),

@@ -10,7 +10,7 @@ const { primary, onPrimary, onHero } = darkTheme.colors;
 interface IconSpecification {
   fileName: string;
   size: number;
-  /** The share of the image's width that the logo's square takes. */
+  /** The fraction of the image's width that the logo's square takes. */
   scale: number;
   color: string;
   background?: string;

@@ -4,7 +4,7 @@ import { buildGarage } from '../proBuilders';
 import { launchSignedInApp, pressButton } from '../renderApp';
 import { pullRecords } from '../support/testAccount';
 
-test('2. Free limit: Add vehicle opens the Paywall, and no third vehicle is created', async () => {
+test('check 2: at the free limit, Add vehicle opens the Paywall and creates no vehicle', async () => {
   const { account } = await launchSignedInApp({
     records: { vehicles: buildGarage('Corolla', 'Ioniq') },
   });

@@ -5,7 +5,7 @@ import { fillField, launchSignedInApp, pressButton } from '../renderApp';
 import { blockVerification } from '../support/blockVerification';
 import { expectServerRecords } from '../support/serverRecords';
 
-test('3. Purchase: "Verifying…" shows until the server returns Pro, and a third vehicle is saved', async () => {
+test('check 3: a purchase shows "Verifying…" until the server returns Pro, then allows a third vehicle', async () => {
   let unblockVerification = () => {};
   const { account } = await launchSignedInApp({
     records: { vehicles: buildGarage('Corolla', 'Ioniq') },

@@ -11,7 +11,7 @@ import {
 } from '../renderApp';
 import { pullRecords } from '../support/testAccount';
 
-test('9. Offline: records stay readable, and a new expense is pending until it syncs', async () => {
+test('check 9: offline, records stay readable, and a new expense is pending until it syncs', async () => {
   const { account, device } = await launchSignedInApp({
     records: {
       vehicles: [buildVehicle()],

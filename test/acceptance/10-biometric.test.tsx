@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { launchWithLockEnabled, returnFromBackground, unlockApp } from '../accountFlows';
 import { buildVehicle } from '../builders';
 
-test('10. Biometric: after 90 s in the background, records stay hidden until unlocked', async () => {
+test('check 10: after 90 s in the background, records stay hidden until unlocked', async () => {
   const { device } = await launchWithLockEnabled({ records: { vehicles: [buildVehicle()] } });
   expect(screen.getByText('Daily Corolla')).toBeVisible();
 

@@ -5,7 +5,7 @@ import { buildVehicle } from '../builders';
 import { openVehicle, pressButton, pressControl } from '../renderApp';
 
 // Jest has no layout engine: e2e/flows/arabicLayout.spec.ts measures the mirrored positions.
-test('11. Arabic: the layout turns right to left, while plate and VIN stay left to right', async () => {
+test('check 11: Arabic turns the layout right to left, while plate and VIN stay left to right', async () => {
   const vehicle = buildVehicle({ plate: '4821 RKD', vin: '1HGCM82633A004352' });
   const { device } = await launchSettings({ records: { vehicles: [vehicle] } });
 

@@ -1,20 +1,25 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { nodeAxios } from './nodeAxios';
 import { getSharedServer } from './sharedServer';
 import type { TestAccount } from './testAccount';
+
+const MAIL_TIMEOUT_MS = 20_000;
+const MAIL_POLL_INTERVAL_MS = 100;
 
 /** Waits until the last mail to `email` links to the page of `purpose`, and returns that link. */
 export async function waitForMailLink(
   email: string,
   purpose: 'confirmation' | 'reset' | 'deletion',
 ): Promise<string> {
-  const deadline = Date.now() + 20_000;
+  const deadline = Date.now() + MAIL_TIMEOUT_MS;
   while (Date.now() < deadline) {
     const { data } = await nodeAxios.get<string>(`${getSharedServer().apiUrl}/dev/last-mail-link`, {
       params: { to: email },
       validateStatus: null,
     });
     if (data.includes(`/account/${purpose}?`)) return data;
-    await new Promise((resolve) => setTimeout(resolve, 100));
+    await sleep(MAIL_POLL_INTERVAL_MS);
   }
   throw new Error(`waitForMailLink: no ${purpose} mail for ${email}`);
 }

@@ -8,7 +8,7 @@ import type { VehicleHistory } from '../../src/domain/records';
 import { toTimestamp } from '../../src/domain/timestamps';
 
 const UPDATED_AT = '2026-01-01T00:00:00.000Z';
-const AWKWARD_FRAGMENTS = [
+const SPECIAL_CHARACTER_FRAGMENTS = [
   '=',
   '+',
   '-',
@@ -37,7 +37,7 @@ const listOf = <Value>(arbitrary: fc.Arbitrary<Value>) => fc.array(arbitrary, { 
 
 /** Trimmed and not empty, as the forms save it. */
 const text = fc
-  .array(member(AWKWARD_FRAGMENTS), { minLength: 1, maxLength: 4 })
+  .array(member(SPECIAL_CHARACTER_FRAGMENTS), { minLength: 1, maxLength: 4 })
   .map((fragments) => fragments.join('').trim())
   .filter((value) => value !== '');
 const date = fc.nat(109_000).map((dayCount) => addDays(MIN_DATE, dayCount));
@@ -146,7 +146,7 @@ const historyFields = fc.record({
   ),
 });
 
-/** Histories with every field of every record, linked services and reminders, and awkward text. */
+/** Histories with every field of every record, linked services and reminders, and special characters. */
 export const historiesArbitrary: fc.Arbitrary<VehicleHistory[]> = fc
   .array(historyFields, { minLength: 1, maxLength: 3 })
   .map((histories) =>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { components } from '../../src/api/schema.gen';
+import { MAX_PUSH_OPERATIONS } from '../../src/api/sync';
 import type { RecordByTable, TableName, User } from '../../src/domain/records';
 import { nodeAxios } from './nodeAxios';
 import { getSharedServer } from './sharedServer';
@@ -24,8 +25,6 @@ export interface TestAccountOptions extends Partial<Schemas['RegisterRequest']> 
   records?: RecordsByTable;
 }
 
-const MAX_BATCH_SIZE = 1000;
-
 export function createTestEmail(): string {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
@@ -47,9 +46,9 @@ export async function pushRecords({ token }: TestAccount, records: RecordsByTabl
   const operations = Object.entries(records).flatMap(([table, tableRecords]) =>
     tableRecords.map((record) => ({ id: `${table}/${record.id}`, table, record })),
   );
-  for (let start = 0; start < operations.length; start += MAX_BATCH_SIZE) {
+  for (let start = 0; start < operations.length; start += MAX_PUSH_OPERATIONS) {
     const { results } = await requestJson<Schemas['PushResponse']>('/sync/push', token, {
-      operations: operations.slice(start, start + MAX_BATCH_SIZE),
+      operations: operations.slice(start, start + MAX_PUSH_OPERATIONS),
     });
     const failure = results.find(({ status }) => status !== 'applied');
     if (failure) throw new Error(`pushRecords: ${JSON.stringify(failure)}`);
