@@ -1,33 +1,21 @@
-import { type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityActionEvent } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
-import { useServices } from '../hooks/useServices';
 import { createThemedStyles, spacing } from '../theme';
 import { playHaptic } from '../utils/haptics';
 import { Icon } from './Icon';
 import { RowAccessibilityActionsContext } from './rowAccessibilityActions';
 import { Text } from './Text';
 
+/** A shorter drag, or one toward the end of the line, is left to taps, scrolling and Back. */
+const ACTIVATION_DISTANCE = 10;
 /** The drag distance from which releasing the row deletes it. */
-const DELETE_THRESHOLD = 120;
-/**
- * Disables the other direction. Swipeable would take it from the back gesture, and would open on it
- * when rounding gives the empty action area a width.
- */
-const UNREACHABLE_DISTANCE = 100_000;
-const LEFTWARD_SWIPE = {
-  rightThreshold: DELETE_THRESHOLD,
-  leftThreshold: UNREACHABLE_DISTANCE,
-  dragOffsetFromLeftEdge: UNREACHABLE_DISTANCE,
-};
-const RIGHTWARD_SWIPE = {
-  leftThreshold: DELETE_THRESHOLD,
-  rightThreshold: UNREACHABLE_DISTANCE,
-  dragOffsetFromRightEdge: UNREACHABLE_DISTANCE,
-};
+const DELETE_DISTANCE = 120;
 
 interface SwipeableRowProps {
   /** Must remove the row from its list. Without it, the row does not swipe. */
@@ -36,69 +24,70 @@ interface SwipeableRowProps {
   children: ReactNode;
 }
 
-/** Deletes its row on a swipe toward the start of the line. */
+/**
+ * Deletes its row on a swipe toward the start of the line. The Swipeable of gesture-handler is not
+ * used because it nearly doubles the number of components that a row mounts.
+ */
 export function SwipeableRow({ onDelete, children }: SwipeableRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { DirectionProvider } = useServices();
-  const isRightToLeft = useIsRightToLeft();
-  if (!onDelete) {
-    return children;
-  }
+  const directionSign = useIsRightToLeft() ? 1 : -1;
+  const dragDistance = useSharedValue(0);
+  const [wasDragged, setWasDragged] = useState(false);
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: directionSign * dragDistance.get() }],
+  }));
+  if (!onDelete) return children;
 
   const deleteRow = () => {
     playHaptic('delete');
     onDelete();
   };
+  const swipeGesture = Gesture.Pan()
+    .activeOffsetX(directionSign * ACTIVATION_DISTANCE)
+    .onStart(() => scheduleOnRN(setWasDragged, true))
+    .onUpdate(({ translationX }) => dragDistance.set(Math.max(0, directionSign * translationX)))
+    .onEnd((_event, isReleased) => {
+      if (isReleased && dragDistance.get() >= DELETE_DISTANCE) scheduleOnRN(deleteRow);
+      else dragDistance.set(withTiming(0));
+    });
   const accessibilityActions = {
     accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) => {
       if (nativeEvent.actionName === 'delete') deleteRow();
     },
   };
-  const direction = isRightToLeft ? 'rtl' : 'ltr';
-  const renderDeleteAction = () => (
-    <View aria-hidden style={styles.actionArea}>
-      <DirectionProvider direction={direction}>
-        <View style={styles.action}>
+
+  return (
+    <View style={styles.frame}>
+      {wasDragged && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.action]}>
           <Icon name="trash" color="danger" />
           <Text variant="label" color="danger">
             {t('common.delete')}
           </Text>
         </View>
-      </DirectionProvider>
-    </View>
-  );
-
-  // Swipeable positions its action areas by physical side and mirrors them itself.
-  return (
-    <DirectionProvider direction="ltr">
-      <Swipeable
-        renderLeftActions={isRightToLeft ? renderDeleteAction : undefined}
-        renderRightActions={isRightToLeft ? undefined : renderDeleteAction}
-        {...(isRightToLeft ? RIGHTWARD_SWIPE : LEFTWARD_SWIPE)}
-        onSwipeableWillOpen={deleteRow}
-        childrenContainerStyle={styles.content}
-      >
-        <DirectionProvider direction={direction}>
+      )}
+      <GestureDetector gesture={swipeGesture}>
+        <Animated.View style={[styles.content, dragStyle]}>
           <RowAccessibilityActionsContext value={accessibilityActions}>
             {children}
           </RowAccessibilityActionsContext>
-        </DirectionProvider>
-      </Swipeable>
-    </DirectionProvider>
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, tints }) => ({
+  frame: { overflow: 'hidden' },
   content: { backgroundColor: colors.surface },
-  actionArea: { flex: 1, justifyContent: 'center', backgroundColor: tints.danger },
   action: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    backgroundColor: tints.danger,
   },
 }));
