@@ -25,7 +25,9 @@ export function TimelineScreen({ route }: BottomTabScreenProps<HomeTabParams, 'T
     ),
   );
   const [filter, setFilter] = useTimelineFilter(route.params);
-  const entries = useTimelineEntries(useDeferredValue(filter));
+  // The list keeps its props while a key is echoed, and follows in a render that yields to input.
+  const listFilter = useDeferredValue(filter);
+  const entries = useTimelineEntries(listFilter);
 
   if (!hasEntries) return <EmptyTimeline />;
 
@@ -40,14 +42,14 @@ export function TimelineScreen({ route }: BottomTabScreenProps<HomeTabParams, 'T
     </>
   );
   return (
-    <Screen edges={['top']} header={header} layout={entries.length > 0 ? 'fixed' : 'scroll'}>
+    <Screen edges={['top']} header={header} layout={entries.length > 0 ? 'fixed' : 'keyboard'}>
       {entries.length > 0 ? (
         <EntryList
-          scrollResetKey={JSON.stringify(filter)}
+          scrollResetKey={JSON.stringify(listFilter)}
           entries={entries}
-          header={<SyncBanner style={styles.banner} />}
+          header={listHeader}
           isMixedList
-          showsVehicleName={vehicles.length > 1 && filter.vehicleId === undefined}
+          showsVehicleName={vehicles.length > 1 && listFilter.vehicleId === undefined}
         />
       ) : (
         <EmptyState
@@ -81,3 +83,5 @@ function useTimelineFilter(params: HomeTabParams['Timeline']) {
 const styles = StyleSheet.create({
   banner: { marginTop: spacing.sm },
 });
+
+const listHeader = <SyncBanner style={styles.banner} />;

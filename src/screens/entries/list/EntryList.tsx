@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 
 import { sumEntryCents } from '../../../domain/costs';
 import { getEntryDate, getEntryId, type Entry } from '../../../domain/entries';
-import { useFormat } from '../../../hooks/useFormat';
 import { EntryRow, type EntryRowProps } from '../EntryRow';
 import { DeletableRow } from './DeletableRow';
 import { MonthList } from './MonthList';
@@ -16,8 +15,12 @@ interface EntryListProps extends RowOptions {
   scrollResetKey?: string;
 }
 
-export function EntryList({ entries, header, scrollResetKey, ...rowProps }: EntryListProps) {
-  const format = useFormat();
+export const EntryList = memo(function EntryList({
+  entries,
+  header,
+  scrollResetKey,
+  ...rowProps
+}: EntryListProps) {
   return (
     <MonthList
       rows={entries}
@@ -25,11 +28,11 @@ export function EntryList({ entries, header, scrollResetKey, ...rowProps }: Entr
       getDate={getEntryDate}
       header={header}
       scrollResetKey={scrollResetKey}
-      formatSubtotal={(monthEntries) => format.formatMoney(sumEntryCents(monthEntries))}
+      sumCents={sumEntryCents}
       renderRow={(entry) => <DeletableEntryRow {...entry} {...rowProps} />}
     />
   );
-}
+});
 
 /** Takes the fields of an entry, because a save keeps the identity of a record but not of its entry. */
 const DeletableEntryRow = memo(function DeletableEntryRow({

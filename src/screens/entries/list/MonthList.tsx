@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, RefreshControl, type ListRenderItemInfo } from 'react-native';
 
 import { ListGroupItem } from '../../../components/ListGroupItem';
@@ -23,7 +23,8 @@ interface MonthListProps<Row> {
   /** Must be a stable function. */
   getDate: (row: Row) => CalendarDate;
   renderRow: (row: Row) => ReactElement;
-  formatSubtotal?: (rows: readonly Row[]) => string;
+  /** The subtotal of a month. */
+  sumCents?: (rows: readonly Row[]) => number;
   header?: ReactElement;
   /** The list scrolls to its top when this value changes. */
   scrollResetKey?: string;
@@ -35,11 +36,10 @@ export function MonthList<Row extends object>({
   getId,
   getDate,
   renderRow,
-  formatSubtotal,
+  sumCents,
   header,
   scrollResetKey,
 }: MonthListProps<Row>) {
-  const format = useFormat();
   const { colors } = useTheme();
   const contentStyle = useListContentStyle();
   const pullToRefresh = usePullToRefresh();
@@ -57,8 +57,7 @@ export function MonthList<Row extends object>({
 
   function renderItem({ item, index }: ListRenderItemInfo<MonthListItem<Row>>) {
     if (isMonthHeader(item)) {
-      const title = format.formatMonth(getMonthKey(item.monthStart));
-      return <SectionHeader title={title} value={formatSubtotal?.(item.rows)} />;
+      return <MonthHeader monthStart={item.monthStart} cents={sumCents?.(item.rows)} />;
     }
     return (
       <ListGroupItem isFirst={!isRowAt(index - 1)} isLast={!isRowAt(index + 1)}>
@@ -83,3 +82,13 @@ export function MonthList<Row extends object>({
     />
   );
 }
+
+const MonthHeader = memo(function MonthHeader(props: { monthStart: CalendarDate; cents?: number }) {
+  const format = useFormat();
+  return (
+    <SectionHeader
+      title={format.formatMonth(getMonthKey(props.monthStart))}
+      value={props.cents === undefined ? undefined : format.formatMoney(props.cents)}
+    />
+  );
+});
