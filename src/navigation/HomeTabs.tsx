@@ -14,6 +14,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen';
 import { spacing, useLayout } from '../theme';
 import { BottomTabBar } from './BottomTabBar';
+import { renderDeferredScreen } from './renderDeferredScreen';
 import type { HomeTabParams } from './routes';
 import { SideRail } from './SideRail';
 import { useTabItems } from './tabItems';
@@ -29,9 +30,11 @@ export function HomeTabs() {
       tabBar={(props) => <HomeTabBar {...props} />}
     >
       <Tabs.Screen name="Garage" component={GarageScreen} />
-      <Tabs.Screen name="Timeline" component={TimelineScreen} />
-      <Tabs.Screen name="Analytics" component={AnalyticsScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Group screenLayout={renderDeferredScreen}>
+        <Tabs.Screen name="Timeline" component={TimelineScreen} />
+        <Tabs.Screen name="Analytics" component={AnalyticsScreen} />
+        <Tabs.Screen name="Settings" component={SettingsScreen} />
+      </Tabs.Group>
     </Tabs.Navigator>
   );
 }

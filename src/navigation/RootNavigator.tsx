@@ -18,6 +18,7 @@ import { CurrencyScreen } from '../screens/settings/CurrencyScreen';
 import { UnsyncedChangesScreen } from '../screens/sync/UnsyncedChangesScreen';
 import { VehicleFormScreen } from '../screens/vehicles/VehicleFormScreen';
 import { HomeTabs } from './HomeTabs';
+import { renderDeferredScreen } from './renderDeferredScreen';
 import type { RootStackParams } from './routes';
 import { useStackScreenOptions } from './useStackScreenOptions';
 import { VehicleTabs } from './VehicleTabs';
@@ -34,11 +35,13 @@ export function RootNavigator() {
         component={VehicleTabs}
         getId={({ params }) => params.vehicleId}
       />
-      <Stack.Screen name="OdometerHistory" component={OdometerHistoryScreen} />
-      <Stack.Screen name="RecordsCheck" component={RecordsCheckScreen} />
-      <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
-      <Stack.Screen name="Currency" component={CurrencyScreen} />
-      <Stack.Group screenOptions={options.modal}>
+      <Stack.Group screenLayout={renderDeferredScreen}>
+        <Stack.Screen name="OdometerHistory" component={OdometerHistoryScreen} />
+        <Stack.Screen name="RecordsCheck" component={RecordsCheckScreen} />
+        <Stack.Screen name="UnsyncedChanges" component={UnsyncedChangesScreen} />
+        <Stack.Screen name="Currency" component={CurrencyScreen} />
+      </Stack.Group>
+      <Stack.Group screenOptions={options.modal} screenLayout={renderDeferredScreen}>
         <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
         <Stack.Screen name="FuelForm" component={FuelFormScreen} />
         <Stack.Screen name="ServiceForm" component={ServiceFormScreen} />

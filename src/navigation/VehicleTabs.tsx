@@ -19,6 +19,7 @@ import { OverviewScreen } from '../screens/overview/OverviewScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { spacing, useLayout } from '../theme';
 import { BottomTabBar } from './BottomTabBar';
+import { renderDeferredScreen } from './renderDeferredScreen';
 import type { RootScreenProps, VehicleTabParams } from './routes';
 import { SideRail } from './SideRail';
 import { useTabItems } from './tabItems';
@@ -55,6 +56,7 @@ export function VehicleTabs({ route, navigation }: RootScreenProps<'Vehicle'>) {
   return (
     <Tabs.Navigator
       backBehavior="none"
+      screenLayout={renderDeferredScreen}
       screenOptions={({ route: tab }) => ({
         ...screenOptions,
         headerShown: true,
