@@ -57,7 +57,7 @@ function LaunchGate() {
   if (isLoading) return null;
   if (launch.status === 'failed') {
     return (
-      <Screen hasPattern>
+      <Screen>
         <ErrorState message={t('navigation.launchFailed')} onRetry={retryLaunch} />
       </Screen>
     );

@@ -1,4 +1,5 @@
 import type { TestAccountOptions } from '../../test/support/testAccount';
+import { buildLargeRecords, LONG_NICKNAMES } from '../support/largeRecords';
 import type { PreviewApp } from '../support/previewApp';
 import { buildSampleRecords, SAMPLE_TEXTS } from '../support/sampleRecords';
 import { defineScenario } from '../support/scenario';
@@ -64,4 +65,22 @@ defineScenario('analytics without vehicles', async (app, capture) => {
 defineScenario('analytics on the free plan', async (app, capture) => {
   await openAnalytics(app, { records: buildSampleRecords(app.locale, 1) });
   await capture('analytics-locked');
+
+  await app.setOffline(true);
+  await app.waitForText(app.t('sync.banner.offline'));
+  await capture('analytics-locked-offline');
+});
+
+defineScenario('analytics with long names and large values', async (app, capture) => {
+  const { page, t } = app;
+  await openAnalytics(app, { tier: 'pro', records: buildLargeRecords(app.locale) });
+  await capture('analytics-large-values');
+
+  await page.getByText(t('analytics.trend.chargingPrice')).scrollIntoViewIfNeeded();
+  await capture('analytics-charging');
+
+  await app.pressButton(new RegExp(t('analytics.allVehicles')));
+  await app.getControl('radio', LONG_NICKNAMES[app.locale]).click();
+  await app.getControl('radio', t('analytics.range.long.all')).click();
+  await capture('analytics-long-name');
 });

@@ -27,6 +27,11 @@ defineScenario('sign-in', async (app, capture) => {
   await capture('sign-in-link-google');
   await app.pressButton(app.t('common.close'));
 
+  await app.page.evaluate(() => (sijilFakes.googleSignIn.result = { status: 'failed' }));
+  await app.pressButton(app.t('auth.continueWithGoogle'));
+  await app.page.getByText(app.t('auth.errors.google.failed')).scrollIntoViewIfNeeded();
+  await capture('sign-in-google-failed');
+
   await app.setOffline(true);
   await app.pressButton(app.t('auth.signIn'));
   await app.waitForText(app.t('auth.errors.noConnection'));
@@ -48,6 +53,12 @@ defineScenario('create account and reset password', async (app, capture) => {
   await app.waitForText(app.t('auth.create.title'));
   await capture('create-account');
 
+  await app.fillField(app.t('auth.email'), 'name@');
+  await app.fillField(app.t('auth.password'), 'short');
+  await app.pressButton(app.t('auth.createAccount'));
+  await app.waitForText(app.t('auth.errors.invalidEmail'));
+  await capture('create-account-invalid');
+
   await app.fillField(app.t('auth.email'), email);
   await app.fillField(app.t('auth.password'), TEST_PASSWORD);
   await app.pressButton(app.t('auth.createAccount'));
@@ -58,6 +69,13 @@ defineScenario('create account and reset password', async (app, capture) => {
   await app.waitForText(app.t('auth.reset.message'));
   await capture('reset-password');
 
+  await app.setOffline(true);
+  await app.pressButton(app.t('auth.reset.submit'));
+  await app.waitForText(app.t('auth.errors.noConnection'));
+  await capture('reset-password-offline');
+
+  await app.setOffline(false);
+  await app.fillField(app.t('auth.email'), `a.very.long.address.${email}`);
   await app.pressButton(app.t('auth.reset.submit'));
   await app.waitForText(app.t('auth.reset.sentMessage'));
   await capture('reset-password-sent');
@@ -75,4 +93,12 @@ defineScenario('first sync', async (app, capture) => {
   await app.setOffline(true);
   await app.waitForText(app.t('auth.firstSync.failedTitle'));
   await capture('first-sync-failed');
+});
+
+defineScenario('launch failure', async (app, capture) => {
+  await app.launchSignedIn({ records: buildSampleRecords(app.locale, 1) });
+  await app.configureFakes(({ files }) => (files.unreadablePaths = new Set(files.contents.keys())));
+  await app.page.reload();
+  await app.waitForText(app.t('navigation.launchFailed'));
+  await capture('launch-failed');
 });

@@ -1,6 +1,8 @@
 import type { FakeDocument } from '../../dev/fakes/fakeDocumentPicker';
 import { buildVehicle } from '../../test/builders';
 import { FUELIO_LINES, FUELLY_LINES } from '../../test/fixtures/importSamples';
+import { setSubscription } from '../../test/support/testAccount';
+import { buildLargeRecords, LONG_NICKNAMES } from '../support/largeRecords';
 import type { PreviewApp } from '../support/previewApp';
 import { buildSampleRecords, SAMPLE_TEXTS } from '../support/sampleRecords';
 import { defineScenario } from '../support/scenario';
@@ -12,10 +14,6 @@ const SPREADSHEET_HEADERS = {
 const SPREADSHEET_TEXTS = {
   en: { fuel: 'Fuel', service: 'Oil change', driver: 'Me', badDate: 'last week' },
   ar: { fuel: 'وقود', service: 'تغيير زيت', driver: 'أنا', badDate: 'الأسبوع الماضي' },
-};
-const LONG_NICKNAMES = {
-  en: 'Weekend Land Cruiser for desert trips',
-  ar: 'لاند كروزر لرحلات البر في نهاية الأسبوع',
 };
 
 /** Leaves the date order, both units and the meaning of the price open, and has seven bad rows. */
@@ -132,6 +130,12 @@ defineScenario('import a spreadsheet', async (app, capture) => {
   await app.pressButton(t('common.done'));
   await showPreview(app, t('importing.preview.rowErrors'));
   await capture('import-row-errors');
+
+  await app.pressButton(new RegExp(t('importing.preview.save', { records: '\\d.*' })));
+  await app.pressButton(t('importing.result.undo'));
+  await app.pressButton(t('importing.result.undoConfirm'));
+  await app.waitForText(t('importing.result.undone'));
+  await capture('import-undone');
 });
 
 defineScenario('import failures', async (app, capture) => {
@@ -174,7 +178,7 @@ defineScenario('import failures', async (app, capture) => {
 
 defineScenario('export', async (app, capture) => {
   const { t } = app;
-  await app.launchSignedIn({ tier: 'pro', records: buildSampleRecords(app.locale) });
+  await app.launchSignedIn({ tier: 'pro', records: buildLargeRecords(app.locale) });
   await openFromSettings(app, t('settings.exportCsv'));
   await app.waitForText(t('exporting.contents'));
   await capture('export');
@@ -188,8 +192,12 @@ defineScenario('export', async (app, capture) => {
 });
 
 defineScenario('export without records', async (app, capture) => {
-  await app.launchSignedIn({ tier: 'pro' });
+  const account = await app.launchSignedIn({ tier: 'pro' });
   await openFromSettings(app, app.t('settings.exportCsv'));
   await app.waitForText(app.t('exporting.empty.title'));
   await capture('export-empty');
+
+  await setSubscription(account, 'expired');
+  await app.waitForText(app.t('paywall.locked.export'));
+  await capture('export-locked');
 });

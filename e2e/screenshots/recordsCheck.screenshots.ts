@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildOdometerReading } from '../../test/builders';
+import { buildExpenseEntry, buildOdometerReading } from '../../test/builders';
+import { buildLargeRecords, LONG_NICKNAMES } from '../support/largeRecords';
 import { buildSampleRecords, getDateBeforeToday, SAMPLE_TEXTS } from '../support/sampleRecords';
 import { defineScenario } from '../support/scenario';
 
@@ -33,4 +34,19 @@ defineScenario('records with findings', async (app, capture) => {
   await dismissButton.click();
   await dismissButton.click();
   await capture('records-check-dismissed');
+});
+
+defineScenario('finding with a long name and a large value', async (app, capture) => {
+  const records = buildLargeRecords(app.locale);
+  const expense = { date: getDateBeforeToday(2), amount: '1000000.00' };
+  const expenseEntries = [buildExpenseEntry(expense), buildExpenseEntry(expense)];
+  await app.launchSignedIn({ records: { ...records, expenseEntries } });
+  await app.openVehicle(LONG_NICKNAMES[app.locale]);
+  await app.pressButton(app.t('overview.recordsCheck'));
+  await app.waitForText(app.t('recordsCheck.duplicate.title'));
+  await capture('records-check-large-value');
+
+  await app.pressButton(app.t('recordsCheck.dismiss'));
+  await app.waitForText(app.t('recordsCheck.clean.reviewed'));
+  await capture('records-check-reviewed');
 });

@@ -1,3 +1,4 @@
+import { buildLargeRecords, LONG_NICKNAMES } from '../support/largeRecords';
 import { buildSampleRecords, SAMPLE_TEXTS } from '../support/sampleRecords';
 import { defineScenario } from '../support/scenario';
 
@@ -33,4 +34,11 @@ defineScenario('service history', async (app, capture) => {
   await app.pressButton(t('serviceHistory.share'));
   await app.waitForText(t('serviceHistory.failed'));
   await capture('service-history-failed');
+});
+
+defineScenario('service history with a long name and large values', async (app, capture) => {
+  await app.launchSignedIn({ records: buildLargeRecords(app.locale) });
+  await app.openVehicle(LONG_NICKNAMES[app.locale]);
+  await app.pressButton(app.t('navigation.shareServiceHistory'));
+  await capture('service-history-large-values');
 });

@@ -20,6 +20,10 @@ defineScenario('settings of a subscriber', async (app, capture) => {
   await capture('settings-language');
   await app.pressButton(app.t('common.close'));
 
+  await pressRow(app, app.t('settings.theme'));
+  await capture('settings-theme');
+  await app.pressButton(app.t('common.close'));
+
   await pressRow(app, app.t('settings.currency.title'));
   await app.waitForText('AFN');
   await capture('currency');
@@ -35,6 +39,13 @@ defineScenario('settings of a subscriber', async (app, capture) => {
   await capture('settings-end');
   await app.pressButton(app.t('settings.deleteAccount'));
   await capture('delete-account');
+
+  await app.setOffline(true);
+  await app.pressButton(app.t('settings.deletion.confirm'));
+  await app.waitForText(app.t('auth.errors.noConnection'));
+  await capture('delete-account-offline');
+
+  await app.setOffline(false);
   await app.pressButton(app.t('settings.deletion.confirm'));
   await app.waitForText(app.t('auth.accountDeleted'));
   await capture('sign-in-account-deleted');
@@ -48,9 +59,14 @@ defineScenario('settings of a new account', async (app, capture) => {
   await app.setOffline(true);
   await app.pressTab(app.t('settings.title'));
   await pressRow(app, app.t('settings.defaultUnit'));
+  await capture('settings-unit');
   await app.getControl('radio', app.t('units.distanceName.mi')).click();
   await app.page.getByText(app.t('settings.confirmation.title')).scrollIntoViewIfNeeded();
   await capture('settings-new-account');
+
+  await app.pressButton(app.t('settings.confirmation.resend'));
+  await app.page.getByText(app.t('auth.errors.noConnection')).scrollIntoViewIfNeeded();
+  await capture('settings-resend-failed');
 
   await app.getControl('switch', app.t('settings.biometricLock')).click();
   await app.page.getByText(app.t('settings.sections.records')).first().scrollIntoViewIfNeeded();
@@ -73,6 +89,11 @@ defineScenario('lock', async (app, capture) => {
     sijilFakes.appLifecycle.setState('active');
   });
   await capture('lock');
+
+  await app.page.evaluate(() => (sijilFakes.biometrics.outcome = 'failed'));
+  await app.pressButton(app.t('lock.unlock'));
+  await app.waitForText(app.t('lock.failed'));
+  await capture('lock-failed');
 
   await app.page.evaluate(() => (sijilFakes.biometrics.outcome = 'unavailable'));
   await app.pressButton(app.t('lock.unlock'));

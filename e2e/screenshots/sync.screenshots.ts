@@ -5,15 +5,11 @@ import { createFakeKeyValueStorage } from '../../dev/fakes/fakeKeyValueStorage';
 import { buildFuelEntry, buildReminder, buildVehicle } from '../../test/builders';
 import { queueRecords } from '../../test/support/queuedChanges';
 import { getSharedServer } from '../../test/support/sharedServer';
-import { createTestAccount } from '../../test/support/testAccount';
+import { createTestAccount, pushRecords } from '../../test/support/testAccount';
+import { LONG_NICKNAMES } from '../support/largeRecords';
 import type { PreviewApp } from '../support/previewApp';
 import { buildSampleRecords, getDateBeforeToday } from '../support/sampleRecords';
 import { defineScenario } from '../support/scenario';
-
-const THIRD_NICKNAMES = {
-  en: 'Weekend Land Cruiser for desert trips',
-  ar: 'لاند كروزر لرحلات البر في نهاية الأسبوع',
-};
 
 /** A free account whose third vehicle, added offline with a fill and a reminder, is rejected. */
 async function launchWithRejectedVehicle(app: PreviewApp) {
@@ -24,7 +20,7 @@ async function launchWithRejectedVehicle(app: PreviewApp) {
   const createdAt = new Date().toISOString();
   const files = createFakeFileStorage();
   queueRecords({ files, keyValueStorage: createFakeKeyValueStorage() }, account, {
-    vehicles: [buildVehicle({ id: vehicleId, nickname: THIRD_NICKNAMES[locale], createdAt })],
+    vehicles: [buildVehicle({ id: vehicleId, nickname: LONG_NICKNAMES[locale], createdAt })],
     fuelEntries: [buildFuelEntry({ vehicleId, date: getDateBeforeToday(1), total: '999999.99' })],
     reminders: [buildReminder({ ...records.reminders[0], id: randomUUID(), vehicleId })],
   });
@@ -43,7 +39,7 @@ defineScenario('rejected changes', async (app, capture) => {
   await launchWithRejectedVehicle(app);
   await capture('sync-banner-rejected');
 
-  await app.openVehicle(THIRD_NICKNAMES[app.locale]);
+  await app.openVehicle(LONG_NICKNAMES[app.locale]);
   await app.waitForText(app.t('sync.rejectionTitle'));
   await capture('sync-rejection-notice');
   await app.pressButton(app.t('common.back'));
@@ -76,4 +72,16 @@ defineScenario('pending changes', async (app, capture) => {
   await app.pressButton(app.t('sync.banner.offlinePending', { count: 3 }));
   await app.waitForText(app.t('sync.status.offline'));
   await capture('unsynced-offline');
+});
+
+defineScenario('full disk', async (app, capture) => {
+  const account = await app.launchSignedIn();
+  await app.page.evaluate(() => (sijilFakes.files.isDiskFull = true));
+  await pushRecords(account, { vehicles: [buildVehicle()] });
+  await app.waitForText(app.t('sync.banner.deviceFailure'));
+  await capture('sync-banner-device-failure');
+
+  await app.pressButton(app.t('sync.banner.deviceFailure'));
+  await app.waitForText(app.t('sync.status.deviceFailure'));
+  await capture('unsynced-device-failure');
 });

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { radii, spacing, useTheme, type Tone } from '../theme';
+import { radii, spacing, typography, useTheme, type Tone } from '../theme';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -30,12 +30,16 @@ export function Banner({
   onPress,
 }: BannerProps) {
   const { tints } = useTheme();
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(isAlert ? message : undefined);
 
   const style = [styles.banner, { backgroundColor: tints[tone] }];
+  // Centres an icon on the first line of text.
+  const { lineHeight } = title === undefined ? typography.caption : typography.body;
+  const iconStyle = { height: lineHeight * fontScale };
   const content = (
     <>
-      <Icon name={icon} size={14} color={tone} style={styles.icon} />
+      <Icon name={icon} size={14} color={tone} style={iconStyle} />
       <View style={styles.body}>
         {title !== undefined && (
           <Text weight="semibold" color={tone}>
@@ -48,12 +52,18 @@ export function Banner({
         {actions && (
           <View style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} variant="link" style={styles.action} {...action} />
+              <Button
+                key={action.label}
+                variant="link"
+                color={tone}
+                style={styles.action}
+                {...action}
+              />
             ))}
           </View>
         )}
       </View>
-      {onPress && <Icon name="chevron-right" size={12} color={tone} style={styles.icon} />}
+      {onPress && <Icon name="chevron-right" size={12} color={tone} style={iconStyle} />}
     </>
   );
 
@@ -74,7 +84,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.input,
   },
-  icon: { height: 21 },
   body: { flex: 1 },
   // A label shorter than the touch target still starts under the message.
   action: { justifyContent: 'flex-start' },

@@ -1,43 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { spacing, type TextVariant } from '../theme';
+import { spacing } from '../theme';
 import { AppLogo } from './AppLogo';
-import { Text } from './Text';
+import { CenteredHeading } from './CenteredHeading';
+import { useHasRoomForEmblem } from './useHasRoomForEmblem';
 
-interface BrandHeadingProps {
-  title: string;
-  message?: string;
-  titleVariant?: Extract<TextVariant, 'display' | 'title'>;
-  hasLogo?: boolean;
-}
+type BrandHeadingProps = Pick<
+  ComponentProps<typeof CenteredHeading>,
+  'title' | 'titleVariant' | 'message'
+>;
 
-/** The logo above a centred title and one sentence. */
-export function BrandHeading({
-  title,
-  message,
-  titleVariant = 'title',
-  hasLogo = true,
-}: BrandHeadingProps) {
-  return (
-    <View style={styles.heading}>
-      {hasLogo && (
-        <View style={styles.logo}>
-          <AppLogo />
-        </View>
-      )}
-      <Text role="heading" variant={titleVariant} isCentered>
-        {title}
-      </Text>
-      {message !== undefined && (
-        <Text color="textSecondary" isCentered>
-          {message}
-        </Text>
-      )}
-    </View>
-  );
+export function BrandHeading(props: BrandHeadingProps) {
+  const hasLogo = useHasRoomForEmblem();
+  return <CenteredHeading {...props} emblem={hasLogo && <AppLogo />} style={styles.heading} />;
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', marginTop: spacing.sm, marginBottom: spacing.lg },
-  logo: { marginBottom: spacing.sm },
+  heading: { marginTop: spacing.xs, marginBottom: spacing.md },
 });

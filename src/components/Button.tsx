@@ -26,6 +26,8 @@ interface ButtonProps extends ButtonAction {
   variant?: ButtonVariant;
   /** `tinted` and `link` buttons are small by default. */
   size?: 'large' | 'small';
+  /** Replaces the colour of the label and icon, for a link on a tinted background. */
+  color?: ColorName;
   isLoading?: boolean;
   isDisabled?: boolean;
   /** Replaces `label` for screen readers, where the label needs its context. */
@@ -39,6 +41,7 @@ export function Button({
   icon,
   variant = 'primary',
   size = variant === 'tinted' || variant === 'link' ? 'small' : 'large',
+  color = CONTENT_COLORS[variant],
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
@@ -46,7 +49,6 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = CONTENT_COLORS[variant];
   const isLarge = size === 'large';
   return (
     <Touchable

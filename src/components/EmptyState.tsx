@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing, type Tone } from '../theme';
+import { spacing, useLayout, type Tone } from '../theme';
 import { Button, type ButtonAction } from './Button';
+import { CenteredHeading } from './CenteredHeading';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
-import { Text } from './Text';
+import { useHasRoomForEmblem } from './useHasRoomForEmblem';
+
+const EMBLEM_SIZES = { large: 112, small: 72 };
+/** At a font scale of 1. */
+const MAX_WIDTH = 420;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -23,24 +28,24 @@ export function EmptyState({
   icon,
   title,
   message,
-  tone,
+  tone = 'accent',
   action,
   secondaryAction,
   children,
 }: EmptyStateProps) {
+  const { isNarrow } = useLayout();
+  const maxWidth = MAX_WIDTH * useWindowDimensions().fontScale;
+  const emblemSize = useHasRoomForEmblem() ? EMBLEM_SIZES.large : EMBLEM_SIZES.small;
   return (
-    <View style={styles.container}>
-      <View style={styles.description}>
-        <IconCircle icon={icon} tone={tone} size={112} isOpaque />
-        <Text role="heading" variant="heading" isCentered style={styles.title}>
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text color="textSecondary" isCentered>
-            {message}
-          </Text>
-        )}
-      </View>
+    <View style={[styles.container, !isNarrow && styles.padded, { maxWidth }]}>
+      <CenteredHeading
+        emblem={<IconCircle icon={icon} tone={tone} size={emblemSize} />}
+        hasPattern={tone === 'accent'}
+        title={title}
+        titleVariant="heading"
+        message={message}
+        style={styles.heading}
+      />
       {children}
       {action && <Button {...action} />}
       {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
@@ -54,11 +59,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
     width: '100%',
-    maxWidth: 420,
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.sm,
   },
-  description: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.md },
-  title: { marginTop: spacing.md },
+  padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+  heading: { gap: spacing.sm, marginBottom: spacing.sm },
 });

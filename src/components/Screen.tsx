@@ -3,7 +3,6 @@ import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-na
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { createThemedStyles, sizes, spacing, useLayout, useTheme } from '../theme';
-import { IconPattern } from './IconPattern';
 import { useSafeAreaPadding } from './useSafeAreaPadding';
 
 const MAX_WIDTHS = { form: sizes.formColumn, list: sizes.listColumn, wide: sizes.wideColumn };
@@ -35,7 +34,6 @@ export function Screen({
   width = 'list',
   layout = 'scroll',
   pullToRefresh,
-  hasPattern = false,
 }: ScreenProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -59,7 +57,6 @@ export function Screen({
 
   return (
     <View style={[styles.screen, safeAreaPadding]}>
-      {hasPattern && <IconPattern />}
       {header ? <View style={columnStyle}>{header}</View> : null}
       {layout === 'scroll' && <ScrollView {...scrollViewProps} />}
       {layout === 'keyboard' && (

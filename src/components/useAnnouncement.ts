@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '../hooks/useServices';
 
 /** Has the screen reader speak `message` when it appears or changes. */
 export function useAnnouncement(message: string | undefined): void {
+  const { screenReader } = useServices();
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      screenReader.announce(message);
     }
-  }, [message]);
+  }, [screenReader, message]);
 }

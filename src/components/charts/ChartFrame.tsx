@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Line } from 'react-native-svg';
 
 import { useFormat } from '../../hooks/useFormat';
@@ -10,13 +10,12 @@ import { scaleValue, selectSpacedLabels, type AxisLabel, type ValueAxis } from '
 import { ChartTouchArea, type ChartSelection } from './ChartTouchArea';
 
 const PLOT_HEIGHTS = { phone: 124, tablet: 200 };
-const LABEL_HEIGHT = typography.small.lineHeight;
+/** Larger labels would leave no room for the plot. The card repeats a selected value at full scale. */
+const MAX_LABEL_SCALE = 1.3;
 const LABEL_WIDTH = 96;
 /** How far a time label may extend past the end of the plot, into the padding of its card. */
 const MAX_LABEL_OVERFLOW = spacing.sm;
-/** Centres the first and last value labels on their grid lines. */
-const PLOT_INSET = LABEL_HEIGHT / 2;
-/** An estimate of the average width of a label's characters. */
+/** An estimate of the average width of a label's characters at a font scale of 1. */
 const CHARACTER_WIDTH = 7;
 
 export interface PlotSize {
@@ -33,12 +32,17 @@ interface ChartFrameProps extends ChartSelection {
   renderPlot: (size: PlotSize) => ReactNode;
 }
 
-function layOutTimeLabels(labels: readonly AxisLabel[], plotWidth: number): AxisLabel[] {
+function layOutTimeLabels(
+  labels: readonly AxisLabel[],
+  plotWidth: number,
+  labelScale: number,
+): AxisLabel[] {
+  const characterWidth = CHARACTER_WIDTH * labelScale;
   const clampedLabels = labels.map(({ text, position }) => {
-    const minEndDistance = (text.length * CHARACTER_WIDTH) / 2 - MAX_LABEL_OVERFLOW;
+    const minEndDistance = (text.length * characterWidth) / 2 - MAX_LABEL_OVERFLOW;
     return { text, position: Math.min(position, 1 - minEndDistance / plotWidth) };
   });
-  const maxTextWidth = Math.max(...labels.map(({ text }) => text.length)) * CHARACTER_WIDTH;
+  const maxTextWidth = Math.max(...labels.map(({ text }) => text.length)) * characterWidth;
   return selectSpacedLabels(clampedLabels, (maxTextWidth + spacing.xs) / plotWidth);
 }
 
@@ -52,12 +56,18 @@ export function ChartFrame({ axis, labels, renderPlot, ...touchProps }: ChartFra
   const isRightToLeft = useIsRightToLeft();
   const height = useLayout().isTablet ? PLOT_HEIGHTS.tablet : PLOT_HEIGHTS.phone;
   const [width, setWidth] = useState(0);
-  const timeLabels = width > 0 ? layOutTimeLabels(labels, width) : [];
-  const labelProps = { variant: 'small', color: 'textSecondary', allowFontScaling: false } as const;
+  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+  const labelHeight = typography.small.lineHeight * labelScale;
+  const timeLabels = width > 0 ? layOutTimeLabels(labels, width, labelScale) : [];
+  const labelProps = {
+    variant: 'small',
+    color: 'textSecondary',
+    maxFontSizeMultiplier: MAX_LABEL_SCALE,
+  } as const;
 
   return (
     <View style={styles.frame}>
-      <View aria-hidden style={[styles.valueLabels, { height: height + 2 * PLOT_INSET }]}>
+      <View aria-hidden style={[styles.valueLabels, { height: height + labelHeight }]}>
         {axis.ticks.map((tick) => (
           <Text key={tick} {...labelProps}>
             {format.formatNumber(tick, axis.decimalPlaces)}
@@ -67,11 +77,12 @@ export function ChartFrame({ axis, labels, renderPlot, ...touchProps }: ChartFra
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <View
           aria-hidden
-          style={[{ height: height + 2 * PLOT_INSET }, isRightToLeft && styles.mirrored]}
+          style={[{ height: height + labelHeight }, isRightToLeft && styles.mirrored]}
         >
           {width > 0 && (
             <Svg width="100%" height="100%">
-              <G transform={`translate(0 ${PLOT_INSET})`}>
+              {/* Centres the first and last value labels on their grid lines. */}
+              <G transform={`translate(0 ${labelHeight / 2})`}>
                 {axis.ticks.map((tick) => {
                   const y = scaleValue(tick, axis, height);
                   return <Line key={tick} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />;
@@ -81,7 +92,7 @@ export function ChartFrame({ axis, labels, renderPlot, ...touchProps }: ChartFra
             </Svg>
           )}
         </View>
-        <View aria-hidden style={styles.timeLabels}>
+        <View aria-hidden style={{ height: labelHeight }}>
           {timeLabels.map((label) => (
             <View
               key={label.position}
@@ -104,6 +115,5 @@ const styles = StyleSheet.create({
   valueLabels: { flexDirection: 'column-reverse', justifyContent: 'space-between' },
   plot: { flex: 1 },
   mirrored: { transform: [{ scaleX: -1 }] },
-  timeLabels: { height: LABEL_HEIGHT },
   timeLabel: { position: 'absolute', width: LABEL_WIDTH, alignItems: 'center' },
 });

@@ -5,7 +5,7 @@ import { createValueAxis, scaleValue } from './axis';
 import { ChartFrame, type PlotSize } from './ChartFrame';
 import type { ChartSelection } from './ChartTouchArea';
 
-/** The share of the width at each end that keeps the marker and its label inside the plot. */
+/** The fraction of the width at each end that keeps the marker and its label inside the plot. */
 const EDGE_INSET = 0.04;
 
 export interface LinePoint {

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProReason } from '../../domain/entitlement';
 import { useEntitlement, useRequirePro } from '../../hooks/useEntitlement';
+import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
+import { useHasRoomForEmblem } from '../useHasRoomForEmblem';
 import { PRO_FEATURE_ICONS } from './proFeatures';
 
 interface ProLockedStateProps {
@@ -18,19 +20,23 @@ export function ProLockedState({ reason, preview, onUpgraded }: ProLockedStatePr
   const { t } = useTranslation();
   const requirePro = useRequirePro();
   const isUnconfirmed = useEntitlement((state) => state.plan === 'unconfirmed');
-  const upgradeAction = {
-    label: t('paywall.upgrade'),
-    icon: 'crown',
-    onPress: () => requirePro(reason, onUpgraded),
-  } as const;
+  // Where both do not fit, the preview is what scrolls out of view.
+  const isPreviewFirst = useHasRoomForEmblem();
   return (
     <EmptyState
       icon={PRO_FEATURE_ICONS[reason]}
       title={t(`paywall.locked.${reason}`)}
       message={isUnconfirmed ? t('paywall.offline.unconfirmed') : t(`paywall.reason.${reason}`)}
-      action={isUnconfirmed ? undefined : upgradeAction}
     >
-      {preview}
+      {isPreviewFirst && preview}
+      {!isUnconfirmed && (
+        <Button
+          icon="crown"
+          label={t('paywall.upgrade')}
+          onPress={() => requirePro(reason, onUpgraded)}
+        />
+      )}
+      {!isPreviewFirst && preview}
     </EmptyState>
   );
 }

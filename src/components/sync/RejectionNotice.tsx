@@ -13,7 +13,7 @@ interface RejectionNoticeProps {
 /** Says why the server rejected the record, with Retry and Discard. Otherwise renders nothing. */
 export function RejectionNotice({ recordId, onDiscarded }: RejectionNoticeProps) {
   const { t } = useTranslation();
-  const { retry, discard, getUpgradeAction } = useRejectionActions();
+  const { retryChanges, discardChanges, getUpgradeAction } = useRejectionActions();
   const change = useRecords(({ syncMarks, unsyncedChanges }) =>
     recordId && syncMarks.get(recordId)?.status === 'rejected'
       ? unsyncedChanges.find(({ record }) => record.id === recordId)
@@ -23,7 +23,7 @@ export function RejectionNotice({ recordId, onDiscarded }: RejectionNoticeProps)
 
   const upgradeAction = getUpgradeAction(change);
   const handleDiscard = async () => {
-    if (await discard([change])) onDiscarded?.();
+    if (await discardChanges([change])) onDiscarded?.();
   };
 
   return (
@@ -33,7 +33,7 @@ export function RejectionNotice({ recordId, onDiscarded }: RejectionNoticeProps)
       message={t(`sync.rejections.${change.rejectionCode}`)}
       actions={[
         ...(upgradeAction ? [upgradeAction] : []),
-        { label: t('common.retry'), onPress: () => retry([change]) },
+        { label: t('common.retry'), onPress: () => retryChanges([change]) },
         { label: t('sync.discard'), onPress: () => void handleDiscard() },
       ]}
     />

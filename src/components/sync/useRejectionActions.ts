@@ -9,9 +9,9 @@ import type { ButtonAction } from '../Button';
 import { useConfirm } from '../overlay/useConfirm';
 
 export interface RejectionActions {
-  retry(changes: readonly Operation[]): void;
+  retryChanges(changes: readonly Operation[]): void;
   /** Asks first, and resolves with whether the changes were discarded. */
-  discard(changes: readonly Operation[]): Promise<boolean>;
+  discardChanges(changes: readonly Operation[]): Promise<boolean>;
   /** Defined when Pro would let the change through. The upgrade itself retries it. */
   getUpgradeAction(change: Operation): ButtonAction | undefined;
 }
@@ -22,15 +22,15 @@ export function useRejectionActions(): RejectionActions {
   const tryWrite = useTryWrite();
   const isPro = useIsPro();
   const requirePro = useRequirePro();
-  const retryChanges = useRecords((state) => state.retryChanges);
-  const discardChanges = useRecords((state) => state.discardChanges);
+  const retryOperations = useRecords((state) => state.retryChanges);
+  const discardOperations = useRecords((state) => state.discardChanges);
 
   const updateQueue = (action: (operationIds: string[]) => void, changes: readonly Operation[]) =>
     tryWrite(() => action(changes.map((change) => change.id)));
 
   return {
-    retry: (changes) => updateQueue(retryChanges, changes),
-    async discard(changes) {
+    retryChanges: (changes) => updateQueue(retryOperations, changes),
+    async discardChanges(changes) {
       const hasVehicle = changes.some((change) => change.table === 'vehicles');
       const isConfirmed = await confirm({
         title: t('sync.discardDialog.title', { count: changes.length }),
@@ -38,7 +38,7 @@ export function useRejectionActions(): RejectionActions {
         confirmLabel: t('sync.discard'),
         isDestructive: true,
       });
-      return isConfirmed && updateQueue(discardChanges, changes);
+      return isConfirmed && updateQueue(discardOperations, changes);
     },
     getUpgradeAction({ rejectionCode }) {
       if (isPro || !isRejectedForLackOfPro(rejectionCode)) return undefined;

@@ -32,7 +32,6 @@ export function AnalyticsScreen() {
     <Screen
       edges={['top']}
       width="wide"
-      hasPattern={!isPro || !hasVehicles}
       pullToRefresh={pullToRefresh}
       header={
         <ScreenHeader title={t('analytics.title')}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { spacing, type ColorName } from '../../theme';
+import { spacing, useLayout, type ColorName } from '../../theme';
 
 interface BarListRow {
   key: string;
@@ -22,6 +22,7 @@ interface BarListCardProps {
 }
 
 export function BarListCard({ title, caption, color, rows }: BarListCardProps) {
+  const { isCompact } = useLayout();
   const maxValue = Math.max(...rows.map(({ value }) => value));
   return (
     <Card style={styles.card}>
@@ -38,7 +39,7 @@ export function BarListCard({ title, caption, color, rows }: BarListCardProps) {
       {rows.map(({ key, label, value, valueText, detail }) => (
         <View key={key} accessible style={styles.row}>
           <View style={styles.line}>
-            <Text style={styles.label}>{label}</Text>
+            <Text style={!isCompact && styles.label}>{label}</Text>
             <Text weight="semibold">{valueText}</Text>
           </View>
           <View aria-hidden>

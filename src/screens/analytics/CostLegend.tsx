@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { ENTRY_TABLES, type EntryTable } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
-import { radii, spacing, useTheme, type ColorName } from '../../theme';
+import { radii, spacing, useLayout, useTheme, type ColorName } from '../../theme';
 
 export const COST_COLORS: Record<EntryTable, ColorName> = {
   fuelEntries: 'fuelBar',
@@ -15,8 +15,6 @@ export const COST_COLORS: Record<EntryTable, ColorName> = {
 
 const CHARACTER_WIDTH = 7;
 const SWATCH_SPACE = 22;
-/** The inner width of a card on the narrowest phone. */
-const NARROWEST_CARD_WIDTH = 250;
 
 interface CostLegendProps {
   centsByTable: Record<EntryTable, number>;
@@ -28,6 +26,7 @@ export function CostLegend({ centsByTable, isElectric }: CostLegendProps) {
   const { colors } = useTheme();
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
+  const { isCompact } = useLayout();
   const items = ENTRY_TABLES.map((table) => ({
     table,
     name: t(
@@ -37,10 +36,7 @@ export function CostLegend({ centsByTable, isElectric }: CostLegendProps) {
   }));
   // One minimum width for all items keeps them in two aligned columns, or in one when two do not fit.
   const maxLength = Math.max(...items.map(({ name, amount }) => name.length + amount.length));
-  const minWidth = Math.min(
-    maxLength * CHARACTER_WIDTH * fontScale + SWATCH_SPACE,
-    NARROWEST_CARD_WIDTH,
-  );
+  const minWidth = isCompact ? '100%' : maxLength * CHARACTER_WIDTH * fontScale + SWATCH_SPACE;
 
   return (
     <View style={styles.legend}>
@@ -59,7 +55,15 @@ export function CostLegend({ centsByTable, isElectric }: CostLegendProps) {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 6, flexGrow: 1, flexBasis: '40%' },
+  item: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+    flexGrow: 1,
+    flexBasis: '40%',
+  },
   swatch: { width: 9, height: 9, borderRadius: radii.pill },
   name: { flexGrow: 1 },
 });

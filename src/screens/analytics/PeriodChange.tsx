@@ -5,7 +5,7 @@ import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import type { DateRange } from '../../domain/dates';
 import { useFormat } from '../../hooks/useFormat';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 
 const TRENDS = {
   increase: { tone: 'warning', icon: 'arrow-up' },
@@ -21,6 +21,7 @@ interface PeriodChangeProps {
 export function PeriodChange({ percentChange, previousRange }: PeriodChangeProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isCompact } = useLayout();
   const direction = percentChange > 0 ? 'increase' : 'decrease';
   const trend = percentChange === 0 ? 'unchanged' : direction;
   const percent = format.formatNumber(Math.abs(percentChange));
@@ -33,7 +34,7 @@ export function PeriodChange({ percentChange, previousRange }: PeriodChangeProps
       accessible
       role="img"
       aria-label={t(`analytics.cost.${trend}`, { percent, period })}
-      style={styles.change}
+      style={isCompact ? styles.underTotal : styles.besideTotal}
     >
       <Text variant="small" color="textSecondary">
         {t('analytics.cost.comparedWith')}
@@ -44,5 +45,12 @@ export function PeriodChange({ percentChange, previousRange }: PeriodChangeProps
 }
 
 const styles = StyleSheet.create({
-  change: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.sm },
+  besideTotal: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.sm },
+  underTotal: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    width: '100%',
+    columnGap: spacing.sm,
+  },
 });

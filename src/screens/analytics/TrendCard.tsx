@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { LineChart } from '../../components/charts/LineChart';
 import { Text } from '../../components/Text';
 import type { Trend } from '../../domain/analytics/trend';
-import { spacing, type Tone } from '../../theme';
+import { spacing, useLayout, type Tone } from '../../theme';
 import { useBucketLabels } from './useBucketLabels';
 import { useBucketSelection } from './useBucketSelection';
 
@@ -29,6 +29,7 @@ export function TrendCard({
   emptyMessage,
 }: TrendCardProps) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const { axisLabels, formatBucket } = useBucketLabels(granularity, points);
   const { selectedBucket, selectedIndex, selectIndex } = useBucketSelection(points);
   const heading = (
@@ -51,9 +52,9 @@ export function TrendCard({
   const figure = formatValue(selectedBucket?.value ?? average);
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={!isCompact && styles.header}>
         {heading}
-        <View style={styles.figure}>
+        <View style={!isCompact && styles.figure}>
           <Text variant="bodyStrong" color={tone}>
             {figure}
           </Text>

@@ -5,8 +5,8 @@ import type { VehicleUnits } from '../../domain/units';
 import { useFormat } from '../../hooks/useFormat';
 import { TrendCard } from './TrendCard';
 
-/** The axis steps by at least this share of the price, so that a small change looks small. */
-const MIN_STEP_SHARE = 0.02;
+/** The axis steps by at least this fraction of the price, so that a small change looks small. */
+const MIN_STEP_FRACTION = 0.02;
 const MIN_STEP = 0.001;
 
 export function UnitPriceTrendCard({ trend, units }: { trend: Trend; units: VehicleUnits }) {
@@ -26,7 +26,7 @@ export function UnitPriceTrendCard({ trend, units }: { trend: Trend; units: Vehi
       title={t(isElectric ? 'analytics.trend.chargingPrice' : 'analytics.trend.fuelPrice')}
       trend={trend}
       tone="service"
-      minStep={Math.max((trend.average ?? 0) * MIN_STEP_SHARE, MIN_STEP)}
+      minStep={Math.max((trend.average ?? 0) * MIN_STEP_FRACTION, MIN_STEP)}
       formatValue={formatPrice}
       emptyMessage={t(isElectric ? 'analytics.trend.noCharges' : 'analytics.trend.noFills')}
     />

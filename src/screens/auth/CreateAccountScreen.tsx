@@ -17,11 +17,9 @@ import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './credentialInputs';
 import { createEmailSchema, createNewPasswordSchema } from './credentialSchemas';
 import { GoogleSignInSection } from './GoogleSignInSection';
 import { LegalNotice } from './LegalNotice';
-import { useHasRoomForLogo } from './useHasRoomForLogo';
 
 export function CreateAccountScreen({ navigation, route }: AuthScreenProps<'CreateAccount'>) {
   const { t } = useTranslation();
-  const hasLogo = useHasRoomForLogo();
   const { createAccount } = useAuthentication();
   const { runRequest, isPending, failure, clearFailure } = useAccountRequest();
   const form = useZodForm(
@@ -38,11 +36,7 @@ export function CreateAccountScreen({ navigation, route }: AuthScreenProps<'Crea
 
   return (
     <AuthLayout header={<ScreenHeader onBack={() => navigation.goBack()} />}>
-      <BrandHeading
-        hasLogo={hasLogo}
-        title={t('auth.create.title')}
-        message={t('auth.create.message')}
-      />
+      <BrandHeading title={t('auth.create.title')} message={t('auth.create.message')} />
       <TextField
         {...EMAIL_INPUT}
         form={form}

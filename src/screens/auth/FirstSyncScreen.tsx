@@ -19,7 +19,6 @@ export function FirstSyncScreen() {
   return (
     <Screen
       width="form"
-      hasPattern
       footer={<Button variant="link" label={t('settings.signOut')} onPress={signOut} />}
     >
       {failure ? <SyncFailure cause={t(`auth.firstSync.failures.${failure}`)} /> : <SyncProgress />}

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
-import { useOpenUrl } from '../paywall/useOpenUrl';
 
 export function LegalNotice() {
   const { t } = useTranslation();

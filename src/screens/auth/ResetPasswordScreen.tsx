@@ -66,7 +66,13 @@ export function ResetPasswordScreen({ navigation, route }: AuthScreenProps<'Rese
           action={{ label: t('auth.reset.backToSignIn'), onPress: () => navigation.popToTop() }}
           secondaryAction={{ label: t('auth.reset.again'), onPress: () => setRecipient(undefined) }}
         >
-          <Text variant="bodyStrong" isCentered isLeftToRight style={styles.recipient}>
+          <Text
+            variant="bodyStrong"
+            isCentered
+            isLeftToRight
+            maxFontSizeMultiplier={1.5}
+            style={styles.recipient}
+          >
             {recipient}
           </Text>
         </EmptyState>
@@ -76,5 +82,5 @@ export function ResetPasswordScreen({ navigation, route }: AuthScreenProps<'Rese
 }
 
 const styles = StyleSheet.create({
-  recipient: { marginTop: -spacing.md, marginBottom: spacing.md },
+  recipient: { marginTop: -spacing.sm, marginBottom: spacing.sm },
 });

@@ -20,11 +20,9 @@ import { createCurrentPasswordSchema, createEmailSchema } from './credentialSche
 import { GoogleSignInSection } from './GoogleSignInSection';
 import { LanguageButton } from './LanguageButton';
 import { SessionEndingNotice } from './SessionEndingNotice';
-import { useHasRoomForLogo } from './useHasRoomForLogo';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const hasLogo = useHasRoomForLogo();
   const { signIn } = useAuthentication();
   const { runRequest, isPending, failure, clearFailure } = useAccountRequest();
   const lastEnding = useSession((state) => state.lastEnding);
@@ -50,7 +48,6 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
       }
     >
       <BrandHeading
-        hasLogo={hasLogo}
         titleVariant="display"
         title={t('navigation.appName')}
         message={t('auth.tagline')}
@@ -77,6 +74,8 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
       {failure && !isWrongPassword && <Banner tone="danger" isAlert message={failure.message} />}
       <Button label={t('auth.signIn')} isLoading={isPending} onPress={() => void submitForm()} />
       <GoogleSignInSection
+        // An attempt with the password clears an earlier Google error.
+        key={form.formState.submitCount}
         isDisabled={isPending}
         onResetPassword={() => openScreen('ResetPassword')}
       />

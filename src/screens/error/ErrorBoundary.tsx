@@ -27,7 +27,7 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasFailed: boo
 function CrashScreen({ onRecover }: { onRecover: () => void }) {
   const { t } = useTranslation();
   return (
-    <Screen hasPattern>
+    <Screen>
       <EmptyState
         icon="screwdriver-wrench"
         title={t('common.errorTitle')}

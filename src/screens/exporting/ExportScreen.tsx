@@ -19,7 +19,7 @@ export function ExportScreen() {
   const header = <ScreenHeader title={t('exporting.title')} onClose={() => navigation.goBack()} />;
   if (isPro && histories.size > 0) return <ExportContent header={header} histories={histories} />;
   return (
-    <Screen width="form" header={header} hasPattern>
+    <Screen width="form" header={header}>
       {isPro ? (
         <EmptyState
           icon="file-csv"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FormBody } from '../../components/form/FormBody';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
@@ -16,6 +17,7 @@ interface StepScreenProps {
   title?: string;
   message?: string;
   footer?: ReactNode;
+  /** Keeps the focused input and `footer` above the keyboard. */
   hasInputs?: boolean;
   children: ReactNode;
 }
@@ -31,19 +33,15 @@ export function StepScreen({ flow, title, message, footer, hasInputs, children }
   const buttonProps = flow.canGoBack
     ? { onBack: flow.goBack }
     : { onClose: () => navigation.goBack() };
-  return (
-    <Screen
-      width="form"
-      layout={hasInputs ? 'keyboard' : 'scroll'}
-      header={
-        <ScreenHeader
-          title={t('importing.title')}
-          subtitle={fileName && isolateUserText(fileName)}
-          {...buttonProps}
-        />
-      }
-      footer={footer}
-    >
+  const header = (
+    <ScreenHeader
+      title={t('importing.title')}
+      subtitle={fileName && isolateUserText(fileName)}
+      {...buttonProps}
+    />
+  );
+  const content = (
+    <>
       {title !== undefined && (
         <View style={styles.introduction}>
           <Text role="heading" variant="heading">
@@ -53,6 +51,21 @@ export function StepScreen({ flow, title, message, footer, hasInputs, children }
         </View>
       )}
       {children}
+    </>
+  );
+
+  if (hasInputs) {
+    return (
+      <Screen width="form" layout="fixed" header={header}>
+        <FormBody isReadOnly={false} footer={footer}>
+          {content}
+        </FormBody>
+      </Screen>
+    );
+  }
+  return (
+    <Screen width="form" header={header} footer={footer}>
+      {content}
     </Screen>
   );
 }

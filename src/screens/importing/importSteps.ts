@@ -31,5 +31,5 @@ export type ImportStep<Name extends keyof StepData = keyof StepData> = {
 export interface ImportProgress {
   stage: 'reading' | 'checking' | 'saving';
   /** From 0 to 1. */
-  share: number;
+  fraction: number;
 }

@@ -4,13 +4,13 @@ import { ImportError } from '../../domain/import/importError';
 import { yieldToRenderer } from '../../utils/yieldToRenderer';
 import type { ImportProgress, ImportStep } from './importSteps';
 
-/** Shows `share`, and rejects if the user has cancelled the task. */
-export type ProgressReporter = (share: number) => Promise<void>;
+/** Shows `fraction`, and rejects if the user has cancelled the task. */
+export type ProgressReporter = (fraction: number) => Promise<void>;
 export type StepTask = (reportProgress: ProgressReporter) => Promise<ImportStep> | ImportStep;
 
 const FIRST_STEP: ImportStep = { name: 'pick' };
 /** The bar starts visibly filled, because the first part of a task reports nothing. */
-const INITIAL_SHARE = 0.1;
+const INITIAL_FRACTION = 0.1;
 
 export function toRefusal(error: unknown): ImportStep {
   return {
@@ -41,10 +41,10 @@ export function useStepStack() {
   ) {
     if (runningTask.current) return;
     runningTask.current = task;
-    async function reportProgress(share: number) {
+    async function reportProgress(fraction: number) {
       if (!stage) return;
       if (runningTask.current === task)
-        setProgress({ stage, share: Math.max(share, INITIAL_SHARE) });
+        setProgress({ stage, fraction: Math.max(fraction, INITIAL_FRACTION) });
       await yieldToRenderer();
       if (runningTask.current !== task) throw new Error(`Import stage ${stage} was cancelled`);
     }

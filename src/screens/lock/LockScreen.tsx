@@ -26,7 +26,7 @@ export function LockScreen({ lock }: { lock: LockState }) {
 
   return (
     <View role="dialog" aria-modal aria-label={t('lock.title')} style={StyleSheet.absoluteFill}>
-      <Screen width="form" hasPattern>
+      <Screen width="form">
         <View style={styles.column}>
           <BrandHeading title={t('lock.title')} message={t('lock.message')} />
           <Button

@@ -4,20 +4,19 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
+import { CenteredHeading } from '../../components/CenteredHeading';
 import { IconCircle } from '../../components/IconCircle';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useHasRoomForEmblem } from '../../components/useHasRoomForEmblem';
 import type { ProReason } from '../../domain/entitlement';
 import { usePurchases } from '../../hooks/usePurchases';
 import { BenefitList } from './BenefitList';
-import { PaywallHeading } from './PaywallHeading';
 import { PaywallLayout } from './PaywallLayout';
 import { PaywallNotice } from './PaywallNotice';
 import { ProductPicker } from './ProductPicker';
 import { PurchaseTerms } from './PurchaseTerms';
 import { useProducts } from './useProducts';
 
-/** On a shorter screen the emblem would push the second product out of view. */
-const EMBLEM_MIN_WINDOW_HEIGHT = 740;
 /** In a shorter safe area an outcome's notice would cover a product, so it replaces the benefits. */
 const BENEFITS_WITH_NOTICE_MIN_HEIGHT = 760;
 
@@ -31,7 +30,7 @@ export function OfferView({ reason, onClose }: OfferViewProps) {
   const { storeAction, outcome, buyProduct, restorePurchases } = usePurchases((state) => state);
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const hasEmblem = height >= EMBLEM_MIN_WINDOW_HEIGHT;
+  const hasEmblem = useHasRoomForEmblem();
   const hasBenefits =
     !outcome || height - insets.top - insets.bottom >= BENEFITS_WITH_NOTICE_MIN_HEIGHT;
   const listing = useProducts();
@@ -68,8 +67,8 @@ export function OfferView({ reason, onClose }: OfferViewProps) {
 
   return (
     <PaywallLayout header={header} actions={actions}>
-      <PaywallHeading
-        emblem={hasEmblem && <IconCircle isOpaque icon="crown" size={72} />}
+      <CenteredHeading
+        emblem={hasEmblem && <IconCircle icon="crown" size={72} />}
         title={t('paywall.title')}
         message={reason ? t(`paywall.reason.${reason}`) : t('paywall.subtitle')}
       />

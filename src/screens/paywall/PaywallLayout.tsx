@@ -20,7 +20,7 @@ export function PaywallLayout({ header, children, actions, isCentered }: Paywall
   const { isTablet, isCompact } = useLayout();
   const hasInlineActions = isTablet || isCompact;
   return (
-    <Screen hasPattern width="form" header={header} footer={!hasInlineActions && actions}>
+    <Screen width="form" header={header} footer={!hasInlineActions && actions}>
       <View style={[styles.content, (isCentered || isTablet) && styles.centered]}>
         {children}
         {hasInlineActions && <View style={styles.actions}>{actions}</View>}

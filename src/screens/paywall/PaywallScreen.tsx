@@ -12,16 +12,16 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const { verificationPhase, continuation, resetPaywall } = usePurchases((state) => state);
   useEffect(() => navigation.addListener('beforeRemove', resetPaywall), [navigation, resetPaywall]);
 
-  const close = () => navigation.goBack();
+  const closePaywall = () => navigation.goBack();
 
   function continueAfterUpgrade() {
-    close();
+    closePaywall();
     continuation?.();
   }
 
   if (isPro) return <SuccessView onContinue={continueAfterUpgrade} />;
   if (verificationPhase !== 'idle') {
-    return <VerifyingView isDelayed={verificationPhase === 'retrying'} onClose={close} />;
+    return <VerifyingView isDelayed={verificationPhase === 'retrying'} onClose={closePaywall} />;
   }
-  return <OfferView reason={route.params?.reason} onClose={close} />;
+  return <OfferView reason={route.params?.reason} onClose={closePaywall} />;
 }

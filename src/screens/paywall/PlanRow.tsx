@@ -7,9 +7,9 @@ import { getManagementUrl } from '../../domain/products';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useFormat } from '../../hooks/useFormat';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { usePurchases } from '../../hooks/usePurchases';
 import { useServices } from '../../hooks/useServices';
-import { useOpenUrl } from './useOpenUrl';
 
 /** The Settings row that shows the plan, and leads to the Paywall or to the store's management page. */
 export function PlanRow() {

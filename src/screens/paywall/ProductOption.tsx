@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Product } from '../../domain/products';
 import { useFormat } from '../../hooks/useFormat';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useLayout } from '../../theme';
 
 const MARK_SIZE = 20;
 
@@ -29,6 +29,7 @@ export function ProductOption({
   const { t } = useTranslation();
   const { isolateUserText } = useFormat();
   const styles = useStyles();
+  const { isCompact } = useLayout();
   return (
     <Touchable
       role="radio"
@@ -44,15 +45,15 @@ export function ProductOption({
           <View style={styles.ring} />
         )}
       </View>
-      <View style={styles.labels}>
-        <Text variant="bodyStrong">{t(`paywall.period.${product.period}`)}</Text>
-        {savingsPercent > 0 && (
-          <Badge tone="success" label={t('paywall.savings', { percent: savingsPercent })} />
-        )}
+      <View style={[styles.description, !isCompact && styles.columns]}>
+        <View style={[styles.labels, !isCompact && styles.growing]}>
+          <Text variant="bodyStrong">{t(`paywall.period.${product.period}`)}</Text>
+          {savingsPercent > 0 && (
+            <Badge tone="success" label={t('paywall.savings', { percent: savingsPercent })} />
+          )}
+        </View>
+        <Text variant="bodyStrong">{isolateUserText(product.displayPrice)}</Text>
       </View>
-      <Text variant="bodyStrong" style={styles.price}>
-        {isolateUserText(product.displayPrice)}
-      </Text>
     </Touchable>
   );
 }
@@ -78,12 +79,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.controlBorder,
     borderRadius: radii.pill,
   },
+  description: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  growing: { flex: 1 },
   labels: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  price: { maxWidth: '50%' },
 }));

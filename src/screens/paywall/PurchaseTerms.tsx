@@ -5,9 +5,9 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Product } from '../../domain/products';
 import { useFormat } from '../../hooks/useFormat';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
-import { useOpenUrl } from './useOpenUrl';
 
 /** The renewal terms of `product`, and the links that both stores require beside a subscription. */
 export function PurchaseTerms({ product }: { product: Product | undefined }) {

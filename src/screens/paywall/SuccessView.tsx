@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { CenteredHeading } from '../../components/CenteredHeading';
 import { IconCircle } from '../../components/IconCircle';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { playHaptic } from '../../utils/haptics';
 import { BenefitList } from './BenefitList';
-import { PaywallHeading } from './PaywallHeading';
 import { PaywallLayout } from './PaywallLayout';
 
 export function SuccessView({ onContinue }: { onContinue: () => void }) {
@@ -17,8 +17,8 @@ export function SuccessView({ onContinue }: { onContinue: () => void }) {
   const actions = <Button label={t('paywall.success.continue')} onPress={onContinue} />;
   return (
     <PaywallLayout isCentered actions={actions}>
-      <PaywallHeading
-        emblem={<IconCircle isOpaque icon="crown" size={96} />}
+      <CenteredHeading
+        emblem={<IconCircle icon="crown" size={96} />}
         title={t('paywall.success.title')}
         message={t('paywall.success.message')}
       />

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { CenteredHeading } from '../../components/CenteredHeading';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { createThemedStyles, radii, useTheme } from '../../theme';
-import { PaywallHeading } from './PaywallHeading';
 import { PaywallLayout } from './PaywallLayout';
 
 const EMBLEM_SIZE = 96;
@@ -28,7 +28,7 @@ export function VerifyingView({ isDelayed, onClose }: VerifyingViewProps) {
   );
   return (
     <PaywallLayout isCentered header={<ScreenHeader onClose={onClose} />}>
-      <PaywallHeading emblem={spinner} title={t('paywall.verifying.title')} message={message} />
+      <CenteredHeading emblem={spinner} title={t('paywall.verifying.title')} message={message} />
     </PaywallLayout>
   );
 }

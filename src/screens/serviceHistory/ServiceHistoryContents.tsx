@@ -8,17 +8,18 @@ import { Text } from '../../components/Text';
 import type { VehicleHistory } from '../../domain/records';
 import { summarizeServiceHistory } from '../../domain/serviceHistory';
 import { useFormat } from '../../hooks/useFormat';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 
 export function ServiceHistoryContents({ history }: { history: VehicleHistory }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isCompact } = useLayout();
   const { vehicle, serviceEntries, modifications, reminders } = history;
   const { currentPoint, firstPoint } = summarizeServiceHistory(history);
   const openReminderCount = reminders.filter(({ status }) => status !== 'done').length;
   return (
     <>
-      <HeroCard watermark="file-lines" style={styles.hero}>
+      <HeroCard watermark="file-lines" style={[styles.hero, !isCompact && styles.besideWatermark]}>
         <Text variant="heading" color="onHero">
           {vehicle.nickname}
         </Text>
@@ -59,5 +60,6 @@ export function ServiceHistoryContents({ history }: { history: VehicleHistory })
 const WATERMARK_WIDTH = 120;
 
 const styles = StyleSheet.create({
-  hero: { minHeight: 120, gap: spacing.xs, paddingEnd: WATERMARK_WIDTH },
+  hero: { minHeight: 120, gap: spacing.xs },
+  besideWatermark: { paddingEnd: WATERMARK_WIDTH },
 });

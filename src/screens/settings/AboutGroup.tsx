@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { SettingsRow } from '../../components/SettingsRow';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
-import { useOpenUrl } from '../paywall/useOpenUrl';
 
 export function AboutGroup() {
   const { t } = useTranslation();

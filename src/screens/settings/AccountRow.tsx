@@ -6,34 +6,34 @@ import { IconCircle } from '../../components/IconCircle';
 import { Text } from '../../components/Text';
 import { useIsPro } from '../../hooks/useEntitlement';
 import { useUserStores } from '../../hooks/useUserStores';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { useSyncSummary } from './useSyncSummary';
+
+/** A longer address wraps on a phone, in a smaller font. */
+const MAX_FULL_SIZE_LENGTH = 26;
+/** Lets a line break before a dot or the @ instead of inside a word. */
+const ZERO_WIDTH_SPACE = '\u200b';
 
 export function AccountRow() {
   const { t } = useTranslation();
   const { email } = useUserStores().user;
   const isPro = useIsPro();
   const summary = useSyncSummary();
+  const { isNarrow, isCompact, isTablet } = useLayout();
+  const isLong = isCompact || (!isTablet && email.length > MAX_FULL_SIZE_LENGTH);
 
   return (
     <View accessible style={styles.row}>
-      <IconCircle icon="user" />
+      {!isCompact && <IconCircle icon="user" />}
       <View style={styles.description}>
-        <Text
-          variant="bodyStrong"
-          isLeftToRight
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.8}
-          ellipsizeMode="middle"
-        >
-          {email}
+        <Text variant={isLong ? 'label' : 'bodyStrong'} isLeftToRight>
+          {isLong ? email.replace(/[.@]/g, `${ZERO_WIDTH_SPACE}$&`) : email}
         </Text>
         <Text variant="caption" color={summary.color}>
           {summary.text}
         </Text>
       </View>
-      {isPro && <Badge tone="accent" label={t('settings.proBadge')} />}
+      {isPro && !isNarrow && <Badge tone="accent" label={t('settings.proBadge')} />}
     </View>
   );
 }

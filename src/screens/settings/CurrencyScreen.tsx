@@ -6,19 +6,16 @@ import { EmptyState } from '../../components/EmptyState';
 import { Input } from '../../components/form/Input';
 import { Icon } from '../../components/Icon';
 import { ListGroupItem } from '../../components/ListGroupItem';
-import { useConfirm } from '../../components/overlay/useConfirm';
 import { Screen, useListContentStyle } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SettingsRow } from '../../components/SettingsRow';
-import { listRecentEntries } from '../../domain/entries';
 import { useLocale } from '../../hooks/useLanguage';
-import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing, useLayout } from '../../theme';
 import { getCurrencyName, listCurrencies, searchCurrencies } from './currencySearch';
-import { useSaveSettings } from './useSaveSettings';
+import { useChangeCurrency } from './useChangeCurrency';
 
 const INITIAL_ROW_COUNT = 20;
 
@@ -87,26 +84,4 @@ export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>) {
       />
     </Screen>
   );
-}
-
-/** The returned function reports whether the currency changed. It asks first when amounts exist. */
-function useChangeCurrency(): (currency: string) => Promise<boolean> {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
-  const previous = useSettings().currency;
-  const saveSettings = useSaveSettings();
-  const hasEntries = useRecords((state) =>
-    [...state.histories.values()].some((history) => listRecentEntries(history, 1).length > 0),
-  );
-
-  return async (currency) => {
-    const isConfirmed =
-      !hasEntries ||
-      (await confirm({
-        title: t('settings.currency.confirmTitle', { currency }),
-        message: t('settings.currency.confirmMessage', { currency, previous }),
-        confirmLabel: t('settings.currency.confirm'),
-      }));
-    return isConfirmed && saveSettings({ currency });
-  };
 }

@@ -9,9 +9,9 @@ import { Text } from '../../components/Text';
 import { getManagementUrl } from '../../domain/products';
 import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { useEntitlement } from '../../hooks/useEntitlement';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { useOpenUrl } from '../paywall/useOpenUrl';
 
 export function DeleteAccountRow() {
   const { t } = useTranslation();

@@ -52,7 +52,7 @@ export function UnsyncedChangeRow({ change, actions }: UnsyncedChangeRowProps) {
               style={styles.button}
               label={t('common.retry')}
               accessibilityLabel={`${t('common.retry')}: ${description.title}`}
-              onPress={() => actions.retry([change])}
+              onPress={() => actions.retryChanges([change])}
             />
             <Button
               variant="secondary"
@@ -60,7 +60,7 @@ export function UnsyncedChangeRow({ change, actions }: UnsyncedChangeRowProps) {
               style={styles.button}
               label={t('sync.discard')}
               accessibilityLabel={`${t('sync.discard')}: ${description.title}`}
-              onPress={() => void actions.discard([change])}
+              onPress={() => void actions.discardChanges([change])}
             />
           </View>
         </View>

@@ -67,12 +67,12 @@ export function UnsyncedChangesScreen() {
       <Button
         variant="secondary"
         label={t('sync.discardAll')}
-        onPress={() => void actions.discard(rejected)}
+        onPress={() => void actions.discardChanges(rejected)}
         style={styles.button}
       />
       <Button
         label={t('sync.retryAll')}
-        onPress={() => actions.retry(rejected)}
+        onPress={() => actions.retryChanges(rejected)}
         style={styles.button}
       />
     </View>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFakeGoogleIdToken } from '../../../../dev/fakes/fakeGoogleSignIn';
 import { signIn } from '../../../../test/accountFlows';
@@ -179,6 +179,18 @@ describe('Continue with Google', () => {
     await pressButton('Continue with Google');
 
     await expectAlert(expected);
+  });
+
+  it('clears its error when the user tries a password', async () => {
+    const { email } = await createTestAccount();
+    launchApp().googleSignIn.result = { status: 'failed' };
+    await pressButton('Continue with Google');
+    await expectAlert(/^Google sign-in didn’t work/);
+
+    await signIn(email, 'another password');
+
+    await expectAlert('Wrong password');
+    await waitFor(() => expect(screen.queryByText(/^Google sign-in didn’t work/)).toBeNull());
   });
 
   it('shows no error when the user closes the chooser', async () => {

@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildVehicle } from '../../../../test/builders';
 import { launchSignedInApp, pressButton, pressControl } from '../../../../test/renderApp';
 
+afterEach(() => jest.restoreAllMocks());
+
 it('offers a way back to the records after a screen fails to render', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const { device } = await launchSignedInApp({ records: { vehicles: [buildVehicle()] } });

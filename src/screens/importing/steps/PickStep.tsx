@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { preventHyphenBreak } from '../preventHyphenBreak';
 import { StepIntro } from '../StepIntro';
 import { StepScreen } from '../StepScreen';
 import type { ImportFlow } from '../useImportFlow';
@@ -37,7 +38,7 @@ export function PickStep({ flow }: { flow: ImportFlow }) {
           icon="table"
           tone="modification"
           title={t('importing.pick.spreadsheet')}
-          subtitle={t('importing.pick.spreadsheetHint')}
+          subtitle={preventHyphenBreak(t('importing.pick.spreadsheetHint'))}
         />
         <ListRow
           icon="file-export"

@@ -12,7 +12,7 @@ export function ProgressStep({ progress, flow }: { progress: ImportProgress; flo
   return (
     <StepScreen flow={flow}>
       <EmptyState icon="file-import" title={title}>
-        <ProgressBar progress={progress.share} label={title} />
+        <ProgressBar progress={progress.fraction} label={title} />
       </EmptyState>
     </StepScreen>
   );

@@ -4,6 +4,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { describeImportError } from '../../../i18n/importMessages';
 import { ChooseAnotherFileButton } from '../ChooseAnotherFileButton';
+import { preventHyphenBreak } from '../preventHyphenBreak';
 import { StepScreen } from '../StepScreen';
 import type { StepProps } from '../useImportFlow';
 
@@ -17,7 +18,7 @@ export function RefusalStep({ step, flow }: StepProps<'refusal'>) {
         icon="triangle-exclamation"
         tone="danger"
         title={t('importing.refusalTitle')}
-        message={message}
+        message={preventHyphenBreak(message)}
       />
     </StepScreen>
   );

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { FieldRow } from '../../../components/form/FieldRow';
-import { NumberField } from '../../../components/form/NumberField';
 import { TextField } from '../../../components/form/TextField';
 import { useZodForm } from '../../../components/form/useZodForm';
-import { normalizeDigits } from '../../../domain/numberInput';
 import { useToday } from '../../../hooks/useToday';
 import { FuelTypeField } from '../../vehicles/FuelTypeField';
 import { createVehicleFormSchema } from '../../vehicles/vehicleFormSchema';
+import { YearField } from '../../vehicles/YearField';
 import { StepScreen } from '../StepScreen';
 import type { StepProps } from '../useImportFlow';
 
@@ -27,49 +26,44 @@ export function VehicleDetailsStep({ step: { assignment }, flow }: StepProps<'ve
   const schema = createVehicleFormSchema(t, useToday()).pick(EDITED_FIELDS);
   const form = useZodForm(schema, { nickname, make, model, year: String(year), fuelType });
 
-  const submit = form.handleSubmit((details) =>
+  const submitForm = form.handleSubmit((details) =>
     flow.updateAssignment({
       ...assignment,
       vehicle: { ...assignment.vehicle, ...details },
       isYearAssumed: false,
     }),
   );
+  const nameProps = { form, autoCapitalize: 'words', autoCorrect: false } as const;
   return (
     <StepScreen
       hasInputs
       flow={flow}
       title={t('importing.vehicles.detailsTitle')}
-      footer={<Button label={t('common.done')} onPress={() => void submit()} />}
+      footer={<Button label={t('common.done')} onPress={() => void submitForm()} />}
     >
       <TextField
-        form={form}
+        {...nameProps}
         name="nickname"
         label={t('vehicles.fields.nickname')}
         nextField="make"
       />
       <FieldRow>
         <TextField
-          form={form}
+          {...nameProps}
           name="make"
           label={t('vehicles.fields.make')}
           isOptional
           nextField="model"
         />
         <TextField
-          form={form}
+          {...nameProps}
           name="model"
           label={t('vehicles.fields.model')}
           isOptional
           nextField="year"
         />
       </FieldRow>
-      <NumberField
-        form={form}
-        name="year"
-        kind="integer"
-        label={t('vehicles.fields.year')}
-        formatValue={normalizeDigits}
-      />
+      <YearField form={form} name="year" />
       <FuelTypeField form={form} name="fuelType" />
     </StepScreen>
   );
