@@ -33,7 +33,7 @@ export function ListRow({
 
   const content = (
     <>
-      {icon && (
+      {icon && !isCompact && (
         <IconCircle icon={icon} tone={tone} size={isNarrow ? NARROW_ICON_SIZE : undefined} />
       )}
       <ListRowText {...textProps} />
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   besideTrailing: { flex: 1 },
   trailing: { paddingEnd: spacing.lg, maxWidth: '50%' },
   stackedTrailing: {
-    alignItems: 'flex-end',
+    alignItems: 'flex-start',
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },

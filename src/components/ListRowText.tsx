@@ -29,7 +29,7 @@ export function ListRowText({
 
   const titleContent = (
     <View style={styles.titleContent}>
-      <Text variant="bodyStrong" numberOfLines={2} style={styles.shrinking}>
+      <Text variant="bodyStrong" numberOfLines={isCompact ? 4 : 2} style={styles.shrinking}>
         {title}
       </Text>
       {titleAccessory}

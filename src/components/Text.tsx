@@ -15,7 +15,12 @@ const RIGHT_TO_LEFT_MARK = '\u200f';
 const NON_ARABIC_PARAGRAPH_START = /^(?=[^\u0621-\u064a\n])/gm;
 
 /** Large variants scale less, as the system's own titles do. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.7,
+  subheading: 1.8,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
