@@ -42,6 +42,8 @@ export const sync = {
     VEHICLE_READ_ONLY: 'This vehicle is read-only on the free plan. Upgrade to sync this change.',
     VEHICLE_DELETED: 'This vehicle was deleted on another device.',
     VEHICLE_NOT_FOUND: 'Its vehicle isn’t in your account yet. Sync the vehicle first.',
+    QUOTA_EXCEEDED:
+      'Your account can’t hold more records. Contact us to raise its limit, then retry.',
     PRO_REQUIRED: 'Photos need Sijil Pro. Upgrade to sync this change.',
     VALIDATION_FAILED: 'One of its values wasn’t accepted. Edit it and save again.',
   },

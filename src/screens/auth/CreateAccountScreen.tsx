@@ -61,7 +61,12 @@ export function CreateAccountScreen({ navigation, route }: AuthScreenProps<'Crea
         isLoading={isPending}
         onPress={() => void submitForm()}
       />
-      <GoogleSignInSection isDisabled={isPending} onResetPassword={openReset} />
+      <GoogleSignInSection
+        key={form.formState.submitCount}
+        isDisabled={isPending}
+        onStart={clearFailure}
+        onResetPassword={openReset}
+      />
       <LegalNotice />
     </AuthLayout>
   );

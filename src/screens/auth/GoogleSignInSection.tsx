@@ -13,11 +13,16 @@ import { LinkGoogleForm } from './LinkGoogleForm';
 
 interface GoogleSignInSectionProps {
   isDisabled: boolean;
+  onStart: () => void;
   onResetPassword: () => void;
 }
 
 /** Renders nothing in a build without a Google client id. */
-export function GoogleSignInSection({ isDisabled, onResetPassword }: GoogleSignInSectionProps) {
+export function GoogleSignInSection({
+  isDisabled,
+  onStart,
+  onResetPassword,
+}: GoogleSignInSectionProps) {
   const { t } = useTranslation();
   const { googleSignIn, network } = useServices();
   const { signInWithGoogle } = useAuthentication();
@@ -26,6 +31,7 @@ export function GoogleSignInSection({ isDisabled, onResetPassword }: GoogleSignI
   const [idTokenToLink, setIdTokenToLink] = useState<string>();
 
   async function continueWithGoogle() {
+    onStart();
     if (!network.isOnline()) return setChooserError(t('auth.errors.noConnection'));
     setChooserError(undefined);
     const result = await googleSignIn.requestIdToken();

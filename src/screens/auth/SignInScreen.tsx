@@ -77,6 +77,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
         // An attempt with the password clears an earlier Google error.
         key={form.formState.submitCount}
         isDisabled={isPending}
+        onStart={clearFailure}
         onResetPassword={() => openScreen('ResetPassword')}
       />
       <View style={styles.footer}>

@@ -32,14 +32,20 @@ export function useSyncSummary(): { text: string; color: ColorName } {
 
 function useElapsedTimeText(epochMs: number | undefined): string {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const { appLifecycle, clock } = useServices();
   const { formatShortDate } = useFormat();
   const [now, setNow] = useState(() => clock.now());
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), MINUTE_MS / 2);
-    return () => clearInterval(timer);
-  }, [clock]);
+    const updateNow = () => setNow(clock.now());
+    const timer = setInterval(updateNow, MINUTE_MS / 2);
+    // Timers do not run in the background.
+    const unsubscribe = appLifecycle.subscribe(updateNow);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [appLifecycle, clock]);
 
   const time = epochMs ?? now;
   const minuteCount = Math.floor((now - time) / MINUTE_MS);

@@ -193,6 +193,17 @@ describe('Continue with Google', () => {
     await waitFor(() => expect(screen.queryByText(/^Google sign-in didn’t work/)).toBeNull());
   });
 
+  it('clears the error of an earlier attempt with a password', async () => {
+    const { email } = await createTestAccount();
+    launchApp().googleSignIn.result = { status: 'cancelled' };
+    await signIn(email, 'another password');
+    await expectAlert('Wrong password');
+
+    await pressButton('Continue with Google');
+
+    await waitFor(() => expect(screen.queryByText('Wrong password')).toBeNull());
+  });
+
   it('shows no error when the user closes the chooser', async () => {
     launchApp().googleSignIn.result = { status: 'cancelled' };
 
