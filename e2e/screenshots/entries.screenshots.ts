@@ -215,6 +215,13 @@ defineScenario('odometer', async (app, capture) => {
   await app.pressButton(app.t('entries.kinds.reading.add'));
   await app.fillField(app.t('entries.fields.odometer'), '48680');
   await capture('odometer-form');
+  await app.pressButton(app.t('common.save'));
+  await getRow(app, '4,680').click();
+  await app.fillField(app.t('entries.fields.odometer'), '64680');
+  await capture('odometer-form-edit');
+  await app.pressButton(app.t('common.save'));
+  await app.waitForText(app.t('odometer.confirm.higherThanLater.title'));
+  await capture('odometer-form-higher-than-later');
 });
 
 defineScenario('timeline', async (app, capture) => {
@@ -224,9 +231,19 @@ defineScenario('timeline', async (app, capture) => {
   await app.fillField(app.t('timeline.search'), SAMPLE_TEXTS[app.locale].provider);
   await expect(app.page.getByText(app.t('entries.expenseCategories.wash'))).toHaveCount(0);
   await capture('timeline-search');
-  await app.getControl('radio', app.t('entries.tables.fuelEntries')).click();
+  await app.fillField(app.t('timeline.search'), 'RKD 0000');
   await app.waitForText(app.t('timeline.noMatchesTitle'));
   await capture('timeline-no-matches');
+});
+
+defineScenario('ten years of records', async (app, capture) => {
+  const { t } = app;
+  await app.launchSignedIn({ records: buildSampleRecords(app.locale, 10) });
+  await app.openVehicle(SAMPLE_TEXTS[app.locale].nickname);
+  await app.getControl('button', t('common.seeAll')).scrollIntoViewIfNeeded();
+  await capture('overview-ten-years');
+  await app.pressTab(t('navigation.tabs.Service'));
+  await capture('service-list-ten-years');
 });
 
 defineScenario('empty timeline', async (app, capture) => {

@@ -77,6 +77,9 @@ defineScenario('long names, locked and archived vehicles', async (app, capture) 
   await capture('garage-long-names');
   await app.page.getByText(app.t('garage.archived')).scrollIntoViewIfNeeded();
   await capture('garage-locked-archived');
+  await app.pressButton(app.t('navigation.quickAdd.title'));
+  await capture('quick-add-long-names');
+  await app.pressButton(app.t('common.close'));
 
   await app.openVehicle(texts.nickname);
   await capture('overview-overdue');

@@ -1,28 +1,16 @@
-import { buildReminder } from '../../test/builders';
+import { buildReminder, buildVehicle } from '../../test/builders';
 import { buildSampleRecords, getDateBeforeToday, SAMPLE_TEXTS } from '../support/sampleRecords';
 import { defineScenario } from '../support/scenario';
 
 defineScenario('reminder list and completion', async (app, capture) => {
   const { t } = app;
   const { nickname, reminders: titles } = SAMPLE_TEXTS[app.locale];
-  const records = buildSampleRecords(app.locale);
-  records.reminders.push(
-    buildReminder({
-      title: t('reminders.category.battery'),
-      category: 'battery',
-      dueDate: getDateBeforeToday(30),
-      lastCompletedDate: getDateBeforeToday(33),
-      status: 'done',
-    }),
-  );
   await app.configureFakes(({ notifications }) => {
     notifications.permission = 'granted';
   });
-  await app.launchSignedIn({ records });
+  await app.launchSignedIn({ records: buildSampleRecords(app.locale) });
   await app.openVehicle(nickname, t('navigation.tabs.Reminders'));
   await capture('reminders');
-  await app.page.getByText(t('reminders.action.reopen')).scrollIntoViewIfNeeded();
-  await capture('reminders-completed');
 
   await app.pressButton(new RegExp(`^${titles[0]}`));
   await capture('reminder-form-edit');
@@ -31,6 +19,35 @@ defineScenario('reminder list and completion', async (app, capture) => {
   await app.pressButton(t('common.save'));
   await app.waitForText(t('reminders.complete.saved'));
   await capture('reminder-marked-done');
+});
+
+defineScenario('completed reminders', async (app, capture) => {
+  const { t } = app;
+  const { nickname } = SAMPLE_TEXTS[app.locale];
+  const reminders = (['battery', 'registration'] as const).map((category, index) =>
+    buildReminder({
+      title: t(`reminders.category.${category}`),
+      category,
+      dueDate: getDateBeforeToday(3 + index * 400),
+      lastCompletedDate: getDateBeforeToday(5 + index * 400),
+      status: 'done',
+    }),
+  );
+  await app.launchSignedIn({ records: { vehicles: [buildVehicle({ nickname })], reminders } });
+  await app.openVehicle(nickname, t('navigation.tabs.Reminders'));
+  await app.page.getByText(t('reminders.action.reopen')).last().scrollIntoViewIfNeeded();
+  await capture('reminders-completed');
+});
+
+defineScenario('service for a reminder', async (app, capture) => {
+  const { t } = app;
+  const { nickname, reminders: titles } = SAMPLE_TEXTS[app.locale];
+  await app.launchSignedIn({ records: buildSampleRecords(app.locale) });
+  await app.openVehicle(nickname);
+  const action = t('reminders.action.logService');
+  await app.pressButton(t('reminders.action.forReminder', { action, title: titles[0] }));
+  await app.getControl('button', t('photos.add')).scrollIntoViewIfNeeded();
+  await capture('service-form-linked');
 });
 
 defineScenario('first reminder', async (app, capture) => {
@@ -47,6 +64,8 @@ defineScenario('first reminder', async (app, capture) => {
   await capture('reminder-form-errors');
   await app.getControl('radio', t('reminders.category.brakes')).click();
   await capture('reminder-form-template');
+  await app.getControl('switch', t('reminders.form.notify')).scrollIntoViewIfNeeded();
+  await capture('reminder-form-end');
 
   await app.setOffline(true);
   await app.pressButton(t('common.save'));

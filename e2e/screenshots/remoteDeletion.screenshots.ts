@@ -24,17 +24,24 @@ defineScenario('another device deletes the open entry and its vehicle', async (a
   await capture('expense-form-deleted-elsewhere');
 
   await pushDeletion(account, 'vehicles', vehicle);
+  await app.waitForText(t('vehicles.deletedElsewhere.title'));
+  await capture('expense-form-vehicle-deleted');
+
+  await app.pressButton(t('common.close'));
   await app.waitForText(t('vehicles.delete.done'));
   await capture('garage-vehicle-deleted');
 });
 
-defineScenario('another device deletes the vehicle of a new entry', async (app, capture) => {
-  const { t } = app;
-  const { account, vehicle } = await launchWithExpense(app);
-  await app.pressButton(t('navigation.quickAdd.title'));
-  await app.pressButton(t('navigation.quickAdd.expense'));
+defineScenario(
+  'another device deletes the vehicle of the odometer history',
+  async (app, capture) => {
+    const { t } = app;
+    const { account, vehicle } = await launchWithExpense(app);
+    await app.openVehicle(vehicle.nickname);
+    await app.pressButton(t('overview.odometerHistory'));
 
-  await pushDeletion(account, 'vehicles', vehicle);
-  await app.waitForText(t('entries.missingTitle'));
-  await capture('record-missing');
-});
+    await pushDeletion(account, 'vehicles', vehicle);
+    await app.waitForText(t('entries.missingTitle'));
+    await capture('record-missing');
+  },
+);

@@ -26,6 +26,21 @@ defineScenario('add a vehicle', async (app, capture) => {
   await capture('form-discard');
 });
 
+defineScenario('a save that fails', async (app, capture) => {
+  const { t } = app;
+  await app.launchSignedIn();
+  await app.pressButton(t('vehicles.add'));
+  await app.fillField(t('vehicles.fields.nickname'), SAMPLE_TEXTS[app.locale].nickname);
+  await app.fillField(t('vehicles.fields.year'), '2019');
+  await app.fillField(t('vehicles.fields.startOdometer'), '1284500');
+  await app.getControl('radio', t('units.distanceName.mi')).click();
+  await app.page.evaluate(() => (sijilFakes.files.isDiskFull = true));
+  await app.pressButton(t('common.save'));
+  await app.waitForText(t('common.saveFailed'));
+  await app.getControl('textbox', t('vehicles.fields.vin')).scrollIntoViewIfNeeded();
+  await capture('vehicle-form-save-failed');
+});
+
 defineScenario('edit a vehicle', async (app, capture) => {
   const { t } = app;
   await app.launchSignedIn({ records: buildSampleRecords(app.locale) });

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, spacing } from '../theme';
+import { createThemedStyles, spacing, useLayout } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { getUserTextStyle } from './userTextStyle';
 
 interface ChipProps {
   label: string;
@@ -28,6 +29,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps) {
   const styles = useStyles();
+  const { isCompact } = useLayout();
   const textColor = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
@@ -49,8 +51,8 @@ export function Chip({
         <Text
           color={textColor}
           weight={isSelected ? 'semibold' : 'regular'}
-          numberOfLines={1}
-          style={styles.label}
+          numberOfLines={isCompact ? 2 : 1}
+          style={[styles.label, getUserTextStyle(label)]}
         >
           {label}
         </Text>
@@ -69,7 +71,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 6,
     minHeight: 36,
     paddingHorizontal: 14,
-    borderRadius: radii.pill,
+    // A pill on one line, whose ends stay clear of the text on two.
+    borderRadius: 24,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

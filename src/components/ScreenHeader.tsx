@@ -2,10 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasArabicLetter } from '../i18n/formatters';
 import { spacing, useLayout } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { getUserTextStyle } from './userTextStyle';
+
+/** The header does not scroll, so it must leave room for the content. */
+const MAX_FONT_SCALE = 1.4;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -28,7 +31,8 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, children }: Scr
       variant="caption"
       color="textSecondary"
       numberOfLines={1}
-      style={[getTextStyle(subtitle), !isCompact && styles.subtitle]}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[getUserTextStyle(subtitle), !isCompact && styles.subtitle]}
     >
       {subtitle}
     </Text>
@@ -57,8 +61,8 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, children }: Scr
             role="heading"
             variant={isLarge ? 'title' : 'subheading'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            style={getTextStyle(title)}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={getUserTextStyle(title)}
           >
             {title}
           </Text>
@@ -73,18 +77,11 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, children }: Scr
   );
 }
 
-/** A vehicle name in either script is truncated at its own end. */
-function getTextStyle(text: string) {
-  return hasArabicLetter(text) ? styles.arabicText : styles.latinText;
-}
-
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingTop: spacing.xs },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   // Aligns the glyph, not its touch target, with the content below.
   leadingButton: { marginStart: -spacing.md },
-  arabicText: { maxWidth: '100%', writingDirection: 'rtl' },
-  latinText: { maxWidth: '100%', writingDirection: 'ltr' },
   titleColumn: { alignItems: 'flex-start' },
   title: { flex: 1, marginEnd: spacing.sm },
   subtitle: { maxWidth: '35%' },

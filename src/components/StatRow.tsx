@@ -1,7 +1,9 @@
-import { View } from 'react-native';
+import { Fragment } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, spacing, typography, useLayout, type TextVariant } from '../theme';
 import { Card } from './Card';
+import { Divider } from './Divider';
 import { Text } from './Text';
 
 export interface Stat {
@@ -11,14 +13,19 @@ export interface Stat {
   isPlaceholder?: boolean;
 }
 
+interface StatRowProps {
+  stats: readonly Stat[];
+}
+
 /** The total length of the figures that fit side by side at full size on the narrowest phone. */
 const MAX_FULL_SIZE_LENGTH = 21;
 /** Figures up to this length get columns of equal width. */
 const MIN_COLUMN_WEIGHT = 8;
+const PLACEHOLDER_COLUMN_WEIGHT = 11;
 
-/** A longer figure gets a wider column, so that it does not break between digits. */
-function getColumnWeight({ value, isPlaceholder }: Omit<Stat, 'label'>): number {
-  return isPlaceholder ? MIN_COLUMN_WEIGHT : Math.max(value.length, MIN_COLUMN_WEIGHT);
+/** A longer value gets a wider column, so that it stays on one line. */
+function getColumnWeight({ value, isPlaceholder }: Stat): number {
+  return isPlaceholder ? PLACEHOLDER_COLUMN_WEIGHT : Math.max(value.length, MIN_COLUMN_WEIGHT);
 }
 
 function selectValueVariant(stats: readonly Stat[]): TextVariant {
@@ -26,30 +33,29 @@ function selectValueVariant(stats: readonly Stat[]): TextVariant {
   return maxLength * stats.length > MAX_FULL_SIZE_LENGTH ? 'bodyStrong' : 'heading';
 }
 
-/** A card of two or three figures. */
-export function StatRow({ stats }: { stats: readonly Stat[] }) {
-  const styles = useStyles();
+/** A card of two or three figures: side by side, or one under another with large text. */
+export function StatRow({ stats }: StatRowProps) {
   const { isCompact } = useLayout();
+  return isCompact ? <StatLines stats={stats} /> : <StatColumns stats={stats} />;
+}
+
+function StatColumns({ stats }: StatRowProps) {
+  const styles = useStyles();
   const valueVariant = selectValueVariant(stats);
+  const valueHeight = typography[valueVariant].lineHeight * useWindowDimensions().fontScale;
   return (
-    <Card isPadded={false} style={isCompact ? styles.column : styles.row}>
-      {stats.map(({ value, label, isPlaceholder }, index) => (
+    <Card isPadded={false} style={styles.columns}>
+      {stats.map((stat, index) => (
         <View
-          key={label}
+          key={stat.label}
           accessible
-          style={[
-            styles.stat,
-            !isCompact && [styles.rowStat, { flexGrow: getColumnWeight({ value, isPlaceholder }) }],
-            !isCompact && index > 0 && styles.divided,
-          ]}
+          style={[styles.column, { flexGrow: getColumnWeight(stat) }, index > 0 && styles.divided]}
         >
-          <View style={[styles.valueLine, { minHeight: typography[valueVariant].lineHeight }]}>
-            <Text variant={isPlaceholder ? 'label' : valueVariant} isCentered style={styles.value}>
-              {value}
-            </Text>
+          <View style={[styles.valueBox, { minHeight: valueHeight }]}>
+            <StatValue stat={stat} variant={valueVariant} />
           </View>
           <Text variant="caption" color="textSecondary" isCentered>
-            {label}
+            {stat.label}
           </Text>
         </View>
       ))}
@@ -57,12 +63,52 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
   );
 }
 
+function StatLines({ stats }: StatRowProps) {
+  const styles = useStyles();
+  return (
+    <Card isPadded={false} style={styles.lines}>
+      {stats.map((stat, index) => (
+        <Fragment key={stat.label}>
+          {index > 0 && <Divider />}
+          <View accessible style={styles.line}>
+            <StatValue stat={stat} variant="bodyStrong" />
+            <Text variant="caption" color="textSecondary" style={styles.lineLabel}>
+              {stat.label}
+            </Text>
+          </View>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+function StatValue({ stat, variant }: { stat: Stat; variant: TextVariant }) {
+  const styles = useStyles();
+  return (
+    <Text
+      variant={stat.isPlaceholder ? 'small' : variant}
+      weight={stat.isPlaceholder ? 'semibold' : undefined}
+      isCentered
+      style={styles.value}
+    >
+      {stat.value}
+    </Text>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', paddingVertical: spacing.md },
-  column: { gap: spacing.md, paddingVertical: spacing.md },
-  stat: { paddingHorizontal: spacing.xs },
-  rowStat: { flexShrink: 1, flexBasis: 0 },
+  columns: { flexDirection: 'row', paddingVertical: spacing.md },
+  column: { flexShrink: 1, flexBasis: 0, paddingHorizontal: spacing.xs },
   divided: { borderStartWidth: 1, borderColor: colors.border },
-  valueLine: { justifyContent: 'center' },
+  valueBox: { justifyContent: 'center' },
+  lines: { paddingHorizontal: spacing.lg },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  lineLabel: { flexShrink: 1 },
   value: { fontVariant: ['tabular-nums'] },
 }));

@@ -1,12 +1,14 @@
 import { Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
 import { useSafeAreaPadding } from '../components/useSafeAreaPadding';
 import { createThemedStyles, sizes, spacing, useLayout } from '../theme';
+import { TabButton } from './TabButton';
 import type { TabItem } from './tabItems';
+import { TabList } from './TabList';
+
+/** The width that the labels need at font scale 1. They grow only as far as the bar allows. */
+const UNSCALED_LABELS_WIDTH = 310;
 
 interface BottomTabBarProps {
   items: readonly TabItem[];
@@ -20,14 +22,14 @@ export function BottomTabBar({ items, centerButton }: BottomTabBarProps) {
   const hasCenterButton = centerButton !== undefined;
   return (
     <View style={[styles.bar, safeAreaPadding]}>
-      <View role="tablist" style={styles.tabs}>
+      <TabList style={styles.tabs}>
         {items.map((item, index) => (
           <Fragment key={item.key}>
             {hasCenterButton && index === items.length / 2 && <View style={styles.equalWidth} />}
             <BottomTab item={item} hasEqualWidth={hasCenterButton} />
           </Fragment>
         ))}
-      </View>
+      </TabList>
       {hasCenterButton && <View style={styles.centerButton}>{centerButton}</View>}
     </View>
   );
@@ -37,30 +39,18 @@ export function BottomTabBar({ items, centerButton }: BottomTabBarProps) {
 function BottomTab({ item, hasEqualWidth }: { item: TabItem; hasEqualWidth: boolean }) {
   const styles = useStyles();
   const { isNarrow } = useLayout();
-  const color = item.isSelected ? 'accent' : 'textSecondary';
+  const { width } = useWindowDimensions();
   return (
-    <Touchable
-      role="tab"
-      aria-label={item.label}
-      aria-selected={item.isSelected}
-      accessibilityShowsLargeContentViewer
-      accessibilityLargeContentTitle={item.label}
-      onPress={item.onPress}
+    <TabButton
+      item={item}
+      iconSize={19}
+      labelProps={{
+        variant: 'small',
+        maxFontSizeMultiplier: Math.max(width / UNSCALED_LABELS_WIDTH, 1),
+        style: isNarrow && !hasEqualWidth && styles.narrowLabel,
+      }}
       style={[styles.tab, hasEqualWidth && styles.equalWidth]}
-    >
-      <Icon name={item.icon} size={19} color={color} />
-      <Text
-        variant="small"
-        color={color}
-        weight={item.isSelected ? 'semibold' : 'regular'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
-        style={isNarrow && !hasEqualWidth && styles.narrowLabel}
-      >
-        {item.label}
-      </Text>
-    </Touchable>
+    />
   );
 }
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
 import { useSafeAreaPadding } from '../components/useSafeAreaPadding';
-import { createThemedStyles, radii, spacing } from '../theme';
+import { createThemedStyles, radii, spacing, useLayout } from '../theme';
+import { TabButton } from './TabButton';
 import type { TabItem } from './tabItems';
+import { TabList } from './TabList';
 
-const RAIL_WIDTH = 208;
+const WIDE_RAIL_WIDTH = 208;
+const NARROW_RAIL_WIDTH = 100;
 
 interface SideRailProps {
   items: readonly TabItem[];
@@ -16,47 +16,43 @@ interface SideRailProps {
   footer?: ReactNode;
 }
 
-/** The tabs of a tablet. */
+/** The tabs of a tablet. The narrow rail has each label under its icon. */
 export function SideRail({ items, header, footer }: SideRailProps) {
   const styles = useStyles();
+  const { hasWideRail } = useLayout();
   const safeAreaPadding = useSafeAreaPadding(['top', 'bottom', 'start']);
-  const width = RAIL_WIDTH + safeAreaPadding.paddingStart;
+  const width = (hasWideRail ? WIDE_RAIL_WIDTH : NARROW_RAIL_WIDTH) + safeAreaPadding.paddingStart;
   return (
     <View style={[styles.rail, safeAreaPadding, { width }]}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, !hasWideRail && styles.narrowContent]}>
         <View style={styles.header}>{header}</View>
-        <View role="tablist" style={styles.tabs}>
+        <TabList style={styles.tabs}>
           {items.map((item) => (
-            <RailTab key={item.key} item={item} />
+            <RailTab key={item.key} item={item} isWide={hasWideRail} />
           ))}
-        </View>
+        </TabList>
         {footer}
       </ScrollView>
     </View>
   );
 }
 
-function RailTab({ item }: { item: TabItem }) {
+function RailTab({ item, isWide }: { item: TabItem; isWide: boolean }) {
   const styles = useStyles();
-  const color = item.isSelected ? 'accent' : 'textSecondary';
-  return (
-    <Touchable
-      role="tab"
-      aria-label={item.label}
-      aria-selected={item.isSelected}
-      onPress={item.onPress}
-      style={[styles.tab, item.isSelected && styles.selectedTab]}
-    >
-      <Icon name={item.icon} color={color} />
-      <Text
-        color={color}
-        weight={item.isSelected ? 'semibold' : 'regular'}
-        maxFontSizeMultiplier={1.6}
-        style={styles.label}
-      >
-        {item.label}
-      </Text>
-    </Touchable>
+  const selectedStyle = item.isSelected && styles.selectedTab;
+  return isWide ? (
+    <TabButton
+      item={item}
+      labelProps={{ style: styles.wideLabel }}
+      style={[styles.wideTab, selectedStyle]}
+    />
+  ) : (
+    <TabButton
+      item={item}
+      iconSize={19}
+      labelProps={{ variant: 'small', maxFontSizeMultiplier: 1.3 }}
+      style={[styles.narrowTab, selectedStyle]}
+    />
   );
 }
 
@@ -67,15 +63,16 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     borderEndColor: colors.border,
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
+  narrowContent: { alignItems: 'center', paddingHorizontal: spacing.sm },
   header: { minHeight: 60, justifyContent: 'center', paddingTop: spacing.xs },
-  tabs: { gap: spacing.xs, marginBottom: spacing.sm },
-  tab: {
-    flexDirection: 'row',
+  tabs: { alignSelf: 'stretch', gap: spacing.xs, marginBottom: spacing.sm },
+  wideTab: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  wideLabel: { flexShrink: 1 },
+  narrowTab: {
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.input,
+    gap: spacing.xs,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
   },
-  selectedTab: { backgroundColor: tints.accent },
-  label: { flexShrink: 1 },
+  selectedTab: { borderRadius: radii.input, backgroundColor: tints.accent },
 }));

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { ProReason } from '../domain/entitlement';
 import type { ReminderCategory } from '../domain/records';
 
 export type AuthStackParams = {
@@ -47,7 +48,7 @@ export type RootStackParams = {
   Import: undefined;
   Export: undefined;
   Currency: undefined;
-  Paywall: { reason?: 'vehicleLimit' | 'analytics' | 'export' | 'photos' } | undefined;
+  Paywall: { reason?: ProReason } | undefined;
   PhotoViewer: { uri: string };
 };
 

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { spacing } from './tokens';
 
 const TABLET_MIN_WIDTH = 768;
+const WIDE_RAIL_MIN_WIDTH = 1024;
 const NARROW_MAX_WIDTH = 360;
 const COMPACT_MAX_WIDTH = 300;
 const SHORT_MAX_HEIGHT = 480;
@@ -18,6 +19,8 @@ interface Layout {
   isShort: boolean;
   /** Cards fit side by side. Large text, and a phone in landscape, need the full width. */
   hasColumns: boolean;
+  /** A tablet's rail has room for labels beside its icons. */
+  hasWideRail: boolean;
   /** The horizontal padding of a screen. */
   gutter: number;
 }
@@ -32,6 +35,7 @@ export function useLayout(): Layout {
     isCompact: width / fontScale < COMPACT_MAX_WIDTH,
     isShort,
     hasColumns: isTablet && !isShort && fontScale <= COLUMNS_MAX_FONT_SCALE,
+    hasWideRail: isTablet && width / fontScale >= WIDE_RAIL_MIN_WIDTH,
     gutter: isTablet ? spacing.xl : spacing.lg,
   };
 }

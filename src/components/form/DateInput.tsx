@@ -112,6 +112,6 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     paddingStart: 14,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.sm },
   icon: { marginEnd: spacing.md },
 });

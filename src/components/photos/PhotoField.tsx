@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsPro, useIsVehicleReadOnly, useRequirePro } from '../../hooks/useEntitlement';
+import { useIsPro, useRequirePro } from '../../hooks/useEntitlement';
 import type { PhotoDraft } from '../../hooks/usePhotoDraft';
 import { usePhotos } from '../../hooks/usePhotos';
 import { useServices } from '../../hooks/useServices';
@@ -10,6 +10,7 @@ import type { PhotoSource } from '../../services/photos/photos';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Badge } from '../Badge';
 import { FieldFrame } from '../form/FieldFrame';
+import { FormContext } from '../form/formContext';
 import { Icon } from '../Icon';
 import { ListGroup } from '../ListGroup';
 import { Sheet } from '../overlay/Sheet';
@@ -23,7 +24,7 @@ export function PhotoField({ draft }: { draft: PhotoDraft }) {
   const styles = useStyles();
   const { photoPicker, links } = useServices();
   const requirePro = useRequirePro();
-  const isReadOnly = useIsVehicleReadOnly(draft.owner.vehicleId);
+  const { isReadOnly } = use(FormContext);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [pickError, setPickError] = useState<'permissionDenied' | 'failed'>();
   const refusal = usePhotos(({ refusals }) =>

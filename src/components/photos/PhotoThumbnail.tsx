@@ -43,7 +43,7 @@ export function PhotoThumbnail({ photo, position, onRemove }: PhotoThumbnailProp
           style={styles.tile}
         >
           <Icon name="cloud-arrow-down" size={22} color="textSecondary" />
-          <Text variant="caption" color="textSecondary" isCentered numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.2}>
             {t('photos.awaitingDownload')}
           </Text>
         </View>

@@ -24,7 +24,7 @@ export const navigation = {
     service: 'صيانة',
     expense: 'مصروف',
     modification: 'قطعة أو تعديل',
-    odometer: 'قراءة العدّاد',
+    reading: 'قراءة العدّاد',
     reminder: 'تذكير',
   },
 };

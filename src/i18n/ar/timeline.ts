@@ -7,6 +7,7 @@ export const timeline = {
   kindFilter: 'نوع السجل',
   allVehicles: 'كل المركبات',
   allKinds: 'الكل',
+  allEntries: 'كل الأنواع',
   emptyTitle: 'لم تسجّل شيئًا بعد',
   emptyMessage: 'تظهر هنا التعبئات والصيانة والمصاريف والتعديلات لجميع مركباتك.',
   addVehicle: 'إضافة مركبة',

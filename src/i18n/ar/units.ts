@@ -9,11 +9,11 @@ export const units = {
     kWh: 'كيلوواط ساعة',
   },
   consumption: {
-    litresPer100Km: 'لتر/100 كم',
+    litresPer100Km: 'لتر/100\u00a0كم',
     kmPerLitre: 'كم/لتر',
     usMpg: 'ميل/غالون أمريكي',
     ukMpg: 'ميل/غالون بريطاني',
-    kWhPer100Km: 'ك.و.س/100 كم',
+    kWhPer100Km: 'ك.و.س/100\u00a0كم',
     miPerKWh: 'ميل/ك.و.س',
   },
   money: '{{amount}} {{currency}}',

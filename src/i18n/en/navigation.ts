@@ -24,7 +24,7 @@ export const navigation = {
     service: 'Service',
     expense: 'Expense',
     modification: 'Modification',
-    odometer: 'Odometer',
+    reading: 'Odometer',
     reminder: 'Reminder',
   },
 };

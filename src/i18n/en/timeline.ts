@@ -7,6 +7,7 @@ export const timeline = {
   kindFilter: 'Kind of entry',
   allVehicles: 'All vehicles',
   allKinds: 'All',
+  allEntries: 'All entries',
   emptyTitle: 'Nothing logged yet',
   emptyMessage: 'Fill-ups, services, expenses and mods for all your vehicles appear here.',
   addVehicle: 'Add a vehicle',

@@ -61,8 +61,8 @@ export const vehicles = {
     message:
       'All its fill-ups, services, expenses, mods, reminders and photos will be deleted from all your devices. This cannot be undone.',
   },
-  missing: {
-    title: 'This vehicle no longer exists',
-    message: 'It was deleted, possibly on another device.',
+  deletedElsewhere: {
+    title: 'Vehicle deleted on another device',
+    message: 'This form can no longer be saved. What you typed stays here until you close it.',
   },
 };

@@ -31,7 +31,7 @@ export function NextReminderLine({ next, unit }: NextReminderLineProps) {
       <View style={[styles.texts, !isCompact && styles.sideBySide]}>
         <Text
           color={next ? 'text' : 'textSecondary'}
-          numberOfLines={1}
+          numberOfLines={isCompact ? 3 : 1}
           style={!isCompact && styles.title}
         >
           {next?.reminder.title ?? t('garage.noReminders')}

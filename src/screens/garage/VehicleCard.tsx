@@ -11,7 +11,7 @@ import type { VehicleHistory } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useReminderAssessment } from '../../hooks/useReminderAssessment';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { HEALTH_TONES } from '../reminders/reminderAppearance';
 import { NextReminderLine } from './NextReminderLine';
 import { VehicleHero } from './VehicleHero';
@@ -21,6 +21,7 @@ export const VehicleCard = memo(function VehicleCard({ history }: { history: Veh
   const navigation = useAppNavigation();
   const { formatDistance } = useFormat();
   const { open, health, odometer } = useReminderAssessment(history);
+  const { isCompact } = useLayout();
   const { vehicle } = history;
   const isInUse = vehicle.archivedAt === undefined;
 
@@ -39,7 +40,7 @@ export const VehicleCard = memo(function VehicleCard({ history }: { history: Veh
             </Text>
             <Text variant="heading">{formatDistance(odometer, vehicle.unit)}</Text>
           </View>
-          <View style={styles.status}>
+          <View style={[styles.status, isCompact && styles.stackedStatus]}>
             {isInUse && (
               <Badge
                 tone={HEALTH_TONES[health.level]}
@@ -71,4 +72,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   status: { alignItems: 'flex-end', gap: spacing.xs },
+  stackedStatus: { alignItems: 'flex-start' },
 });

@@ -29,10 +29,10 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }) {
       style={styles.hero}
     >
       <View>
-        <Text variant="heading" color="onHero" numberOfLines={2}>
+        <Text variant="heading" color="onHero">
           {vehicle.nickname}
         </Text>
-        <Text variant="caption" color="onHero" numberOfLines={1}>
+        <Text variant="caption" color="onHero">
           {model ? `${isolateUserText(model)} · ${vehicle.year}` : vehicle.year}
         </Text>
       </View>

@@ -7,20 +7,23 @@ import { Text } from '../../components/Text';
 import { getCurrentOdometerPoint } from '../../domain/odometer';
 import type { VehicleHistory } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 
 export function CurrentOdometerCard({ history }: { history: VehicleHistory }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isCompact } = useLayout();
   const { value, date } = getCurrentOdometerPoint(history);
   return (
     <Card style={styles.card}>
-      <IconCircle icon="gauge-high" size={52} />
+      {!isCompact && <IconCircle icon="gauge-high" size={52} />}
       <View accessible style={styles.reading}>
         <Text variant="caption" color="textSecondary">
           {`${t('odometer.current')} · ${format.formatShortDate(date)}`}
         </Text>
-        <Text variant="title">{format.formatDistance(value, history.vehicle.unit)}</Text>
+        <Text variant={isCompact ? 'heading' : 'title'}>
+          {format.formatDistance(value, history.vehicle.unit)}
+        </Text>
       </View>
     </Card>
   );

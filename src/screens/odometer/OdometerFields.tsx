@@ -12,7 +12,7 @@ import { parseIntegerInput } from '../../domain/numberInput';
 import { findLastReading } from '../../domain/odometerHistory';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { ConflictLink } from './ConflictLink';
 import { useFormatDifference } from './useFormatDifference';
 import type { OdometerGuard } from './useOdometerGuard';
@@ -36,6 +36,7 @@ export function OdometerFields({
   const { t } = useTranslation();
   const format = useFormat();
   const formatDifference = useFormatDifference();
+  const { isCompact } = useLayout();
   const today = useToday();
   const form = useFormContext<DatedInput>();
   const [odometer, date] = useWatch({ control: form.control, name: ['odometer', 'date'] });
@@ -68,6 +69,7 @@ export function OdometerFields({
           label={t('entries.fields.odometer')}
           suffix={t(`units.distance.${unit}`)}
           error={isRefused ? t('odometer.lowerThanEarlier') : undefined}
+          hint={isCompact ? hint : undefined}
           isOptional={isOptional}
           autoFocus={autoFocus}
         />
@@ -79,7 +81,7 @@ export function OdometerFields({
         />
       </FieldRow>
       {isRefused && refusal && <ConflictLink point={refusal.point} vehicle={history.vehicle} />}
-      {hint !== undefined && (
+      {hint !== undefined && !isCompact && (
         <Text variant="caption" color="textSecondary">
           {hint}
         </Text>

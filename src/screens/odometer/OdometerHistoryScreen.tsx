@@ -11,7 +11,7 @@ import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useVisibleRows } from '../../hooks/usePendingDeletions';
 import { useVehicleHistory } from '../../hooks/useRecords';
 import type { RootScreenProps } from '../../navigation/routes';
-import { MissingRecord } from '../entries/form/RecordLoader';
+import { MissingRecord } from '../entries/form/MissingRecord';
 import { ListHeader } from '../entries/list/ListHeader';
 import { MonthList } from '../entries/list/MonthList';
 import { CurrentOdometerCard } from './CurrentOdometerCard';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { Text } from '../../components/Text';
 import type { ReminderAssessment } from '../../domain/reminders/assessment';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { HEALTH_TONES } from '../reminders/reminderAppearance';
 import { ScoreRing } from './ScoreRing';
 
@@ -20,20 +20,21 @@ function describeCounts({ health, open, completed }: ReminderAssessment, t: TFun
 
 export function HealthCard({ assessment }: { assessment: ReminderAssessment }) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const { score, level } = assessment.health;
   const tone = HEALTH_TONES[level];
 
   return (
-    <HeroCard style={styles.card}>
+    <HeroCard style={isCompact ? styles.stacked : styles.sideBySide}>
       <ScoreRing score={score} tone={tone} />
-      <View accessible style={styles.summary}>
-        <Text variant="caption" color="onHero">
+      <View accessible style={!isCompact && styles.summary}>
+        <Text variant="caption" color="onHero" isCentered={isCompact}>
           {t('overview.health.title')}
         </Text>
-        <Text variant="title" color={tone}>
+        <Text variant="title" color={tone} isCentered={isCompact}>
           {t(`overview.health.level.${level}`)}
         </Text>
-        <Text variant="caption" color="onHero">
+        <Text variant="caption" color="onHero" isCentered={isCompact}>
           {describeCounts(assessment, t)}
         </Text>
       </View>
@@ -42,6 +43,7 @@ export function HealthCard({ assessment }: { assessment: ReminderAssessment }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  stacked: { alignItems: 'center', gap: spacing.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   summary: { flex: 1 },
 });

@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   // The button keeps its width beside the reading, and fills a line of its own when it wraps.
-  reading: { flexGrow: 1000 },
-  button: { flexGrow: 1 },
+  reading: { flexGrow: 1000, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { listRecentEntries, type Entry } from '../../domain/entries';
+import { getEntryId, listRecentEntries } from '../../domain/entries';
 import type { VehicleHistory } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
@@ -14,8 +14,6 @@ import { EntryRow } from '../entries/EntryRow';
 import { getFuelKind } from '../entries/recordKinds';
 
 const RECENT_COUNT = 3;
-
-const getEntryId = ({ record }: Entry) => record.id;
 
 export function RecentEntries({ history }: { history: VehicleHistory }) {
   const { t } = useTranslation();

@@ -1,26 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
+import { ChipGroup } from '../../components/ChipGroup';
 import { IconCircle } from '../../components/IconCircle';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Vehicle } from '../../domain/records';
 import { createThemedStyles, radii, spacing, useLayout } from '../../theme';
+import { getFuelKind, getRecordKind } from '../entries/recordKinds';
 
-const FUEL_ACTION = { route: 'FuelForm', name: 'fuel', icon: 'gas-pump', tone: 'fuel' } as const;
-const CHARGE_ACTION = { ...FUEL_ACTION, name: 'charge', icon: 'charging-station' } as const;
-const OTHER_ACTIONS = [
-  { route: 'ServiceForm', name: 'service', icon: 'wrench', tone: 'service' },
-  { route: 'ExpenseForm', name: 'expense', icon: 'receipt', tone: 'expense' },
-  { route: 'ModificationForm', name: 'modification', icon: 'gears', tone: 'modification' },
-  { route: 'OdometerForm', name: 'odometer', icon: 'gauge-high', tone: 'neutral' },
+const OTHER_KINDS = [
+  getRecordKind('serviceEntries'),
+  getRecordKind('expenseEntries'),
+  getRecordKind('modifications'),
+  getRecordKind('odometerReadings'),
   { route: 'ReminderForm', name: 'reminder', icon: 'bell', tone: 'success' },
 ] as const;
 
-type FormRoute = (typeof FUEL_ACTION | (typeof OTHER_ACTIONS)[number])['route'];
+type FormRoute = (typeof OTHER_KINDS)[number]['route'];
 
 interface QuickAddSheetProps {
   vehicles: readonly Vehicle[];
@@ -40,31 +38,23 @@ export function QuickAddSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isCompact } = useLayout();
-  const fuelAction = selectedVehicle.fuelType === 'electric' ? CHARGE_ACTION : FUEL_ACTION;
   return (
     <Sheet isVisible title={t('navigation.quickAdd.title')} onClose={onClose}>
-      <View role="radiogroup" aria-label={t('navigation.quickAdd.vehicle')}>
-        <ChipRow>
-          {vehicles.map(({ id, nickname }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={nickname}
-              isSelected={id === selectedVehicle.id}
-              onPress={() => onSelectVehicle(id)}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <ChipGroup
+        label={t('navigation.quickAdd.vehicle')}
+        options={vehicles.map(({ id, nickname }) => ({ value: id, label: nickname }))}
+        value={selectedVehicle.id}
+        onChange={onSelectVehicle}
+      />
       <View style={styles.grid}>
-        {[fuelAction, ...OTHER_ACTIONS].map(({ route, name, icon, tone }) => (
+        {[getFuelKind(selectedVehicle), ...OTHER_KINDS].map(({ route, name, icon, tone }) => (
           <Touchable
             key={route}
             onPress={() => onSelectForm(route)}
-            style={[styles.action, isCompact && styles.wideAction]}
+            style={[styles.action, isCompact && styles.rowAction]}
           >
-            <IconCircle icon={icon} tone={tone} size={48} />
-            <Text variant="label" isCentered>
+            <IconCircle icon={icon} tone={tone} size={isCompact ? 40 : 48} />
+            <Text variant="label" isCentered={!isCompact} style={styles.label}>
               {t(`navigation.quickAdd.${name}`)}
             </Text>
           </Touchable>
@@ -87,5 +77,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  wideAction: { flexBasis: '45%' },
+  rowAction: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  label: { flexShrink: 1 },
 }));

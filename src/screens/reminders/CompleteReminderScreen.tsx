@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '../../components/form/FormScreen';
 import { useZodForm } from '../../components/form/useZodForm';
-import { ReadOnlyNotice } from '../../components/pro/ReadOnlyNotice';
 import { getCurrentOdometer } from '../../domain/odometer';
 import type { RecordChange, Reminder, VehicleHistory } from '../../domain/records';
 import {
@@ -12,14 +11,14 @@ import {
   type Completion,
 } from '../../domain/reminders/completion';
 import { completionSchema } from '../../domain/reminders/reminderForm';
-import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useFormat } from '../../hooks/useFormat';
 import { useSaveChanges } from '../../hooks/useRecords';
 import { useUndoOffer } from '../../hooks/useSaveWithUndo';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import type { RootScreenProps } from '../../navigation/routes';
-import { DeletedRecordNotice } from '../entries/form/DeletedRecordNotice';
+import { FormNotices } from '../entries/form/FormNotices';
+import { useIsFormReadOnly } from '../entries/form/formVehicle';
 import { OdometerFields } from '../odometer/OdometerFields';
 import { useOdometerGuard } from '../odometer/useOdometerGuard';
 import { NextDuePreview } from './NextDuePreview';
@@ -42,7 +41,7 @@ function CompletionForm({ history, reminder }: { history: VehicleHistory; remind
   const offerUndo = useUndoOffer();
   const guard = useOdometerGuard(history);
   const { vehicle } = history;
-  const isReadOnly = useIsVehicleReadOnly(vehicle.id);
+  const isReadOnly = useIsFormReadOnly(vehicle.id);
   const currentOdometer = getCurrentOdometer(history);
   const form = useZodForm(completionSchema, {
     date: useToday(),
@@ -96,8 +95,7 @@ function CompletionForm({ history, reminder }: { history: VehicleHistory; remind
         isReadOnly={isReadOnly}
         onSave={saveCompletion}
       >
-        <ReadOnlyNotice vehicleId={vehicle.id} />
-        <DeletedRecordNotice recordId={reminder.id} records={history.reminders} />
+        <FormNotices vehicleId={vehicle.id} recordId={reminder.id} records={history.reminders} />
         <ReminderSummary history={history} reminderId={reminder.id} />
         <OdometerFields guard={guard} showsLastReading />
         <NextDuePreview control={form.control} history={history} reminder={reminder} />

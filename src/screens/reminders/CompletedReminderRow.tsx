@@ -26,7 +26,7 @@ export function CompletedReminderRow({ reminder, onDelete }: CompletedReminderRo
   const { title, lastCompletedDate } = reminder;
   const reopenLabel = t('reminders.action.reopen');
 
-  const reopenForm = () =>
+  const reopenReminder = () =>
     saveWithUndo({
       changes: [{ table: 'reminders', record: undoCompletion(reminder) }],
       undoChanges: [{ table: 'reminders', record: reminder }],
@@ -51,7 +51,7 @@ export function CompletedReminderRow({ reminder, onDelete }: CompletedReminderRo
               variant="link"
               label={reopenLabel}
               accessibilityLabel={t('reminders.action.forReminder', { action: reopenLabel, title })}
-              onPress={reopenForm}
+              onPress={reopenReminder}
             />
           )
         }

@@ -11,7 +11,7 @@ import { SyncMarkLabel } from '../../components/sync/SyncMarkLabel';
 import { Text } from '../../components/Text';
 import type { DistanceUnit } from '../../domain/records';
 import type { OpenReminder } from '../../domain/reminders/assessment';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useLayout } from '../../theme';
 import { getReminderIcon, STATUS_TONES } from './reminderAppearance';
 import { useReminderActions } from './useReminderActions';
 import { useReminderText } from './useReminderText';
@@ -25,6 +25,7 @@ interface ReminderCardProps {
 export function ReminderCard({ openReminder, unit, onDelete }: ReminderCardProps) {
   const { t } = useTranslation();
   const { reminder, nearest, other, progress } = openReminder;
+  const { isCompact } = useLayout();
   const text = useReminderText(unit);
   const actions = useReminderActions(reminder);
   const tone = STATUS_TONES[nearest.status];
@@ -52,8 +53,8 @@ export function ReminderCard({ openReminder, unit, onDelete }: ReminderCardProps
             tone={tone}
             label={t('reminders.progress', { title: reminder.title })}
           />
-          <View style={styles.footer}>
-            <View accessible style={styles.duePoints}>
+          <View style={isCompact ? styles.stackedFooter : styles.footer}>
+            <View accessible style={[styles.duePoints, !isCompact && styles.besideAction]}>
               <Text variant="caption" color="textSecondary">
                 {text.describeDuePoint(nearest)}
               </Text>
@@ -79,5 +80,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  duePoints: { flex: 1, paddingVertical: spacing.sm },
+  stackedFooter: { alignItems: 'flex-start', paddingBottom: spacing.xs },
+  duePoints: { paddingVertical: spacing.sm },
+  besideAction: { flex: 1 },
 });

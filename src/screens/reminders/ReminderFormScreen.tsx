@@ -4,16 +4,13 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen, type FormDeletion } from '../../components/form/FormScreen';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
-import { ReadOnlyNotice } from '../../components/pro/ReadOnlyNotice';
-import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import type { Reminder, ReminderCategory, VehicleHistory } from '../../domain/records';
 import { listTemplateCategories } from '../../domain/reminders/templates';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCloseSavedForm } from '../../hooks/useCloseSavedForm';
-import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useUndoableDelete } from '../../hooks/usePendingDeletions';
 import type { RootScreenProps } from '../../navigation/routes';
-import { DeletedRecordNotice } from '../entries/form/DeletedRecordNotice';
+import { FormNotices } from '../entries/form/FormNotices';
+import { useIsFormReadOnly } from '../entries/form/formVehicle';
 import { ReminderLoader } from './ReminderLoader';
 import { ReminderSummary } from './ReminderSummary';
 import { ScheduleFields } from './ScheduleFields';
@@ -21,7 +18,11 @@ import { useReminderEditor } from './useReminderEditor';
 
 export function ReminderFormScreen({ route: { params } }: RootScreenProps<'ReminderForm'>) {
   return (
-    <ReminderLoader key={params.recordId} vehicleId={params.vehicleId} reminderId={params.recordId}>
+    <ReminderLoader
+      key={JSON.stringify(params)}
+      vehicleId={params.vehicleId}
+      reminderId={params.recordId}
+    >
       {(history, stored) => (
         <ReminderForm history={history} stored={stored} initialCategory={params.category} />
       )}
@@ -37,11 +38,10 @@ interface ReminderFormProps {
 
 function ReminderForm({ history, stored, initialCategory }: ReminderFormProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const deleteWithUndo = useUndoableDelete();
   const { form, applyTemplate, saveReminder } = useReminderEditor(history, stored, initialCategory);
   const { vehicle } = history;
-  const isReadOnly = useIsVehicleReadOnly(vehicle.id);
+  const isReadOnly = useIsFormReadOnly(vehicle.id);
   const closeForm = useCloseSavedForm({ vehicleId: vehicle.id, tab: 'Reminders', isNew: !stored });
   const storedMode = isReadOnly ? 'view' : 'edit';
   const categories = new Set<ReminderCategory>([
@@ -71,9 +71,7 @@ function ReminderForm({ history, stored, initialCategory }: ReminderFormProps) {
       onSaved={closeForm}
       deletion={isReadOnly ? undefined : deletion}
     >
-      <ReadOnlyNotice vehicleId={vehicle.id} />
-      <RejectionNotice recordId={stored?.id} onDiscarded={() => navigation.goBack()} />
-      <DeletedRecordNotice recordId={stored?.id} records={history.reminders} />
+      <FormNotices vehicleId={vehicle.id} recordId={stored?.id} records={history.reminders} />
       {stored && (
         <ReminderSummary history={history} reminderId={stored.id} hasActions={!isReadOnly} />
       )}

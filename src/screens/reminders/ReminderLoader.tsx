@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import type { Reminder, VehicleHistory } from '../../domain/records';
-import { useVehicleHistory } from '../../hooks/useRecords';
-import { MissingRecord } from '../entries/form/RecordLoader';
+import { useFormHistory } from '../entries/form/formVehicle';
+import { MissingRecord } from '../entries/form/MissingRecord';
 
 interface ReminderLoaderProps {
   vehicleId: string;
@@ -12,7 +12,7 @@ interface ReminderLoaderProps {
 
 /** Finds the reminder that a form's route names, or says that it no longer exists. */
 export function ReminderLoader({ vehicleId, reminderId, children }: ReminderLoaderProps) {
-  const history = useVehicleHistory(vehicleId);
+  const history = useFormHistory(vehicleId);
   const current = history?.reminders.find(({ id }) => id === reminderId);
   // A deletion on another device must not take away what the user is typing.
   const [initial] = useState(current);

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ChipGroup, type ChipOption } from '../../components/ChipGroup';
+import { ChipRow } from '../../components/ChipRow';
 import { Input } from '../../components/form/Input';
 import { IconButton } from '../../components/IconButton';
 import { FIELD_LIMITS } from '../../domain/fieldLimits.gen';
-import { ENTRY_TABLES, type Vehicle } from '../../domain/records';
+import { ENTRY_TABLES, type EntryTable, type Vehicle } from '../../domain/records';
 import { spacing, useLayout } from '../../theme';
+import { FilterChips, FilterMenu, type FilterProps } from './filterControls';
 import type { TimelineFilter } from './useTimelineEntries';
 
 const ALL = 'all';
@@ -19,7 +20,25 @@ interface TimelineFiltersProps {
 
 export function TimelineFilters({ vehicles, filter, onChange }: TimelineFiltersProps) {
   const { t } = useTranslation();
-  const { gutter } = useLayout();
+  const { gutter, isNarrow, isCompact } = useLayout();
+  const vehicleFilter: FilterProps<string> = {
+    label: t('timeline.vehicleFilter'),
+    options: [
+      { value: ALL, label: t('timeline.allVehicles') },
+      ...vehicles.map(({ id, nickname }) => ({ value: id, label: nickname })),
+    ],
+    value: filter.vehicleId ?? ALL,
+    onChange: (value) => onChange({ vehicleId: value === ALL ? undefined : value }),
+  };
+  const kindFilter: FilterProps<EntryTable | typeof ALL> = {
+    label: t('timeline.kindFilter'),
+    options: [
+      { value: ALL, label: t(isNarrow ? 'timeline.allEntries' : 'timeline.allKinds') },
+      ...ENTRY_TABLES.map((table) => ({ value: table, label: t(`entries.tables.${table}`) })),
+    ],
+    value: filter.table ?? ALL,
+    onChange: (value) => onChange({ table: value === ALL ? undefined : value }),
+  };
   const clearButton = (
     <IconButton
       icon="xmark"
@@ -34,7 +53,7 @@ export function TimelineFilters({ vehicles, filter, onChange }: TimelineFiltersP
       <View style={[styles.search, { paddingHorizontal: gutter }]}>
         <Input
           label={t('timeline.search')}
-          placeholder={t('timeline.searchPlaceholder')}
+          placeholder={t(isCompact ? 'timeline.search' : 'timeline.searchPlaceholder')}
           icon="magnifying-glass"
           value={filter.query}
           onChangeText={(query) => onChange({ query })}
@@ -45,61 +64,20 @@ export function TimelineFilters({ vehicles, filter, onChange }: TimelineFiltersP
           trailing={filter.query !== '' && clearButton}
         />
       </View>
-      {vehicles.length > 1 && (
-        <FilterChips
-          label={t('timeline.vehicleFilter')}
-          allLabel={t('timeline.allVehicles')}
-          options={vehicles.map(({ id, nickname }) => ({ value: id, label: nickname }))}
-          value={filter.vehicleId}
-          onChange={(vehicleId) => onChange({ vehicleId })}
-        />
+      {isNarrow ? (
+        <View style={{ paddingHorizontal: gutter }}>
+          <ChipRow>
+            {vehicles.length > 1 && <FilterMenu {...vehicleFilter} />}
+            <FilterMenu {...kindFilter} />
+          </ChipRow>
+        </View>
+      ) : (
+        <>
+          {vehicles.length > 1 && <FilterChips {...vehicleFilter} />}
+          <FilterChips {...kindFilter} />
+        </>
       )}
-      <FilterChips
-        label={t('timeline.kindFilter')}
-        allLabel={t('timeline.allKinds')}
-        options={ENTRY_TABLES.map((table) => ({
-          value: table,
-          label: t(`entries.tables.${table}`),
-        }))}
-        value={filter.table}
-        onChange={(table) => onChange({ table })}
-      />
     </View>
-  );
-}
-
-interface FilterChipsProps<Value extends string> {
-  label: string;
-  /** Names the first chip, which sets the value to undefined. */
-  allLabel: string;
-  options: readonly ChipOption<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-}
-
-/** One line of chips that scrolls to the edges of the screen. */
-function FilterChips<Value extends string>({
-  label,
-  allLabel,
-  options,
-  value,
-  onChange,
-}: FilterChipsProps<Value>) {
-  const { gutter } = useLayout();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: gutter }}
-    >
-      <ChipGroup<Value | typeof ALL>
-        label={label}
-        options={[{ value: ALL, label: allLabel }, ...options]}
-        value={value ?? ALL}
-        onChange={(selected) => onChange(selected === ALL ? undefined : selected)}
-      />
-    </ScrollView>
   );
 }
 

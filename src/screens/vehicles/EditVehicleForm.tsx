@@ -1,22 +1,21 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '../../components/form/FormScreen';
+import { FormScreen, type FormDeletion } from '../../components/form/FormScreen';
 import { useZodForm } from '../../components/form/useZodForm';
 import { useConfirm } from '../../components/overlay/useConfirm';
 import { PhotoField } from '../../components/photos/PhotoField';
-import { ReadOnlyNotice } from '../../components/pro/ReadOnlyNotice';
-import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import { pickChangedFields } from '../../domain/changedFields';
 import { getStartPoint } from '../../domain/odometer';
 import type { VehicleHistory } from '../../domain/records';
 import { listReinterpretations } from '../../domain/vehicle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useFormat } from '../../hooks/useFormat';
 import { usePhotoDraft } from '../../hooks/usePhotoDraft';
 import { useSaveChanges } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { FormNotices } from '../entries/form/FormNotices';
+import { useIsFormReadOnly, useIsVehicleDeleted } from '../entries/form/formVehicle';
 import { ArchiveRow } from './ArchiveRow';
 import { VehicleFields } from './VehicleFields';
 import {
@@ -34,7 +33,8 @@ export function EditVehicleForm({ history }: { history: VehicleHistory }) {
   const today = useToday();
   const confirm = useConfirm();
   const saveChanges = useSaveChanges();
-  const isReadOnly = useIsVehicleReadOnly(vehicle.id);
+  const isReadOnly = useIsFormReadOnly(vehicle.id);
+  const isDeleted = useIsVehicleDeleted(vehicle.id);
 
   const [initialValues] = useState(() => toFormValues(vehicle));
   const schema = useMemo(() => createVehicleFormSchema(t, today), [t, today]);
@@ -62,6 +62,16 @@ export function EditVehicleForm({ history }: { history: VehicleHistory }) {
     return true;
   }
 
+  const deletion: FormDeletion = {
+    label: t('vehicles.delete.action'),
+    confirmation: {
+      title: t('vehicles.delete.title', { nickname: format.isolateUserText(vehicle.nickname) }),
+      message: t('vehicles.delete.message'),
+    },
+    onDelete: () => saveChanges([{ table: 'vehicles', deletedId: vehicle.id }]),
+    onDeleted: () => navigation.popTo('Home', { screen: 'Garage' }),
+  };
+
   return (
     <FormScreen
       form={form}
@@ -70,18 +80,9 @@ export function EditVehicleForm({ history }: { history: VehicleHistory }) {
       isReadOnly={isReadOnly}
       hasOtherChanges={photoDraft.isDirty}
       onSave={saveVehicle}
-      deletion={{
-        label: t('vehicles.delete.action'),
-        confirmation: {
-          title: t('vehicles.delete.title', { nickname: format.isolateUserText(vehicle.nickname) }),
-          message: t('vehicles.delete.message'),
-        },
-        onDelete: () => saveChanges([{ table: 'vehicles', deletedId: vehicle.id }]),
-        onDeleted: () => navigation.popTo('Home', { screen: 'Garage' }),
-      }}
+      deletion={isDeleted ? undefined : deletion}
     >
-      <ReadOnlyNotice vehicleId={vehicle.id} />
-      <RejectionNotice recordId={vehicle.id} onDiscarded={() => navigation.goBack()} />
+      <FormNotices vehicleId={vehicle.id} recordId={vehicle.id} />
       <VehicleFields
         form={form}
         startOdometerHint={t('vehicles.fields.startOdometerEditHint', {
@@ -89,7 +90,7 @@ export function EditVehicleForm({ history }: { history: VehicleHistory }) {
         })}
       />
       <PhotoField draft={photoDraft} />
-      <ArchiveRow vehicle={vehicle} />
+      {!isDeleted && <ArchiveRow vehicle={vehicle} />}
     </FormScreen>
   );
 }

@@ -46,7 +46,7 @@ it('downloads a photo that another device added', async () => {
 
   const secondDevice = launchApp(await createSignedInDevice(account));
 
-  await waitFor(() => expect(listPhotos(secondDevice, 'synced')).toEqual([SAMPLE_PHOTO_URI]));
+  await waitUntilSynced(secondDevice);
 });
 
 it('uploads a photo that was saved offline before a relaunch', async () => {
@@ -58,7 +58,7 @@ it('uploads a photo that was saved offline before a relaunch', async () => {
 
   device.network.setOnline(true);
 
-  await waitFor(() => expect(listPhotos(device, 'synced')).toEqual([SAMPLE_PHOTO_URI]));
+  await waitUntilSynced(device);
 });
 
 it('retries an upload that failed', async () => {

@@ -12,9 +12,8 @@ import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsRightToLeft } from '../../../hooks/useIsRightToLeft';
 import { useServices } from '../../../hooks/useServices';
-import { radii, spacing, typography, useTheme, type Tone } from '../../../theme';
+import { radii, spacing, typography, useLayout, useTheme, type Tone } from '../../../theme';
 
-/** That of the `display` text variant, which reserves the input's width. */
 const MAX_FONT_SCALE = 1.3;
 const MAX_INPUT_LENGTH = 13;
 
@@ -49,6 +48,8 @@ export function AmountCard<Input extends FieldValues, Output>({
   const text: string = isFocused
     ? field.value
     : formatNumberText(field.value, 'amount', decimalSeparator);
+  // The largest amount fills a narrow screen at its unscaled size.
+  const maxFontScale = useLayout().isNarrow ? 1 : MAX_FONT_SCALE;
   const placeholder = format.formatAmount(0);
   const focusColor = isFocused ? colors[tone] : colors.transparent;
 
@@ -72,10 +73,16 @@ export function AmountCard<Input extends FieldValues, Output>({
         {!isReadOnly && <Icon name="pen" size={14} color={tone} />}
       </View>
       <View style={styles.amountLine}>
-        <Text aria-hidden variant="display" numberOfLines={1} style={styles.widthSpacer}>
+        <Text
+          aria-hidden
+          variant="display"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.widthSpacer}
+        >
           {text || placeholder}
         </Text>
-        <Text variant="bodyStrong" color={tone}>
+        <Text variant="bodyStrong" color={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {format.currencyLabel}
         </Text>
         <TextInput
@@ -88,7 +95,7 @@ export function AmountCard<Input extends FieldValues, Output>({
           {...keyboardProps}
           inputMode="decimal"
           maxLength={MAX_INPUT_LENGTH}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           readOnly={isReadOnly}
           autoFocus={autoFocus}
           // The selection follows the focus asynchronously and could cover the first typed digit.

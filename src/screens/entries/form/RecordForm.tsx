@@ -3,16 +3,13 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, type FormDeletion } from '../../../components/form/FormScreen';
-import { ReadOnlyNotice } from '../../../components/pro/ReadOnlyNotice';
-import { RejectionNotice } from '../../../components/sync/RejectionNotice';
 import { listDeletionChanges } from '../../../domain/deletion';
 import type { DatedInput } from '../../../domain/entryForms';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCloseSavedForm } from '../../../hooks/useCloseSavedForm';
-import { useIsVehicleReadOnly } from '../../../hooks/useEntitlement';
 import { useSaveChanges } from '../../../hooks/useRecords';
 import { getRecordKind } from '../recordKinds';
-import { DeletedRecordNotice } from './DeletedRecordNotice';
+import { FormNotices } from './FormNotices';
+import { useIsFormReadOnly } from './formVehicle';
 import type { RecordEditor } from './useRecordEditor';
 
 interface RecordFormProps<Input extends DatedInput, Fields> {
@@ -26,11 +23,10 @@ export function RecordForm<Input extends DatedInput, Fields>({
   children,
 }: RecordFormProps<Input, Fields>) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const saveChanges = useSaveChanges();
   const { table, history, recordId, stored } = editor.target;
   const { vehicle } = history;
-  const isReadOnly = useIsVehicleReadOnly(vehicle.id);
+  const isReadOnly = useIsFormReadOnly(vehicle.id);
 
   const { name, tab } = getRecordKind(table, vehicle);
   const closeForm = useCloseSavedForm({ vehicleId: vehicle.id, tab, isNew: !stored });
@@ -56,9 +52,7 @@ export function RecordForm<Input extends DatedInput, Fields>({
         onSaved={closeForm}
         deletion={stored && !isReadOnly ? deletion : undefined}
       >
-        <ReadOnlyNotice vehicleId={vehicle.id} />
-        <RejectionNotice recordId={stored?.id} onDiscarded={() => navigation.goBack()} />
-        <DeletedRecordNotice recordId={stored?.id} records={history[table]} />
+        <FormNotices vehicleId={vehicle.id} recordId={stored?.id} records={history[table]} />
         {children}
       </FormScreen>
     </FormProvider>

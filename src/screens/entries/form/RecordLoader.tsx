@@ -1,17 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/Screen';
-import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { InputContext } from '../../../domain/entryForms';
 import type { RecordByTable, VehicleHistory, VehicleRecords } from '../../../domain/records';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useVehicleHistory } from '../../../hooks/useRecords';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
 import type { RecordFormParams } from '../../../navigation/routes';
 import type { DatedTable } from '../recordKinds';
+import { useFormHistory } from './formVehicle';
+import { MissingRecord } from './MissingRecord';
 
 /** What a form adds or edits. */
 export interface FormTarget<Table extends DatedTable = DatedTable> {
@@ -42,7 +38,7 @@ function KeyedRecordLoader<Table extends DatedTable>({
 }: RecordLoaderProps<Table>) {
   const { createId, deviceLocale } = useServices();
   const today = useToday();
-  const history = useVehicleHistory(params.vehicleId);
+  const history = useFormHistory(params.vehicleId);
   const [recordId] = useState(() => params.recordId ?? createId());
   const current = useMemo(
     () => history && findRecord(history, table, params.recordId),
@@ -65,18 +61,4 @@ function findRecord<Table extends DatedTable>(
   return recordId === undefined ? undefined : records[table].find(({ id }) => id === recordId);
 }
 
-export function MissingRecord() {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <Screen width="form" header={<ScreenHeader onClose={() => navigation.goBack()} />}>
-      <EmptyState
-        icon="circle-question"
-        tone="neutral"
-        title={t('entries.missingTitle')}
-        message={t('entries.missingMessage')}
-        action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
-      />
-    </Screen>
-  );
-}
+export { MissingRecord };

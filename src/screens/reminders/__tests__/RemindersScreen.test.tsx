@@ -8,6 +8,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../../test/renderApp';
+import { expectServerRecords } from '../../../../test/support/serverRecords';
 import { pullRecords } from '../../../../test/support/testAccount';
 import type { Reminder } from '../../../domain/records';
 
@@ -28,11 +29,9 @@ describe('the form', () => {
     await pressButton('Add Tyre rotation reminder');
     await pressButton('Save');
 
-    await waitFor(async () =>
-      expect(await pullRecords(account, 'reminders')).toMatchObject([
-        { title: 'Tyre rotation', category: 'tyres', dueOdometer: 30_000, repeatDistance: 10_000 },
-      ]),
-    );
+    await expectServerRecords(account, 'reminders', [
+      { title: 'Tyre rotation', category: 'tyres', dueOdometer: 30_000, repeatDistance: 10_000 },
+    ]);
   });
 
   it('shows every missing field at once', async () => {
@@ -100,9 +99,7 @@ describe('Mark done', () => {
     expect(screen.getByText('Next due: 30,350 km')).toBeOnTheScreen();
     await pressButton('Save');
 
-    await waitFor(async () =>
-      expect(await pullRecords(account, 'reminders')).toMatchObject([{ dueOdometer: 30_350 }]),
-    );
+    await expectServerRecords(account, 'reminders', [{ dueOdometer: 30_350 }]);
     expect(await pullRecords(account, 'odometerReadings')).toMatchObject([{ value: 20_350 }]);
   });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import {
   buildExpenseEntry,
@@ -49,6 +50,19 @@ it('filters by kind', async () => {
   await openTimeline();
   await pressControl('radio', 'Service');
   await expectSubtotal('2.00');
+});
+
+it('filters by kind from a menu on a narrow phone', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: 320, fontScale: 1 } });
+  try {
+    await openTimeline();
+    await pressButton('Kind of entry, All entries');
+    await pressControl('radio', 'Service');
+    await expectSubtotal('2.00');
+  } finally {
+    act(() => Dimensions.set({ window }));
+  }
 });
 
 it.each([

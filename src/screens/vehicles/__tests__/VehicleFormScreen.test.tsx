@@ -8,8 +8,8 @@ import {
   pressButton,
   pressControl,
 } from '../../../../test/renderApp';
-import { pullRecords, pushRecords, type TestAccount } from '../../../../test/support/testAccount';
-import type { Vehicle } from '../../../domain/records';
+import { expectServerRecords } from '../../../../test/support/serverRecords';
+import { pullRecords, pushRecords } from '../../../../test/support/testAccount';
 
 const SECOND_ID = '22222222-2222-4222-8222-222222222222';
 const THIRD_ID = '33333333-3333-4333-8333-333333333333';
@@ -33,16 +33,12 @@ async function openEditForm(
   return app;
 }
 
-async function expectServerVehicles(account: TestAccount, expected: Partial<Vehicle>[]) {
-  await waitFor(async () => expect(await pullRecords(account, 'vehicles')).toMatchObject(expected));
-}
-
 describe('adding a vehicle', () => {
   it('saves the parsed values', async () => {
     const { account } = await openFilledAddForm();
     await fillField('VIN', '1hg cm82633a004352');
     await pressButton('Save');
-    await expectServerVehicles(account, [
+    await expectServerRecords(account, 'vehicles', [
       { nickname: 'Hilux', year: 2019, startOdometer: 48_250, vin: '1HGCM82633A004352' },
     ]);
   });
@@ -59,7 +55,7 @@ describe('adding a vehicle', () => {
     });
     await pressControl('radio', 'Miles');
     await pressButton('Save');
-    await expectServerVehicles(account, [
+    await expectServerRecords(account, 'vehicles', [
       { unit: 'mi', volumeUnit: 'litre', consumptionUnit: 'ukMpg' },
     ]);
   });
@@ -115,7 +111,7 @@ describe('editing a vehicle', () => {
     await pressControl('radio', 'Miles');
     await pressButton('Save');
     await pressButton('Change');
-    await expectServerVehicles(account, [{ unit: 'mi' }]);
+    await expectServerRecords(account, 'vehicles', [{ unit: 'mi' }]);
   });
 
   it('stays open when the unit change is declined', async () => {
@@ -126,10 +122,15 @@ describe('editing a vehicle', () => {
     expect(await screen.findByRole('radio', { name: 'Miles' })).toBeChecked();
   });
 
-  it('archives and unarchives', async () => {
+  it('archives', async () => {
     const { account } = await openEditForm({ records });
     await pressButton('Archive vehicle');
-    await expectServerVehicles(account, [{ archivedAt: expect.any(String) }]);
+    await expectServerRecords(account, 'vehicles', [{ archivedAt: expect.any(String) }]);
+  });
+
+  it('unarchives', async () => {
+    const vehicles = [buildVehicle({ archivedAt: '2026-02-01T08:00:00.000Z' })];
+    const { account } = await openEditForm({ records: { vehicles } });
     await pressButton('Unarchive vehicle');
     await waitFor(async () =>
       expect((await pullRecords(account, 'vehicles'))[0]).not.toHaveProperty('archivedAt'),
