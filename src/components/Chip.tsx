@@ -15,6 +15,8 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** Otherwise large text can wrap to a second line. */
+  isSingleLine?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -26,6 +28,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
   isDisabled = false,
+  isSingleLine = false,
   accessibilityLabel = label,
 }: ChipProps) {
   const styles = useStyles();
@@ -51,7 +54,7 @@ export function Chip({
         <Text
           color={textColor}
           weight={isSelected ? 'semibold' : 'regular'}
-          numberOfLines={isCompact ? 2 : 1}
+          numberOfLines={isCompact && !isSingleLine ? 2 : 1}
           style={[styles.label, getUserTextStyle(label)]}
         >
           {label}

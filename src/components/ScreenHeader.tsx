@@ -25,7 +25,7 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, children }: Scr
   const { t } = useTranslation();
   const { gutter, isCompact } = useLayout();
   const isLarge = !onBack && !onClose;
-  const isStacked = isLarge && isCompact;
+  const isStacked = isLarge && isCompact && title !== undefined;
   const subtitleText = subtitle !== undefined && (
     <Text
       variant="caption"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useSafeAreaPadding } from '../components/useSafeAreaPadding';
 import { createThemedStyles, radii, spacing, useLayout } from '../theme';
@@ -8,7 +8,9 @@ import type { TabItem } from './tabItems';
 import { TabList } from './TabList';
 
 const WIDE_RAIL_WIDTH = 208;
-const NARROW_RAIL_WIDTH = 100;
+/** The narrow rail widens with its labels, up to `MAX_FONT_SCALE`. */
+const NARROW_RAIL_WIDTH = 92;
+const MAX_FONT_SCALE = 1.6;
 
 interface SideRailProps {
   items: readonly TabItem[];
@@ -21,7 +23,9 @@ export function SideRail({ items, header, footer }: SideRailProps) {
   const styles = useStyles();
   const { hasWideRail } = useLayout();
   const safeAreaPadding = useSafeAreaPadding(['top', 'bottom', 'start']);
-  const width = (hasWideRail ? WIDE_RAIL_WIDTH : NARROW_RAIL_WIDTH) + safeAreaPadding.paddingStart;
+  const { fontScale } = useWindowDimensions();
+  const narrowWidth = NARROW_RAIL_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const width = (hasWideRail ? WIDE_RAIL_WIDTH : narrowWidth) + safeAreaPadding.paddingStart;
   return (
     <View style={[styles.rail, safeAreaPadding, { width }]}>
       <ScrollView contentContainerStyle={[styles.content, !hasWideRail && styles.narrowContent]}>
@@ -50,7 +54,7 @@ function RailTab({ item, isWide }: { item: TabItem; isWide: boolean }) {
     <TabButton
       item={item}
       iconSize={19}
-      labelProps={{ variant: 'small', maxFontSizeMultiplier: 1.3 }}
+      labelProps={{ variant: 'small', maxFontSizeMultiplier: MAX_FONT_SCALE }}
       style={[styles.narrowTab, selectedStyle]}
     />
   );

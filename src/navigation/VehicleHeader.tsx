@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +16,7 @@ interface VehicleHeaderProps {
   isWide: boolean;
 }
 
-export function VehicleHeader({ vehicle, isWide }: VehicleHeaderProps) {
+export const VehicleHeader = memo(function VehicleHeader({ vehicle, isWide }: VehicleHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isTablet } = useLayout();
@@ -51,7 +52,7 @@ export function VehicleHeader({ vehicle, isWide }: VehicleHeaderProps) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { backgroundColor: colors.background },

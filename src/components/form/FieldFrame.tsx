@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   // The label shares the first line of the message, and the touch target extends below it.
-  action: { alignItems: 'flex-start', paddingVertical: 0 },
+  action: { alignItems: 'flex-start', flexShrink: 1, marginStart: 'auto', paddingVertical: 0 },
   message: { flexGrow: 1, flexShrink: 1 },
 });

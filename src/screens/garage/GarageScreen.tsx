@@ -20,7 +20,6 @@ export function GarageScreen() {
       edges={['top']}
       width="wide"
       layout={hasVehicles ? 'fixed' : 'scroll'}
-      hasPattern={!hasVehicles}
       pullToRefresh={pullToRefresh}
       header={
         <ScreenHeader title={t('garage.title')}>

@@ -26,7 +26,6 @@ export function EmptyTimeline() {
   return (
     <Screen
       edges={['top']}
-      hasPattern
       header={<ScreenHeader title={t('timeline.title')} />}
       pullToRefresh={pullToRefresh}
     >

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ChipGroup, type ChipGroupProps } from '../../components/ChipGroup';
+import { ChipMenu } from '../../components/ChipMenu';
 import { ChipRow } from '../../components/ChipRow';
 import { Input } from '../../components/form/Input';
 import { IconButton } from '../../components/IconButton';
 import { FIELD_LIMITS } from '../../domain/fieldLimits.gen';
 import { ENTRY_TABLES, type EntryTable, type Vehicle } from '../../domain/records';
 import { spacing, useLayout } from '../../theme';
-import { FilterChips, FilterMenu, type FilterProps } from './filterControls';
 import type { TimelineFilter } from './useTimelineEntries';
 
 const ALL = 'all';
@@ -21,7 +22,7 @@ interface TimelineFiltersProps {
 export function TimelineFilters({ vehicles, filter, onChange }: TimelineFiltersProps) {
   const { t } = useTranslation();
   const { gutter, isNarrow, isCompact } = useLayout();
-  const vehicleFilter: FilterProps<string> = {
+  const vehicleFilter: ChipGroupProps<string> = {
     label: t('timeline.vehicleFilter'),
     options: [
       { value: ALL, label: t('timeline.allVehicles') },
@@ -30,7 +31,7 @@ export function TimelineFilters({ vehicles, filter, onChange }: TimelineFiltersP
     value: filter.vehicleId ?? ALL,
     onChange: (value) => onChange({ vehicleId: value === ALL ? undefined : value }),
   };
-  const kindFilter: FilterProps<EntryTable | typeof ALL> = {
+  const kindFilter: ChipGroupProps<EntryTable | typeof ALL> = {
     label: t('timeline.kindFilter'),
     options: [
       { value: ALL, label: t(isNarrow ? 'timeline.allEntries' : 'timeline.allKinds') },
@@ -67,8 +68,8 @@ export function TimelineFilters({ vehicles, filter, onChange }: TimelineFiltersP
       {isNarrow ? (
         <View style={{ paddingHorizontal: gutter }}>
           <ChipRow>
-            {vehicles.length > 1 && <FilterMenu {...vehicleFilter} />}
-            <FilterMenu {...kindFilter} />
+            {vehicles.length > 1 && <ChipMenu {...vehicleFilter} />}
+            <ChipMenu {...kindFilter} />
           </ChipRow>
         </View>
       ) : (
@@ -78,6 +79,21 @@ export function TimelineFilters({ vehicles, filter, onChange }: TimelineFiltersP
         </>
       )}
     </View>
+  );
+}
+
+/** One line of chips that scrolls to the edges of the screen. */
+function FilterChips<Value extends string>(props: ChipGroupProps<Value>) {
+  const { gutter } = useLayout();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: gutter }}
+    >
+      <ChipGroup {...props} />
+    </ScrollView>
   );
 }
 
