@@ -30,5 +30,6 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screenshots.ts' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', testMatch: '*.bench.ts', workers: 1 },
   ],
 });
