@@ -131,7 +131,11 @@ defineScenario('import a spreadsheet', async (app, capture) => {
   await showPreview(app, t('importing.preview.rowErrors'));
   await capture('import-row-errors');
 
-  await app.pressButton(new RegExp(t('importing.preview.save', { records: '\\d.*' })));
+  await app.pressButton(
+    t('importing.preview.save', {
+      records: t('importing.recordCount', { count: 120, number: 120 }),
+    }),
+  );
   await app.pressButton(t('importing.result.undo'));
   await app.pressButton(t('importing.result.undoConfirm'));
   await app.waitForText(t('importing.result.undone'));

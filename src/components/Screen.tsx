@@ -37,7 +37,7 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { gutter, isTablet, isShort } = useLayout();
+  const { gutter, isTablet, isShort, isCompact } = useLayout();
   // On a tablet the tabs are a rail, which covers the start edge instead of the bottom.
   const isBesideRail = isTablet && !edges.includes('bottom');
   const safeAreaPadding = useSafeAreaPadding([...edges, isBesideRail ? 'bottom' : 'start', 'end']);
@@ -63,7 +63,11 @@ export function Screen({
         <KeyboardAwareScrollView bottomOffset={keyboardClearance} {...scrollViewProps} />
       )}
       {layout === 'fixed' && <View style={[columnStyle, styles.fixed]}>{children}</View>}
-      {footer ? <View style={[paddedColumnStyle, styles.footer]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[paddedColumnStyle, styles.footer, isCompact && styles.divided]}>
+          {footer}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -80,4 +84,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
   fixed: { flex: 1 },
   footer: { gap: spacing.sm, paddingVertical: spacing.md },
+  // Large text is usually cut off at the footer, and the line shows that it scrolls.
+  divided: { borderTopWidth: 1, borderColor: colors.border },
 }));

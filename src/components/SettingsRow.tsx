@@ -28,8 +28,13 @@ export function SettingsRow({
   ...controlProps
 }: SettingsRowProps) {
   const { isCompact } = useLayout();
+  const isUnderDescription = isCompact && description !== undefined;
   const valueText = value !== undefined && (
-    <Text variant="caption" color="textSecondary" style={!isCompact && styles.value}>
+    <Text
+      variant={isUnderDescription ? 'label' : 'caption'}
+      color="textSecondary"
+      style={!isCompact && styles.value}
+    >
       {value}
     </Text>
   );

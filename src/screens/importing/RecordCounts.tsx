@@ -34,8 +34,8 @@ export function RecordCounts({ title, counts }: { title: string; counts: RecordC
         {KINDS.filter(({ table }) => counts[table]).map(({ table, icon, tone }) => (
           <View key={table} accessible style={[styles.count, isCompact && styles.fullWidth]}>
             <IconCircle icon={icon} tone={tone} />
-            <View style={styles.texts}>
-              <Text variant="caption" color="textSecondary">
+            <View style={[styles.texts, isCompact && styles.line]}>
+              <Text variant="caption" color="textSecondary" style={styles.label}>
                 {t(`importing.table.${table}`)}
               </Text>
               <Text variant="bodyStrong">{formatNumber(counts[table] ?? 0)}</Text>
@@ -52,4 +52,12 @@ const styles = StyleSheet.create({
   count: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, width: '50%' },
   fullWidth: { width: '100%' },
   texts: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  label: { flexShrink: 1 },
 });

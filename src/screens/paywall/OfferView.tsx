@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useHasRoomForEmblem } from '../../components/useHasRoomForEmblem';
 import type { ProReason } from '../../domain/entitlement';
 import { usePurchases } from '../../hooks/usePurchases';
+import { useLayout } from '../../theme';
 import { BenefitList } from './BenefitList';
 import { PaywallLayout } from './PaywallLayout';
 import { PaywallNotice } from './PaywallNotice';
@@ -30,18 +31,23 @@ export function OfferView({ reason, onClose }: OfferViewProps) {
   const { storeAction, outcome, buyProduct, restorePurchases } = usePurchases((state) => state);
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const { isCompact } = useLayout();
   const hasEmblem = useHasRoomForEmblem();
   const hasBenefits =
-    !outcome || height - insets.top - insets.bottom >= BENEFITS_WITH_NOTICE_MIN_HEIGHT;
+    !outcome ||
+    (!isCompact && height - insets.top - insets.bottom >= BENEFITS_WITH_NOTICE_MIN_HEIGHT);
   const listing = useProducts();
   const [selectedId, setSelectedId] = useState<string>();
   const product = listing.products.find(({ id }) => id === selectedId) ?? listing.products[0];
 
+  const restoreLabel = storeAction === 'restore' ? t('paywall.restoring') : t('paywall.restore');
+  const notice = <PaywallNotice status={listing.status} />;
   const header = (
     <ScreenHeader onClose={onClose}>
       <Button
         variant="link"
-        label={storeAction === 'restore' ? t('paywall.restoring') : t('paywall.restore')}
+        label={isCompact ? t('paywall.restore') : restoreLabel}
+        accessibilityLabel={restoreLabel}
         isLoading={storeAction === 'restore'}
         isDisabled={storeAction === 'buy' || listing.status === 'offline'}
         onPress={() => void restorePurchases()}
@@ -50,7 +56,7 @@ export function OfferView({ reason, onClose }: OfferViewProps) {
   );
   const actions = (
     <>
-      <PaywallNotice status={listing.status} />
+      {!isCompact && notice}
       {listing.status === 'unavailable' ? (
         <Button label={t('common.retry')} onPress={listing.reload} />
       ) : (
@@ -65,13 +71,15 @@ export function OfferView({ reason, onClose }: OfferViewProps) {
     </>
   );
 
+  // With large text the notice is at the top, and the key scrolls back to it after an outcome.
   return (
-    <PaywallLayout header={header} actions={actions}>
+    <PaywallLayout key={isCompact ? outcome : undefined} header={header} actions={actions}>
       <CenteredHeading
         emblem={hasEmblem && <IconCircle icon="crown" size={72} />}
         title={t('paywall.title')}
         message={reason ? t(`paywall.reason.${reason}`) : t('paywall.subtitle')}
       />
+      {isCompact && notice}
       {hasBenefits && <BenefitList />}
       <ProductPicker
         listing={listing}

@@ -31,6 +31,6 @@ export function PaywallLayout({ header, children, actions, isCentered }: Paywall
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md },
-  centered: { justifyContent: 'center', paddingBottom: spacing.xxl },
+  centered: { justifyContent: 'center', paddingTop: spacing.lg, paddingBottom: spacing.xxl },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
 });

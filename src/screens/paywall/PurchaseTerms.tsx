@@ -43,8 +43,9 @@ function LegalLink({ label, url }: { label: string; url: string }) {
 const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: spacing.md,
+    columnGap: spacing.lg,
     marginBottom: -spacing.md,
   },
   link: { alignItems: 'center', justifyContent: 'center' },

@@ -5,12 +5,14 @@ import { Button } from '../../components/Button';
 import { CenteredHeading } from '../../components/CenteredHeading';
 import { IconCircle } from '../../components/IconCircle';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useLayout } from '../../theme';
 import { playHaptic } from '../../utils/haptics';
 import { BenefitList } from './BenefitList';
 import { PaywallLayout } from './PaywallLayout';
 
 export function SuccessView({ onContinue }: { onContinue: () => void }) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   useAnnouncement(t('paywall.success.title'));
   useEffect(() => playHaptic('save'), []);
 
@@ -22,7 +24,7 @@ export function SuccessView({ onContinue }: { onContinue: () => void }) {
         title={t('paywall.success.title')}
         message={t('paywall.success.message')}
       />
-      <BenefitList isUnlocked />
+      {!isCompact && <BenefitList isUnlocked />}
     </PaywallLayout>
   );
 }

@@ -13,6 +13,7 @@ export function SummaryCard({ source, plans, summary }: ImportStep<'preview'>) {
   const { formatDate, formatMoney } = useFormat();
   const { describeRecordCount, joinTexts } = useImportWording();
   const { dateRange } = summary;
+  const formatUnbrokenDate = (date: string) => formatDate(date).replaceAll(' ', '\u00a0');
   const route = [
     t('importing.preview.source', { format: t(`importing.format.${source.format}`) }),
     t('importing.preview.destination', {
@@ -30,8 +31,8 @@ export function SummaryCard({ source, plans, summary }: ImportStep<'preview'>) {
       {dateRange && (
         <Text color="onHero">
           {t('importing.preview.dateRange', {
-            from: formatDate(dateRange.from),
-            to: formatDate(dateRange.to),
+            from: formatUnbrokenDate(dateRange.from),
+            to: formatUnbrokenDate(dateRange.to),
           })}
         </Text>
       )}

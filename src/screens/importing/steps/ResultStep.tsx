@@ -12,6 +12,7 @@ import { useAnnouncement } from '../../../components/useAnnouncement';
 import { listUndoDeletions } from '../../../domain/import/plan/changes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSaveChanges } from '../../../hooks/useRecords';
+import { useLayout } from '../../../theme';
 import { playHaptic } from '../../../utils/haptics';
 import { StepIntro } from '../StepIntro';
 import { StepScreen } from '../StepScreen';
@@ -25,6 +26,7 @@ export function ResultStep({ step: { plans, summary }, flow }: StepProps<'result
   const confirm = useConfirm();
   const showToast = useToast();
   const { describeRecordCount } = useImportWording();
+  const { isCompact } = useLayout();
   const [hasUndoFailed, setHasUndoFailed] = useState(false);
   useAnnouncement(t('importing.result.title'));
 
@@ -48,16 +50,19 @@ export function ResultStep({ step: { plans, summary }, flow }: StepProps<'result
   }
 
   const filledPlans = plans.filter(({ records }) => records.length > 0);
+  const undoButton = (
+    <Button
+      variant="secondary"
+      icon="rotate-left"
+      label={t('importing.result.undo')}
+      onPress={() => void undoImport()}
+    />
+  );
   const footer = (
     <>
       {hasUndoFailed && <Banner isAlert tone="danger" message={t('common.saveFailed')} />}
       <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-      <Button
-        variant="secondary"
-        icon="rotate-left"
-        label={t('importing.result.undo')}
-        onPress={() => void undoImport()}
-      />
+      {!isCompact && undoButton}
     </>
   );
   return (
@@ -85,6 +90,7 @@ export function ResultStep({ step: { plans, summary }, flow }: StepProps<'result
           ))}
         </ListGroup>
       )}
+      {isCompact && undoButton}
     </StepScreen>
   );
 }

@@ -109,6 +109,15 @@ it('opens the system settings from "Enable notifications" after a refusal', asyn
   expect(device.links.appSettingsOpenCount).toBe(1);
 });
 
+it('updates the time of the last sync on return from the background', async () => {
+  const { device } = await launchSettings();
+  act(() => device.network.setOnline(false));
+
+  await returnFromBackground(device, 3 * 60 * 60 * 1000);
+
+  expect(screen.getByText('Offline · last synced 3 hours ago')).toBeVisible();
+});
+
 describe('email confirmation', () => {
   it('sends the link again', async () => {
     await launchSettings();
