@@ -41,7 +41,7 @@ function EntryTabContent({ history, table }: { history: VehicleHistory; table: E
 
   if (entries.length === 0) {
     return (
-      <Screen edges={[]} hasPattern pullToRefresh={pullToRefresh}>
+      <Screen edges={[]} pullToRefresh={pullToRefresh}>
         <ListHeader vehicleId={vehicleId} />
         <EmptyState
           icon={icon}
