@@ -17,10 +17,6 @@ function createPlatformProject(platform, testMatch) {
       '<rootDir>/test/support/mockLibraries.ts',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/support/configureTestingLibrary.ts'],
-    moduleNameMapper: {
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    },
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@exodus/bytes|standard-navigation))',
     ],

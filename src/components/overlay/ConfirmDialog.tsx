@@ -27,27 +27,34 @@ export function ConfirmDialog({
   const styles = useStyles();
   return (
     <ModalFrame label={title} placement="center" maxWidth={400} onDismiss={() => onAnswer(false)}>
-      <ScrollView contentContainerStyle={styles.content}>
+      {/* Only the text scrolls, so the buttons stay in view with large text. */}
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        style={styles.surface}
+        contentContainerStyle={styles.text}
+      >
         <ModalTitle title={title} />
         {message !== undefined && <Text color="textSecondary">{message}</Text>}
-        <View style={styles.buttons}>
-          <Button
-            variant={isDestructive ? 'danger' : 'primary'}
-            label={confirmLabel}
-            onPress={() => onAnswer(true)}
-          />
-          <Button
-            variant="secondary"
-            label={cancelLabel ?? t('common.cancel')}
-            onPress={() => onAnswer(false)}
-          />
-        </View>
       </ScrollView>
+      <View style={[styles.surface, styles.buttons]}>
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          onPress={() => onAnswer(true)}
+        />
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={() => onAnswer(false)}
+        />
+      </View>
     </ModalFrame>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { gap: spacing.sm, padding: spacing.xl, backgroundColor: colors.surface },
-  buttons: { gap: spacing.sm, marginTop: spacing.md },
+  surface: { backgroundColor: colors.surface },
+  text: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
+  buttons: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
 }));

@@ -20,7 +20,9 @@ export function ModalTitle({ title, style }: { title: string; style?: StyleProp<
 
   return (
     <View ref={heading} accessible role="heading" style={style}>
-      <Text variant="subheading">{title}</Text>
+      <Text variant="subheading" maxFontSizeMultiplier={1.6}>
+        {title}
+      </Text>
     </View>
   );
 }

@@ -8,8 +8,9 @@ export function AppSwitcherCover() {
   const styles = useStyles();
   return (
     <View style={styles.cover}>
-      <IconPattern />
-      <AppLogo size={96} />
+      <IconPattern>
+        <AppLogo size={96} />
+      </IconPattern>
     </View>
   );
 }

@@ -147,6 +147,13 @@ describe('a toast', () => {
     expect(screen.queryByText('Deleted')).toBeNull();
   });
 
+  it('announces its message and its action', async () => {
+    const device = createTestDevice();
+    renderComponent(<ToastButton onUndo={jest.fn()} />, device);
+    await pressButton('Delete');
+    expect(device.screenReader.announcements).toEqual(['Deleted, Undo']);
+  });
+
   it('closes after 5 seconds', () => {
     jest.useFakeTimers();
     renderComponent(<ToastButton onUndo={jest.fn()} />);
