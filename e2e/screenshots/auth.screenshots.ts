@@ -95,9 +95,11 @@ defineScenario('first sync', async (app, capture) => {
   await capture('first-sync-failed');
 });
 
-defineScenario('launch failure', async (app, capture) => {
-  await app.launchSignedIn({ records: buildSampleRecords(app.locale, 1) });
-  await app.configureFakes(({ files }) => (files.unreadablePaths = new Set(files.contents.keys())));
+defineScenario('launch with a queue of an unknown format', async (app, capture) => {
+  const { user } = await app.launchSignedIn();
+  await app.page.evaluate((path) => {
+    sijilFakes.files.writeText(path, '\n{"formatVersion":999,"operations":[]}');
+  }, `users/${user.id}/queue.jsonl`);
   await app.page.reload();
   await app.waitForText(app.t('navigation.launchFailed'));
   await capture('launch-failed');

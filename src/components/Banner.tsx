@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1 },
   // A label shorter than the touch target still starts under the message.
-  action: { justifyContent: 'flex-start', maxWidth: '100%' },
+  action: { justifyContent: 'flex-start' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -70,7 +70,7 @@ export function Button({
         variant={isLarge ? 'bodyStrong' : 'body'}
         weight="semibold"
         color={color}
-        isCentered
+        isCentered={variant !== 'link'}
         style={styles.label}
       >
         {label}
@@ -85,6 +85,7 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,

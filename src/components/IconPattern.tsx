@@ -25,7 +25,7 @@ const END_COLUMNS: readonly IconName[][] = [
 const OPACITIES = [0.13, 0.1, 0.07, 0.05, 0.03];
 
 /** Faint vehicle icons that fade out on both sides of `children`, and so are never behind text. */
-export function IconPattern({ children }: { children?: ReactNode }) {
+export function IconPattern({ children }: { children: ReactNode }) {
   const { isTablet, isNarrow } = useLayout();
   const phoneColumnCount = isNarrow ? 2 : 3;
   const columnCount = isTablet ? OPACITIES.length : phoneColumnCount;

@@ -23,7 +23,6 @@ interface ScreenProps {
    */
   layout?: 'scroll' | 'keyboard' | 'fixed';
   pullToRefresh?: { refreshing: boolean; onRefresh: () => void };
-  hasPattern?: boolean;
 }
 
 export function Screen({

@@ -40,7 +40,7 @@ export function SettingsRow({
   );
   const content = (
     <>
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
+      {icon && !isCompact && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
       <View style={styles.labels}>
         <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
         {description !== undefined && (

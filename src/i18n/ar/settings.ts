@@ -53,6 +53,7 @@ export const settings = {
   currency: {
     title: 'العملة',
     search: 'ابحث بالاسم أو الرمز',
+    searchPlaceholder: 'الاسم أو الرمز',
     noMatchTitle: 'لا توجد عملة مطابقة',
     noMatchMessage: 'جرّب رمزها المكوّن من ثلاثة أحرف، مثل SAR أو USD.',
     clearSearch: 'مسح البحث',

@@ -33,6 +33,7 @@ export const sync = {
     pending: 'بانتظار المزامنة',
   },
   empty: {
+    interruptedTitle: 'لا تغييرات بانتظار المزامنة',
     title: 'تمت مزامنة كل شيء',
     message: 'جميع تغييراتك محفوظة في حسابك.',
   },

@@ -37,6 +37,7 @@ export const settings = {
   currency: {
     title: 'Currency',
     search: 'Search by name or code',
+    searchPlaceholder: 'Name or code',
     noMatchTitle: 'No currency found',
     noMatchMessage: 'Try its three-letter code, such as SAR or USD.',
     clearSearch: 'Clear search',

@@ -25,6 +25,7 @@ export const sync = {
     pending: 'Waiting to sync',
   },
   empty: {
+    interruptedTitle: 'No changes are waiting',
     title: 'Everything is synced',
     message: 'All your changes are saved to your account.',
   },

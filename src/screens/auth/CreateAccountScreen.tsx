@@ -3,7 +3,6 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { Banner } from '../../components/Banner';
-import { BrandHeading } from '../../components/BrandHeading';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { useZodForm } from '../../components/form/useZodForm';
@@ -13,6 +12,7 @@ import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { useAuthentication } from '../../hooks/useAuthentication';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { AuthLayout } from './AuthLayout';
+import { BrandHeading } from './BrandHeading';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './credentialInputs';
 import { createEmailSchema, createNewPasswordSchema } from './credentialSchemas';
 import { GoogleSignInSection } from './GoogleSignInSection';

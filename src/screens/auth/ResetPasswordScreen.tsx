@@ -4,7 +4,6 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { Banner } from '../../components/Banner';
-import { BrandHeading } from '../../components/BrandHeading';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TextField } from '../../components/form/TextField';
@@ -17,6 +16,7 @@ import { useAuthentication } from '../../hooks/useAuthentication';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { AuthLayout } from './AuthLayout';
+import { BrandHeading } from './BrandHeading';
 import { EMAIL_INPUT } from './credentialInputs';
 import { createEmailSchema } from './credentialSchemas';
 

@@ -3,7 +3,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Banner } from '../../components/Banner';
-import { BrandHeading } from '../../components/BrandHeading';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { useZodForm } from '../../components/form/useZodForm';
@@ -15,6 +14,7 @@ import { useSession } from '../../hooks/useSession';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { AuthLayout } from './AuthLayout';
+import { BrandHeading } from './BrandHeading';
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from './credentialInputs';
 import { createCurrentPasswordSchema, createEmailSchema } from './credentialSchemas';
 import { GoogleSignInSection } from './GoogleSignInSection';

@@ -13,7 +13,7 @@ import type { VehicleHistory } from '../../domain/records';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
-import { spacing, useLayout } from '../../theme';
+import { spacing } from '../../theme';
 import { yieldToRenderer } from '../../utils/yieldToRenderer';
 import { RecordCounts } from '../importing/RecordCounts';
 import { useImportWording } from '../importing/useImportWording';
@@ -30,7 +30,6 @@ export function ExportContent({ header, histories }: ExportContentProps) {
   const { sharing } = useServices();
   const { currency } = useSettings();
   const today = useToday();
-  const { isCompact } = useLayout();
   const { describeRecordCount } = useImportWording();
   const [vehicleId, setVehicleId] = useState(ALL_VEHICLES);
   const [status, setStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
@@ -87,11 +86,7 @@ export function ExportContent({ header, histories }: ExportContentProps) {
         <Text variant="title" color="onHero">
           {describeRecordCount(recordCount)}
         </Text>
-        <Text
-          variant="caption"
-          color="onHero"
-          style={[styles.description, !isCompact && styles.besideWatermark]}
-        >
+        <Text variant="caption" color="onHero" style={styles.description}>
           {t('exporting.description')}
         </Text>
       </HeroCard>
@@ -106,5 +101,4 @@ export function ExportContent({ header, histories }: ExportContentProps) {
 
 const styles = StyleSheet.create({
   description: { marginTop: spacing.sm },
-  besideWatermark: { maxWidth: '55%' },
 });

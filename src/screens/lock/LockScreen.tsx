@@ -2,9 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
+import { AppLogo } from '../../components/AppLogo';
 import { Banner } from '../../components/Banner';
-import { BrandHeading } from '../../components/BrandHeading';
 import { Button } from '../../components/Button';
+import { CenteredHeading } from '../../components/CenteredHeading';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { isPasscodeOffered, type LockState } from '../../store/lockStore';
@@ -28,7 +29,12 @@ export function LockScreen({ lock }: { lock: LockState }) {
     <View role="dialog" aria-modal aria-label={t('lock.title')} style={StyleSheet.absoluteFill}>
       <Screen width="form">
         <View style={styles.column}>
-          <BrandHeading title={t('lock.title')} message={t('lock.message')} />
+          <CenteredHeading
+            emblem={<AppLogo />}
+            title={t('lock.title')}
+            message={t('lock.message')}
+            style={styles.heading}
+          />
           <Button
             icon="fingerprint"
             label={t('lock.unlock')}
@@ -59,6 +65,7 @@ const styles = StyleSheet.create({
     maxWidth: 340,
     gap: spacing.md,
   },
+  heading: { marginBottom: spacing.md },
   // Reserved, so that the button stays under the thumb when the notice appears.
   notice: { minHeight: 66 },
 });

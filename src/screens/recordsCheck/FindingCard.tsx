@@ -10,7 +10,7 @@ import type { VehicleHistory } from '../../domain/records';
 import { getFindingRecord, type Finding } from '../../domain/recordsCheck/findings';
 import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useFormat } from '../../hooks/useFormat';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { usePointSource } from '../odometer/usePointSource';
 import { useFindingDetails } from './useFindingDetails';
 
@@ -23,6 +23,7 @@ interface FindingCardProps {
 export function FindingCard({ finding, history, onDismiss }: FindingCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const { isCompact } = useLayout();
   const isReadOnly = useIsVehicleReadOnly(history.vehicle.id);
   const record = getFindingRecord(finding);
   const source = usePointSource(record, history.vehicle);
@@ -35,12 +36,12 @@ export function FindingCard({ finding, history, onDismiss }: FindingCardProps) {
         tone="warning"
         title={title}
         subtitle={`${source.label} · ${formatDate(record.date)}`}
-        detail={<Icon name="chevron-right" size={13} color="textSecondary" />}
+        detail={!isCompact && <Icon name="chevron-right" size={13} color="textSecondary" />}
         onPress={source.openRecord}
       />
       <View style={styles.body}>
         <Text>{explanation}</Text>
-        <View style={styles.actions}>
+        <View style={!isCompact && styles.actions}>
           {!isReadOnly && <Button variant="tinted" {...fix} />}
           <Button variant="link" label={t('recordsCheck.dismiss')} onPress={onDismiss} />
         </View>

@@ -89,7 +89,7 @@ export function FindingList({ history }: { history: VehicleHistory }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingTop: spacing.xs },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   card: { marginBottom: spacing.md },
 });

@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useVehicleHistory } from '../../hooks/useRecords';
 import type { RootScreenProps } from '../../navigation/routes';
-import { MissingRecord } from '../entries/form/RecordLoader';
+import { MissingRecord } from '../entries/form/MissingRecord';
 import { FindingList } from './FindingList';
 
 export function RecordsCheckScreen({ route, navigation }: RootScreenProps<'RecordsCheck'>) {

@@ -8,18 +8,17 @@ import { Text } from '../../components/Text';
 import type { VehicleHistory } from '../../domain/records';
 import { summarizeServiceHistory } from '../../domain/serviceHistory';
 import { useFormat } from '../../hooks/useFormat';
-import { spacing, useLayout } from '../../theme';
+import { spacing } from '../../theme';
 
 export function ServiceHistoryContents({ history }: { history: VehicleHistory }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isCompact } = useLayout();
   const { vehicle, serviceEntries, modifications, reminders } = history;
   const { currentPoint, firstPoint } = summarizeServiceHistory(history);
   const openReminderCount = reminders.filter(({ status }) => status !== 'done').length;
   return (
     <>
-      <HeroCard watermark="file-lines" style={[styles.hero, !isCompact && styles.besideWatermark]}>
+      <HeroCard watermark="file-lines" style={styles.hero}>
         <Text variant="heading" color="onHero">
           {vehicle.nickname}
         </Text>
@@ -57,9 +56,6 @@ export function ServiceHistoryContents({ history }: { history: VehicleHistory })
   );
 }
 
-const WATERMARK_WIDTH = 120;
-
 const styles = StyleSheet.create({
   hero: { minHeight: 120, gap: spacing.xs },
-  besideWatermark: { paddingEnd: WATERMARK_WIDTH },
 });

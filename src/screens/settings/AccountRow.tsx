@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
@@ -9,8 +9,8 @@ import { useUserStores } from '../../hooks/useUserStores';
 import { spacing, useLayout } from '../../theme';
 import { useSyncSummary } from './useSyncSummary';
 
-/** A longer address wraps on a phone, in a smaller font. */
-const MAX_FULL_SIZE_LENGTH = 26;
+/** At a font scale of 1. A longer address wraps, in a smaller font. */
+const MAX_LINE_LENGTHS = { phone: 26, tablet: 52 };
 /** Lets a line break before a dot or the @ instead of inside a word. */
 const ZERO_WIDTH_SPACE = '\u200b';
 
@@ -20,7 +20,8 @@ export function AccountRow() {
   const isPro = useIsPro();
   const summary = useSyncSummary();
   const { isNarrow, isCompact, isTablet } = useLayout();
-  const isLong = isCompact || (!isTablet && email.length > MAX_FULL_SIZE_LENGTH);
+  const { fontScale } = useWindowDimensions();
+  const isLong = email.length * fontScale > MAX_LINE_LENGTHS[isTablet ? 'tablet' : 'phone'];
 
   return (
     <View accessible style={styles.row}>

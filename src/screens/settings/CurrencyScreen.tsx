@@ -47,7 +47,7 @@ export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>) {
         <Input
           icon="magnifying-glass"
           label={t('settings.currency.search')}
-          placeholder={t('settings.currency.search')}
+          placeholder={t('settings.currency.searchPlaceholder')}
           autoCorrect={false}
           returnKeyType="search"
           value={query}
@@ -75,7 +75,8 @@ export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>) {
         )}
         ListEmptyComponent={
           <EmptyState
-            icon="coins"
+            icon="magnifying-glass"
+            tone="neutral"
             title={t('settings.currency.noMatchTitle')}
             message={t('settings.currency.noMatchMessage')}
             action={{ label: t('settings.currency.clearSearch'), onPress: () => setQuery('') }}

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -8,6 +9,7 @@ import { toCalendarDate } from '../../domain/dates';
 import { useFormat } from '../../hooks/useFormat';
 import { useSync } from '../../hooks/useSync';
 import type { SyncState } from '../../store/syncStore';
+import { useLayout } from '../../theme';
 
 const APPEARANCES = {
   offline: { icon: 'cloud', tone: 'neutral' },
@@ -26,6 +28,7 @@ function getStatus({ isOffline, phase, failureSource }: SyncState): keyof typeof
 export function SyncStatusCard() {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isCompact } = useLayout();
   const status = useSync(getStatus);
   const lastSyncedAt = useSync((state) => state.lastSyncedAt);
   const requestSync = useSync((state) => state.requestSync);
@@ -36,22 +39,24 @@ export function SyncStatusCard() {
       time: dayjs(epochMs).format('HH:mm'),
     });
 
+  const syncAction = {
+    icon: 'rotate-right',
+    label: t('sync.status.syncNow'),
+    onPress: () => void requestSync(),
+  } as const;
+  const syncButton = isCompact ? (
+    <Button variant="link" {...syncAction} />
+  ) : (
+    <IconButton color="accent" {...syncAction} />
+  );
+
   return (
     <Card isPadded={false}>
       <ListRow
         {...APPEARANCES[status]}
         title={t(`sync.status.${status}`)}
         subtitle={lastSyncedAt === undefined ? undefined : describeTime(lastSyncedAt)}
-        trailing={
-          status !== 'offline' && (
-            <IconButton
-              icon="rotate-right"
-              color="accent"
-              label={t('sync.status.syncNow')}
-              onPress={() => void requestSync()}
-            />
-          )
-        }
+        trailing={status !== 'offline' && syncButton}
       />
     </Card>
   );

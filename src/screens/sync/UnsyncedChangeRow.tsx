@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
@@ -13,6 +13,9 @@ import { useVehicleHistory } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
 import { describeChange, getChangeKind } from './describeChange';
 
+/** At a font scale of 1. */
+const MAX_BUTTONS_WIDTH = 360;
+
 interface UnsyncedChangeRowProps {
   change: Operation;
   actions: RejectionActions;
@@ -22,6 +25,7 @@ export function UnsyncedChangeRow({ change, actions }: UnsyncedChangeRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const { table, record, rejectionCode } = change;
   const vehicleId = 'vehicleId' in record ? record.vehicleId : record.id;
   const vehicle = useVehicleHistory(vehicleId)?.vehicle;
@@ -44,7 +48,7 @@ export function UnsyncedChangeRow({ change, actions }: UnsyncedChangeRowProps) {
           <Text variant="caption" color="danger">
             {t(`sync.rejections.${rejectionCode}`)}
           </Text>
-          <View style={styles.buttons}>
+          <View style={[styles.buttons, { maxWidth: MAX_BUTTONS_WIDTH * fontScale }]}>
             {upgradeAction && <Button variant="tinted" {...upgradeAction} style={styles.button} />}
             <Button
               variant={upgradeAction ? 'secondary' : 'tinted'}
@@ -71,6 +75,6 @@ export function UnsyncedChangeRow({ change, actions }: UnsyncedChangeRowProps) {
 
 const styles = StyleSheet.create({
   rejection: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, maxWidth: 360 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

@@ -13,8 +13,8 @@ import { isRejected, type Operation } from '../../domain/operations';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
-import { usePullToRefresh } from '../../hooks/useSync';
-import { spacing } from '../../theme';
+import { usePullToRefresh, useSync } from '../../hooks/useSync';
+import { spacing, useLayout } from '../../theme';
 import { SyncStatusCard } from './SyncStatusCard';
 import { UnsyncedChangeRow } from './UnsyncedChangeRow';
 
@@ -24,6 +24,8 @@ export function UnsyncedChangesScreen() {
   const navigation = useAppNavigation();
   const contentStyle = useListContentStyle();
   const pullToRefresh = usePullToRefresh();
+  const { isCompact } = useLayout();
+  const isInterrupted = useSync((state) => state.isOffline || state.failureSource !== undefined);
   const actions = useRejectionActions();
   const changes = useRecords((state) => state.unsyncedChanges);
   const { rejected, pending, rows } = useMemo(() => groupChanges(changes), [changes]);
@@ -54,38 +56,39 @@ export function UnsyncedChangesScreen() {
         <SyncStatusCard />
         <EmptyState
           icon="circle-check"
-          tone="success"
-          title={t('sync.empty.title')}
+          tone={isInterrupted ? 'neutral' : 'success'}
+          title={t(isInterrupted ? 'sync.empty.interruptedTitle' : 'sync.empty.title')}
           message={t('sync.empty.message')}
         />
       </Screen>
     );
   }
 
-  const footer = rejected.length > 1 && (
-    <View style={styles.buttons}>
+  const bulkButtons = rejected.length > 1 && (
+    <View style={isCompact ? styles.stackedButtons : styles.buttons}>
       <Button
         variant="secondary"
         label={t('sync.discardAll')}
         onPress={() => void actions.discardChanges(rejected)}
-        style={styles.button}
+        style={!isCompact && styles.button}
       />
       <Button
         label={t('sync.retryAll')}
         onPress={() => actions.retryChanges(rejected)}
-        style={styles.button}
+        style={!isCompact && styles.button}
       />
     </View>
   );
 
   return (
-    <Screen layout="fixed" header={header} footer={footer}>
+    <Screen layout="fixed" header={header} footer={!isCompact && bulkButtons}>
       <FlatList
         data={rows}
         keyExtractor={(change) => change.record.id}
         renderItem={renderRow}
         ListHeaderComponent={SyncStatusCard}
         ListHeaderComponentStyle={styles.status}
+        ListFooterComponent={isCompact && bulkButtons ? bulkButtons : null}
         contentContainerStyle={contentStyle}
         {...pullToRefresh}
       />
@@ -102,5 +105,6 @@ function groupChanges(changes: readonly Operation[]) {
 const styles = StyleSheet.create({
   status: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.sm },
+  stackedButtons: { gap: spacing.sm, marginTop: spacing.lg },
   button: { flex: 1 },
 });

@@ -60,5 +60,3 @@ function findRecord<Table extends DatedTable>(
 ): RecordByTable[Table] | undefined {
   return recordId === undefined ? undefined : records[table].find(({ id }) => id === recordId);
 }
-
-export { MissingRecord };

@@ -72,7 +72,7 @@ export function AssignmentCard({
           <ListRow
             title={vehicle.nickname}
             subtitle={details.join(' · ')}
-            detail={<Icon name="pen" size={14} color="accent" />}
+            titleAccessory={<Icon name="pen" size={14} color="accent" />}
             accessibilityLabel={t('importing.vehicles.editDetails', { nickname: vehicle.nickname })}
             onPress={onEditDetails}
           />

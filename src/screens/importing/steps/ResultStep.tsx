@@ -83,7 +83,7 @@ export function ResultStep({ step: { plans, summary }, flow }: StepProps<'result
               icon="list-check"
               title={nickname}
               subtitle={t('importing.result.checkHint')}
-              detail={<Icon name="chevron-right" size={13} color="textSecondary" />}
+              detail={!isCompact && <Icon name="chevron-right" size={13} color="textSecondary" />}
               accessibilityLabel={t('importing.result.checkVehicle', { nickname })}
               onPress={() => navigation.navigate('RecordsCheck', { vehicleId: id })}
             />

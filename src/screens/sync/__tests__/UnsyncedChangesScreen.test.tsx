@@ -117,3 +117,12 @@ test("another device's change appears without any action", async () => {
 
   expect(await screen.findByText('From the tablet')).toBeOnTheScreen();
 });
+
+test('does not call everything synced while offline', async () => {
+  const { device } = await launchSignedInApp();
+  act(() => device.network.setOnline(false));
+
+  await pressButton(/^Offline/);
+
+  expect(await screen.findByRole('heading', { name: 'No changes are waiting' })).toBeOnTheScreen();
+});
