@@ -23,6 +23,7 @@ import { nativeScreenReader } from './services/screenReader/nativeScreenReader';
 import type { Services } from './services/services';
 import { createExpoSharing } from './services/sharing/expoSharing';
 import { createExpoFileStorage } from './services/storage/expoFileStorage';
+import { expoTemporaryFiles } from './services/temporaryFiles/expoTemporaryFiles';
 
 /** The real adapters that need no native code beyond Expo's own. */
 export function createDeviceServices(
@@ -42,6 +43,7 @@ export function createDeviceServices(
     keyValueStorage: AsyncStorage,
     secureStorage: expoSecureStorage,
     photoFiles: expoPhotoFiles,
+    temporaryFiles: expoTemporaryFiles,
     biometrics: createExpoBiometrics(),
     documentPicker: createExpoDocumentPicker(),
     location: createExpoLocation(),

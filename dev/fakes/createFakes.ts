@@ -16,12 +16,14 @@ import {
 } from './fakePlatform';
 import { createFakeScreenReader } from './fakeScreenReader';
 import { createFakeSharing } from './fakeSharing';
+import { createFakeTemporaryFiles } from './fakeTemporaryFiles';
 
 export type Fakes = ReturnType<typeof createFakes>;
 
 /** The fakes that Jest and the browser preview have in common. */
 export function createFakes(filePersistence?: FilePersistence) {
   const files = createFakeFileStorage(filePersistence);
+  const sharing = createFakeSharing();
   const deviceLocale: DeviceLocale = {
     language: 'en',
     region: 'SA',
@@ -37,6 +39,7 @@ export function createFakes(filePersistence?: FilePersistence) {
     network: createFakeNetwork(),
     files,
     photoFiles: createFakePhotoFiles(files),
+    temporaryFiles: createFakeTemporaryFiles(sharing),
     billing: createFakeBilling(),
     biometrics: createFakeBiometrics(),
     documentPicker: createFakeDocumentPicker(),
@@ -45,7 +48,7 @@ export function createFakes(filePersistence?: FilePersistence) {
     notifications: createFakeNotifications(),
     photoPicker: createFakePhotoPicker(),
     screenReader: createFakeScreenReader(),
-    sharing: createFakeSharing(),
+    sharing,
     DatePicker: FakeDatePicker,
   };
 }

@@ -29,7 +29,7 @@ export function createApiClient(baseUrl: string, adapter?: AxiosAdapter): ApiCli
 
 export function authorizeApiClient(
   client: ApiClient,
-  session: { getToken: () => string; onUnauthorized: () => void },
+  session: { getToken: () => string; onUnauthorized: (error: ApiError) => void },
 ): AuthorizedApiClient {
   return {
     getToken: session.getToken,
@@ -40,7 +40,7 @@ export function authorizeApiClient(
       try {
         return await client.request<Body>({ ...config, headers });
       } catch (error) {
-        if (error instanceof ApiError && error.status === 401) session.onUnauthorized();
+        if (error instanceof ApiError && error.status === 401) session.onUnauthorized(error);
         throw error;
       }
     },

@@ -17,12 +17,12 @@ import type {
   LayoutDirection,
   Links,
   Network,
-  SecureStorage,
 } from './platform/platform';
 import type { ScreenReader } from './screenReader/screenReader';
 import type { Sharing } from './sharing/sharing';
 import type { FileStorage } from './storage/fileStorage';
 import type { KeyValueStorage } from './storage/keyValueStorage';
+import type { TemporaryFiles } from './temporaryFiles/temporaryFiles';
 
 /** Everything that the app needs from outside itself. An entry point supplies it. */
 export interface Services {
@@ -42,8 +42,9 @@ export interface Services {
 
   files: FileStorage;
   keyValueStorage: KeyValueStorage;
-  secureStorage: SecureStorage;
+  secureStorage: KeyValueStorage;
   photoFiles: PhotoFiles;
+  temporaryFiles: TemporaryFiles;
 
   billing: Billing;
   biometrics: Biometrics;

@@ -16,7 +16,10 @@ import {
 import type { LanguageStore } from './languageStore';
 import { openUserStores, type UserStores } from './userStores';
 
-/** After `expired`, the server refused the token and the user's files are still on the device. */
+/**
+ * After `expired`, the server refused the token and the user's records stay on the device, because
+ * some may exist nowhere else. The other endings remove them.
+ */
 export type SessionEnding =
   { reason: 'signedOut' | 'accountDeleted' } | { reason: 'expired'; email: string };
 
@@ -59,9 +62,12 @@ export function createSessionStore(
         services,
         api,
         onUserChange: ({ isEmailConfirmed }) => set({ isEmailConfirmed }),
-        onUnauthorized: () => {
-          if (get().userStores) void endSession({ reason: 'expired', email: user.email });
-        },
+        onUnauthorized: ({ code }) =>
+          void endSession(
+            code === 'ACCOUNT_DELETED'
+              ? { reason: 'accountDeleted' }
+              : { reason: 'expired', email: user.email },
+          ),
       });
       const userStores = await openUserStores({ user, services, api: connection.api });
       set({ userStores, isRestored, isEmailConfirmed: user.isEmailConfirmed });
@@ -69,10 +75,16 @@ export function createSessionStore(
     }
 
     async function endSession(lastEnding: SessionEnding): Promise<void> {
+      const { userStores } = get();
+      if (!userStores) return;
       get().close();
       set({ userStores: undefined, lastEnding });
-      await removeStoredSession(services);
-      await services.notifications.cancelAll();
+      await Promise.all([
+        removeStoredSession(services),
+        services.notifications.cancelAll(),
+        services.temporaryFiles.removeAll(),
+        lastEnding.reason === 'expired' ? undefined : userStores.removeData(),
+      ]);
     }
 
     return {
@@ -103,13 +115,13 @@ export function createSessionStore(
         if (!userStores) return;
         // Offline, the token is only forgotten; no copy of it remains to be used.
         logout(userStores.api).catch(() => undefined);
-        await Promise.all([endSession({ reason: 'signedOut' }), userStores.removeData()]);
+        await endSession({ reason: 'signedOut' });
       },
       deleteAccount: async () => {
         const { userStores } = get();
         if (!userStores) return;
         await deleteAccount(userStores.api);
-        await Promise.all([endSession({ reason: 'accountDeleted' }), userStores.removeData()]);
+        await endSession({ reason: 'accountDeleted' });
       },
       close: () => {
         connection?.close();

@@ -35,6 +35,13 @@ export async function revokeToken({ token }: TestAccount): Promise<void> {
   });
 }
 
+/** Deletes the account as another device would. */
+export async function deleteAccountElsewhere({ token }: TestAccount): Promise<void> {
+  await nodeAxios.delete(`${getSharedServer().apiUrl}/account`, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
+}
+
 /** Returns the HTTP status of a request with the account's token. */
 export async function getTokenStatus({ token }: TestAccount): Promise<number> {
   const { status } = await nodeAxios.get(`${getSharedServer().apiUrl}/account`, {

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
 
+import { moveToTemporaryDirectory } from '../temporaryFiles/expoTemporaryFiles';
 import type { DocumentPicker } from './documentPicker';
 
 export function createExpoDocumentPicker(): DocumentPicker {
@@ -11,7 +11,7 @@ export function createExpoDocumentPicker(): DocumentPicker {
       const asset = result.assets?.[0];
       if (!asset) return undefined;
 
-      const file = new File(asset.uri);
+      const file = await moveToTemporaryDirectory(asset.uri);
       return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
     },
   };

@@ -1,6 +1,8 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
+import { moveToTemporaryDirectory } from '../temporaryFiles/expoTemporaryFiles';
 import type { PhotoPicker } from './photos';
 
 /** Keeps a receipt legible at about half a megabyte. */
@@ -26,6 +28,11 @@ export const expoPhotoPicker: PhotoPicker = {
     const launchPicker =
       source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-    return asset ? { status: 'picked', uri: await encodeJpeg(asset) } : { status: 'cancelled' };
+    if (!asset) return { status: 'cancelled' };
+
+    const { uri } = await moveToTemporaryDirectory(await encodeJpeg(asset));
+    // `asset.uri` is the picker's copy in the cache, which still holds the metadata.
+    new File(asset.uri).delete();
+    return { status: 'picked', uri };
   },
 };

@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import { AppState, type AppStateStatus, I18nManager, Linking } from 'react-native';
 
+import type { KeyValueStorage } from '../storage/keyValueStorage';
 import type {
   AppLifecycle,
   Clock,
@@ -12,7 +13,6 @@ import type {
   LifecycleState,
   Links,
   Network,
-  SecureStorage,
 } from './platform';
 
 export const systemClock: Clock = {
@@ -65,7 +65,7 @@ export const appStateLifecycle: AppLifecycle = {
 
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
-export const expoSecureStorage: SecureStorage = {
+export const expoSecureStorage: KeyValueStorage = {
   getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
   setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
   removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),

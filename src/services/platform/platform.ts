@@ -25,12 +25,6 @@ export interface AppLifecycle {
   subscribe(listener: (state: LifecycleState) => void): Unsubscribe;
 }
 
-export interface SecureStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
-
 export interface DeviceLocale {
   /** The first of the device's languages that the app supports, or English. */
   language: Locale;

@@ -1,3 +1,4 @@
+import type { ApiError } from '../../api/apiError';
 import { getAccount, refreshToken } from '../../api/auth';
 import { type ApiClient, type AuthorizedApiClient, authorizeApiClient } from '../../api/client';
 import type { User } from '../../domain/records';
@@ -11,7 +12,7 @@ interface SessionConnectionOptions {
   session: StoredSession;
   services: Pick<Services, 'appLifecycle' | 'clock' | 'keyValueStorage' | 'secureStorage'>;
   api: ApiClient;
-  onUnauthorized: () => void;
+  onUnauthorized: (error: ApiError) => void;
   onUserChange: (user: User) => void;
 }
 
@@ -33,8 +34,8 @@ export function openSessionConnection(options: SessionConnectionOptions): Sessio
 
   const api = authorizeApiClient(options.api, {
     getToken: () => session.token,
-    onUnauthorized: () => {
-      if (!isClosed) onUnauthorized();
+    onUnauthorized: (error) => {
+      if (!isClosed) onUnauthorized(error);
     },
   });
 

@@ -1,7 +1,8 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { openTemporaryDirectory } from '../temporaryFiles/expoTemporaryFiles';
 import type { Sharing } from './sharing';
 
 const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
@@ -14,9 +15,8 @@ const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%[\]]/g;
  * share sheet because on Android the receiving app reads it after the sheet has closed.
  */
 function prepareSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
-  directory.create();
+  const directory = openTemporaryDirectory('shared');
+  directory.list().forEach((file) => file.delete());
   return new File(directory, fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-'));
 }
 

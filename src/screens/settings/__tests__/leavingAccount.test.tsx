@@ -9,7 +9,7 @@ import {
   pressControl,
   relaunchApp,
 } from '../../../../test/renderApp';
-import { getTokenStatus } from '../../../../test/support/accountActions';
+import { deleteAccountElsewhere, getTokenStatus } from '../../../../test/support/accountActions';
 import type { TestDevice } from '../../../../test/support/testDevice';
 
 const records = { vehicles: [buildVehicle()] };
@@ -44,6 +44,18 @@ describe('sign out', () => {
 
     await findSignInButton();
     await waitUntilUserDataIsRemoved(device);
+  });
+
+  it('removes the last export', async () => {
+    const { device } = await launchSettings({ tier: 'pro', records });
+    await pressButton('Export CSV');
+    await pressButton('Share file');
+    await waitFor(() => expect(device.sharing.sharedTextFiles).toHaveLength(1));
+    await pressButton('Close');
+
+    await pressButton('Sign out');
+
+    await waitFor(() => expect(device.sharing.sharedTextFiles).toEqual([]));
   });
 
   it('revokes the token on the server', async () => {
@@ -123,6 +135,16 @@ describe('delete account', () => {
     await waitUntilUserDataIsRemoved(device);
     await signIn(account.email);
     expect(await screen.findByText('Wrong password')).toBeVisible();
+  });
+
+  it('removes the files from a device on which it was not deleted', async () => {
+    const { account, device } = await launchSignedInApp({ records });
+
+    await deleteAccountElsewhere(account);
+    await relaunchApp(device);
+
+    await screen.findByText('Your account and all its records have been deleted.');
+    await waitUntilUserDataIsRemoved(device);
   });
 
   it('warns a subscriber that billing continues, and links to the store', async () => {

@@ -1,4 +1,9 @@
+import { File, Paths } from 'expo-file-system';
+
+import { expoTemporaryFiles } from '../../temporaryFiles/expoTemporaryFiles';
 import { expoPhotoPicker } from '../expoPhotoPicker';
+
+const getPickerCopy = () => new File(Paths.cache, 'original.heic');
 
 const mockResize = jest.fn();
 const mockSave = jest.fn();
@@ -6,6 +11,7 @@ const mockRequestPermission = jest.fn();
 const mockLaunchCamera = jest.fn();
 const mockLaunchLibrary = jest.fn();
 
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
@@ -19,14 +25,21 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 function selectLibraryPhoto(width: number, height: number) {
+  getPickerCopy().write('original');
   mockLaunchLibrary.mockResolvedValue({
-    assets: [{ uri: 'file:///original.heic', width, height }],
+    assets: [{ uri: getPickerCopy().uri, width, height }],
   });
 }
 
+afterEach(() => expoTemporaryFiles.removeAll());
+
 beforeEach(() => {
   jest.resetAllMocks();
-  mockSave.mockResolvedValue({ uri: 'file:///encoded.jpg' });
+  mockSave.mockImplementation(async () => {
+    const file = new File(Paths.cache, 'encoded.jpg');
+    file.write('encoded');
+    return { uri: file.uri };
+  });
 });
 
 it('encodes even a small photo again, which drops its metadata', async () => {
@@ -34,8 +47,19 @@ it('encodes even a small photo again, which drops its metadata', async () => {
 
   const result = await expoPhotoPicker.pickPhoto('library');
 
-  expect(result).toEqual({ status: 'picked', uri: 'file:///encoded.jpg' });
+  expect(result).toEqual({
+    status: 'picked',
+    uri: new File(Paths.cache, 'temporary/picked/encoded.jpg').uri,
+  });
   expect(mockSave).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.75 });
+});
+
+it("deletes the picker's copy, which holds the metadata", async () => {
+  selectLibraryPhoto(800, 600);
+
+  await expoPhotoPicker.pickPhoto('library');
+
+  expect(getPickerCopy().exists).toBe(false);
 });
 
 it.each([

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -34,7 +34,11 @@ it('removes the previously shared file', async () => {
 
   await sharing.shareTextFile({ ...CSV_FILE, fileName: 'Next.csv' });
 
-  expect(new Directory(Paths.cache, 'shared').list().map(({ name }) => name)).toEqual(['Next.csv']);
+  expect(
+    getSharedFile()
+      .parentDirectory.list()
+      .map(({ name }) => name),
+  ).toEqual(['Next.csv']);
 });
 
 it('prints HTML on A4 pages and shares the PDF under its name', async () => {
