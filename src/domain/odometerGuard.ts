@@ -2,12 +2,12 @@ import { countDaysBetween } from './dates';
 import { getStartPoint, listOdometerPoints, type OdometerPoint } from './odometer';
 import type { CalendarDate, VehicleHistory } from './records';
 
-export const MAX_DISTANCE_PER_DAY = 5000;
+const MAX_DISTANCE_PER_DAY = 5000;
 
 export interface OdometerCandidate {
   date: CalendarDate;
   value: number;
-  /** The id of the record being edited, whose stored value is no bound. */
+  /** The record being edited, whose stored value is no bound. A vehicle's id edits its start. */
   recordId?: string;
   /** True for "Update odometer": the value is the latest of its day. */
   isLatestOfDay?: boolean;
@@ -26,6 +26,8 @@ export function findOdometerConflict(
 ): OdometerConflict | undefined {
   const { date, value, recordId, isLatestOfDay } = candidate;
   const start = getStartPoint(history.vehicle);
+  if (recordId === start.recordId) return findStartConflict(history, start, value);
+
   let highestEarlier = date >= start.date ? start : undefined;
   let highestSameDay: OdometerPoint | undefined;
   let lowestLater: OdometerPoint | undefined;
@@ -56,6 +58,19 @@ export function findOdometerConflict(
     return { kind: 'largeIncrease', point: previous };
   }
   return undefined;
+}
+
+/** The start bounds only the records from its own date on, so only they can contradict it. */
+function findStartConflict(
+  history: VehicleHistory,
+  start: OdometerPoint,
+  editedValue: number,
+): OdometerConflict | undefined {
+  if (editedValue === start.value) return undefined;
+  const point = listOdometerPoints(history).find(
+    ({ date, value }) => date >= start.date && value < editedValue,
+  );
+  return point && { kind: 'higherThanLater', point };
 }
 
 function selectHigher(current: OdometerPoint | undefined, next: OdometerPoint): OdometerPoint {

@@ -1,5 +1,6 @@
 import { buildHistory, buildOdometerReading, buildVehicle } from '../../../test/builders';
 import { findOdometerConflict } from '../odometerGuard';
+import type { OdometerReading } from '../records';
 
 const vehicle = buildVehicle({ createdAt: '2026-06-15T12:00:00.000Z', startOdometer: 15_000 });
 const reading = buildOdometerReading({ date: '2026-09-08', value: 20_000 });
@@ -51,4 +52,30 @@ it('does not check an edit that keeps its date and odometer', () => {
   const candidate = { date: '2026-09-20', value: 100, recordId: lowReading.id };
   const odometerReadings = [reading, lowReading];
   expect(findOdometerConflict({ ...history, odometerReadings }, candidate)).toBeUndefined();
+});
+
+describe('an edited starting odometer', () => {
+  function findStartConflictKind(value: number, readingOverrides: Partial<OdometerReading>) {
+    const odometerReadings = [buildOdometerReading(readingOverrides)];
+    const candidate = { date: '2026-06-15', value, recordId: vehicle.id };
+    return findOdometerConflict(buildHistory({ vehicle, odometerReadings }), candidate)?.kind;
+  }
+
+  it('needs a confirmation above a later reading', () => {
+    expect(findStartConflictKind(20_001, { date: '2026-09-08', value: 20_000 })).toBe(
+      'higherThanLater',
+    );
+  });
+
+  it('may be lowered', () => {
+    expect(findStartConflictKind(1500, { date: '2026-09-08', value: 20_000 })).toBeUndefined();
+  });
+
+  it('is not compared with older history', () => {
+    expect(findStartConflictKind(16_000, { date: '2026-05-01', value: 14_000 })).toBeUndefined();
+  });
+
+  it('is not checked while its value is unchanged', () => {
+    expect(findStartConflictKind(15_000, { date: '2026-09-08', value: 9000 })).toBeUndefined();
+  });
 });
