@@ -1,13 +1,12 @@
+import { removeBidiControls } from './bidiControls';
 import { FIELD_LIMITS } from './fieldLimits.gen';
 
 export const MIN_PASSWORD_LENGTH = FIELD_LIMITS.Password.minLength;
 
 const EMAIL_PATTERN = /^[^\s@(),:;<>[\]\\"]+@[^\s@.,]+(\.[^\s@.,]+)+$/;
-/** Text copied from a right-to-left paragraph often carries these invisible marks. */
-const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 export function normalizeEmail(text: string): string {
-  return text.replace(DIRECTION_MARKS, '').trim();
+  return removeBidiControls(text).trim();
 }
 
 export function isEmailAddress(email: string): boolean {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { removeBidiControls } from './bidiControls';
 import { isCalendarDate } from './dates';
 import { FIELD_LIMITS } from './fieldLimits.gen';
 import { AMOUNT_PLACES, MAX_AMOUNT, QUANTITY_PLACES, toAmount } from './money';
@@ -9,7 +10,7 @@ import { countDecimalPlaces, parseDecimalInput, parseIntegerInput } from './numb
  * The `message` of every issue that these schemas report. Each schema takes the text of a form
  * field and returns the value to store.
  */
-export const FIELD_ERROR_CODES = [
+const FIELD_ERROR_CODES = [
   'required',
   'invalidNumber',
   'invalidInteger',
@@ -31,6 +32,10 @@ function rejectField(context: z.RefinementCtx, code: FieldErrorCode): never {
   return z.NEVER;
 }
 
+function isBlank(text: string): boolean {
+  return removeBidiControls(text).trim() === '';
+}
+
 function requireValue<Value>(value: Value | undefined, context: z.RefinementCtx): Value {
   return value ?? rejectField(context, 'required');
 }
@@ -40,7 +45,7 @@ export function createOptionalTextSchema({ maxLength }: { maxLength: number }) {
   return z.string().transform((input, context) => {
     const text = input.replaceAll('\u0000', '').trim();
     if (Array.from(text).length > maxLength) return rejectField(context, 'tooLong');
-    return text === '' ? undefined : text;
+    return isBlank(text) ? undefined : text;
   });
 }
 
@@ -51,7 +56,7 @@ export function createRequiredTextSchema(limits: { maxLength: number }) {
 /** `minimum` is 0 or 1. Blank text becomes undefined. */
 export function createOptionalIntegerSchema(limits: { minimum: 0 | 1; maximum: number }) {
   return z.string().transform((text, context) => {
-    if (text.trim() === '') return undefined;
+    if (isBlank(text)) return undefined;
     const value = parseIntegerInput(text);
     if (value === undefined) return rejectField(context, 'invalidInteger');
     if (value < limits.minimum) return rejectField(context, 'notPositive');
@@ -77,7 +82,7 @@ function createDecimalSchema(
   placesErrorCode: FieldErrorCode,
 ) {
   return z.string().transform((text, context) => {
-    if (text.trim() === '') return rejectField(context, 'required');
+    if (isBlank(text)) return rejectField(context, 'required');
     const value = parseDecimalInput(text, decimalSeparator);
     if (value === undefined) return rejectField(context, 'invalidNumber');
     if (Number(value) > MAX_AMOUNT) return rejectField(context, 'tooLarge');

@@ -1,9 +1,10 @@
+import { removeBidiControls } from './bidiControls';
+
 const ARABIC_INDIC_ZERO = 0x0660;
 const PERSIAN_ZERO = 0x06f0;
 const ARABIC_DECIMAL_MARK = '٫';
 const MAX_INPUT_LENGTH = 32;
 
-export const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 /** Groups of three digits, or of two before the last group as in 1,00,000, with one separator. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,٬'’\s])(?:\d{2,3}\1)*\d{3}$/;
 const DECIMAL_PARTS = /^(.*)([.,٫])(\d*)$/;
@@ -64,7 +65,7 @@ function getDecimalMark(decimalSeparator: string): '.' | ',' {
 /** Text longer than `MAX_INPUT_LENGTH` becomes empty, which no parser accepts. */
 function cleanInput(text: string): string {
   if (text.length > MAX_INPUT_LENGTH) return '';
-  return normalizeDigits(text).replace(BIDI_CONTROLS, '').trim();
+  return removeBidiControls(normalizeDigits(text)).trim();
 }
 
 function parseIntegerDigits(input: string): string | undefined {

@@ -1,3 +1,4 @@
+import { removeBidiControls } from './bidiControls';
 import { FIELD_LIMITS } from './fieldLimits.gen';
 import { normalizeDigits } from './numberInput';
 import { ENTRY_TABLES, type CalendarDate, type Vehicle, type VehicleHistory } from './records';
@@ -8,7 +9,7 @@ const VIN_PATTERN = new RegExp(FIELD_LIMITS.Vin.pattern);
 
 /** Removes the spaces and hyphens that documents print a VIN with. */
 export function normalizeVin(text: string): string {
-  return normalizeDigits(text).replace(/[\s-]/g, '').toUpperCase();
+  return removeBidiControls(normalizeDigits(text)).replace(/[\s-]/g, '').toUpperCase();
 }
 
 export function findVinError(vin: string): 'length' | 'characters' | undefined {

@@ -21,6 +21,10 @@ describe('normalizeEmail', () => {
   it('removes surrounding spaces and direction marks', () => {
     expect(normalizeEmail(' \u202aname@example.com\u202c ')).toBe('name@example.com');
   });
+
+  it('removes the Arabic letter mark', () => {
+    expect(normalizeEmail('\u061cname@example.com')).toBe('name@example.com');
+  });
 });
 
 describe('findPasswordError', () => {

@@ -47,3 +47,9 @@ it.each([
 it('counts text length in code points, as the server does', () => {
   expect(shortTextSchema.safeParse('🚗'.repeat(100)).success).toBe(true);
 });
+
+it('refuses a required text that holds only invisible direction marks', () => {
+  expect(titleSchema.safeParse('\u200f \u061c').error?.issues).toMatchObject([
+    { message: 'required' },
+  ]);
+});

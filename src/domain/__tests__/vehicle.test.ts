@@ -5,6 +5,10 @@ describe('normalizeVin', () => {
   it('removes spaces and hyphens, and uses capitals and Western digits', () => {
     expect(normalizeVin(' ١hg-cm8263 3a004352 ')).toBe('1HGCM82633A004352');
   });
+
+  it('removes the direction marks of a VIN copied from Arabic text', () => {
+    expect(normalizeVin('\u202a1HGCM82633A004352\u202c')).toBe('1HGCM82633A004352');
+  });
 });
 
 describe('findVinError', () => {

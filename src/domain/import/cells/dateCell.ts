@@ -1,5 +1,5 @@
+import { removeBidiControls } from '../../bidiControls';
 import { addDays, isCalendarDate } from '../../dates';
-import { BIDI_CONTROLS } from '../../numberInput';
 import type { CalendarDate } from '../../records';
 import { normalizeSearchText } from '../../search';
 import { createKeywordMatcher } from './words';
@@ -59,7 +59,7 @@ function parseUnambiguousDate(text: string): CalendarDate | undefined {
 /** A time of day is dropped, without converting its time zone. */
 export function readDateCell(cell: string): DateReadings {
   if (cell.length > MAX_CELL_LENGTH) return {};
-  const text = normalizeSearchText(cell).replace(BIDI_CONTROLS, '').replace(TIME_OF_DAY, '').trim();
+  const text = removeBidiControls(normalizeSearchText(cell)).replace(TIME_OF_DAY, '').trim();
 
   const yearLast = YEAR_LAST.exec(text);
   if (yearLast) {

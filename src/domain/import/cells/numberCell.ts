@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
-import { BIDI_CONTROLS, normalizeDigits, parseDecimalInput } from '../../numberInput';
+import { removeBidiControls } from '../../bidiControls';
+import { normalizeDigits, parseDecimalInput } from '../../numberInput';
 import { isUnitName } from './unitNames';
 
 export type DecimalMark = '.' | ',';
@@ -39,7 +40,7 @@ export function splitNumberCell(cell: string): NumberCell | undefined {
   if (PLAIN_NUMBER.test(cell)) return { digits: cell, isNegative: false, affix: '' };
   if (cell.length > MAX_CELL_LENGTH) return undefined;
 
-  const text = normalizeDigits(cell.normalize('NFKC')).replace(BIDI_CONTROLS, '');
+  const text = removeBidiControls(normalizeDigits(cell.normalize('NFKC')));
   const [, prefix = '', digits, exponent, suffix = ''] = NUMBER_PARTS.exec(text) ?? [];
   if (digits === undefined) return undefined;
 
