@@ -7,7 +7,7 @@ import { Sheet } from '../../src/components/overlay/Sheet';
 import { isCalendarDate } from '../../src/domain/dates';
 import type { DatePickerProps } from '../../src/services/datePicker/datePicker';
 
-export const FAKE_DATE_INPUT_LABEL = 'YYYY-MM-DD';
+const FAKE_DATE_INPUT_LABEL = 'YYYY-MM-DD';
 
 /** A sheet with a text box for the date and a Done button, for Jest and the browser preview. */
 export function FakeDatePicker(props: DatePickerProps) {

@@ -57,7 +57,7 @@ export function sumYearToDateCents(
   return sumCostCents(records, { from: `${today.slice(0, 4)}-01-01`, to: today }, [table]);
 }
 
-export function sumLifetimeCents(records: VehicleRecords): number {
+function sumLifetimeCents(records: VehicleRecords): number {
   return ENTRY_TABLES.reduce(
     (cents, table) => cents + sumEntryCents(listEntries(records, table)),
     0,

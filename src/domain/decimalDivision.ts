@@ -9,10 +9,10 @@ function splitDecimal(value: string): { digits: string; places: number } {
  * of an import. `divisor` must not be zero.
  */
 export function divideDecimal(dividend: string, divisor: string, places: number): string {
-  const top = splitDecimal(dividend);
-  const bottom = splitDecimal(divisor);
-  const numerator = BigInt(top.digits + '0'.repeat(bottom.places + places));
-  const denominator = BigInt(bottom.digits + '0'.repeat(top.places));
+  const dividendParts = splitDecimal(dividend);
+  const divisorParts = splitDecimal(divisor);
+  const numerator = BigInt(dividendParts.digits + '0'.repeat(divisorParts.places + places));
+  const denominator = BigInt(divisorParts.digits + '0'.repeat(dividendParts.places));
   const quotient = (2n * numerator + denominator) / (2n * denominator);
 
   const digits = quotient.toString().padStart(places + 1, '0');

@@ -1,14 +1,14 @@
 import type { Entitlement, RejectionCode, SyncMark, Vehicle } from './records';
 
-export const FREE_VEHICLE_LIMIT = 2;
-export const ENTITLEMENT_CACHE_TTL_MS = 7 * 24 * 60 * 60 * 1000;
+const FREE_VEHICLE_LIMIT = 2;
+const ENTITLEMENT_CACHE_TTL_MS = 7 * 24 * 60 * 60 * 1000;
 /** Allows for the corrections that a phone makes to its own clock. */
 const CLOCK_ROLLBACK_TOLERANCE_MS = 5 * 60 * 1000;
 
 /** What the user tried to do when the Paywall opened. */
 export type ProReason = 'vehicleLimit' | 'analytics' | 'export' | 'photos';
 
-/** The server's last answer. Times are epoch milliseconds of the device clock. */
+/** The server's last response. Times are epoch milliseconds of the device clock. */
 export interface EntitlementCache {
   entitlement: Entitlement;
   fetchedAt: number;

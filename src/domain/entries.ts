@@ -58,6 +58,10 @@ export function listEntries(records: VehicleRecords, table: EntryTable): readonl
   }
 }
 
+export function hasEntries(records: VehicleRecords): boolean {
+  return ENTRY_TABLES.some((table) => records[table].length > 0);
+}
+
 /** Orders by date, then odometer, ascending. */
 export function compareEntries(first: Entry, second: Entry): number {
   const firstDate = getEntryDate(first);

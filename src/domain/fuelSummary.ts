@@ -6,7 +6,7 @@ import type { FuelEntry } from './records';
 import { LITRES_PER_UNIT, type VehicleUnits } from './units';
 
 /** The average price follows recent fills, since a lifetime average hides today's price. */
-export const AVERAGE_PRICE_FILL_COUNT = 10;
+const AVERAGE_PRICE_FILL_COUNT = 10;
 
 /** A figure is undefined when the fills do not give it. */
 export interface FuelSummary {

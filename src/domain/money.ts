@@ -13,10 +13,6 @@ export function toCents(amount: string): number {
   return Math.round(Number(amount) * 100);
 }
 
-export function fromCents(cents: number): string {
-  return new Big(cents).div(100).toFixed(AMOUNT_PLACES);
-}
-
 /** Rounds a decimal string half-up to the stored form of an amount, such as `95.10`. */
 export function toAmount(value: string): string {
   return new Big(value).toFixed(AMOUNT_PLACES, Big.roundHalfUp);

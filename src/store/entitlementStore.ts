@@ -9,10 +9,10 @@ import type { ServerEntitlement } from '../services/sync/syncEngine';
 const CLOCK_CHECK_INTERVAL_MS = 60_000;
 
 export interface EntitlementState {
-  /** The server's last answer. `plan` says whether it still holds. */
+  /** The server's last response. `plan` says whether it still holds. */
   entitlement: Entitlement | undefined;
   plan: Plan;
-  receiveEntitlement(answer: ServerEntitlement): void;
+  receiveEntitlement(response: ServerEntitlement): void;
 }
 
 export type EntitlementStore = StoreApi<EntitlementState>;
@@ -34,7 +34,7 @@ export async function openEntitlementStore({
     entitlement: cache?.entitlement,
     plan: resolvePlan(cache, clock.now()),
     receiveEntitlement({ entitlement, fetchedAt }) {
-      // A sync round that began before a purchase can answer after it. A cache from the future
+      // A sync round that began before a purchase can finish after it. A cache from the future
       // only shows that the clock was set back.
       const isOutdated = cache && fetchedAt < cache.fetchedAt && cache.fetchedAt <= clock.now();
       if (!isOutdated) replaceCache({ entitlement, fetchedAt, lastSeenAt: fetchedAt });

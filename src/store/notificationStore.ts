@@ -74,7 +74,7 @@ export function createNotificationStore(options: NotificationStoreOptions): Noti
     return listDistanceEvents(histories, previous);
   }
 
-  async function reconcile() {
+  async function reconcileNotifications() {
     const text = currentText;
     if (!text || signal.aborted) return;
     await notifications.setChannelName(text.channelName);
@@ -98,7 +98,7 @@ export function createNotificationStore(options: NotificationStoreOptions): Noti
   function startRun() {
     clearTimeout(timer);
     timer = undefined;
-    lastRun = lastRun.then(reconcile).catch((error: unknown) => {
+    lastRun = lastRun.then(reconcileNotifications).catch((error: unknown) => {
       console.warn('Reconciling reminder notifications failed', error);
     });
   }

@@ -4,7 +4,7 @@ import { listDeletionChanges } from '../domain/deletion';
 import type { ChildTable, RecordChange, VehicleHistory } from '../domain/records';
 import type { AppLifecycle } from '../services/platform/platform';
 
-export const UNDO_TIMEOUT_MS = 5000;
+const UNDO_TIMEOUT_MS = 5000;
 
 export interface PendingDeletion {
   table: ChildTable;

@@ -95,7 +95,7 @@ export function createPhotoStore(options: PhotoStoreOptions): PhotoStore {
     }
   }
 
-  async function upload(id: string) {
+  async function uploadPendingPhoto(id: string) {
     try {
       await uploadPhoto(api, id, (await library.readPending(id)).buffer);
     } catch (error) {
@@ -111,7 +111,7 @@ export function createPhotoStore(options: PhotoStoreOptions): PhotoStore {
     setLocation(id, 'synced');
   }
 
-  async function download(id: string) {
+  async function downloadMissingPhoto(id: string) {
     try {
       const jpeg = await downloadPhoto(api, id);
       if (controller.signal.aborted) return;
@@ -134,10 +134,10 @@ export function createPhotoStore(options: PhotoStoreOptions): PhotoStore {
     const { locations, refusals } = store.getState();
     const acceptedIds = ids.filter((id) => !syncMarks.has(id) && !refusals.has(id));
     for (const id of acceptedIds.filter((id) => locations.get(id) === 'pending')) {
-      if (!controller.signal.aborted) await upload(id);
+      if (!controller.signal.aborted) await uploadPendingPhoto(id);
     }
     for (const id of acceptedIds.filter((id) => !locations.has(id))) {
-      if (!controller.signal.aborted) await download(id);
+      if (!controller.signal.aborted) await downloadMissingPhoto(id);
     }
   }
 

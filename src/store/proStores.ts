@@ -37,10 +37,11 @@ export async function openProStores(options: ProStoresOptions): Promise<ProStore
   const { receiveEntitlement } = entitlement.getState();
   signal.addEventListener('abort', retryChangesAfterUpgrade(entitlement, records));
 
-  const { serverEntitlement: firstAnswer } = sync.getState();
-  if (firstAnswer) receiveEntitlement(firstAnswer);
-  const unsubscribe = sync.subscribe(({ serverEntitlement: answer }, previous) => {
-    if (answer && answer !== previous.serverEntitlement) receiveEntitlement(answer);
+  const { serverEntitlement: initialEntitlement } = sync.getState();
+  if (initialEntitlement) receiveEntitlement(initialEntitlement);
+  const unsubscribe = sync.subscribe(({ serverEntitlement }, previous) => {
+    if (serverEntitlement && serverEntitlement !== previous.serverEntitlement)
+      receiveEntitlement(serverEntitlement);
   });
   signal.addEventListener('abort', unsubscribe);
 

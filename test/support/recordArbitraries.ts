@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { addDays, MIN_DATE } from '../../src/domain/dates';
 import { divideDecimal } from '../../src/domain/decimalDivision';
 import { FIELD_LIMITS } from '../../src/domain/fieldLimits.gen';
-import { fromCents } from '../../src/domain/money';
 import type { VehicleHistory } from '../../src/domain/records';
 import { toTimestamp } from '../../src/domain/timestamps';
+import { fromCents } from './fromCents';
 
 const UPDATED_AT = '2026-01-01T00:00:00.000Z';
 const SPECIAL_CHARACTER_FRAGMENTS = [

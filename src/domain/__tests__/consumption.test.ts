@@ -34,8 +34,8 @@ const arbitraryFills = fc
 describe('listConsumptionIntervals', () => {
   it('equals a full computation after any deletion, insertion or edit', () => {
     fc.assert(
-      fc.property(arbitraryFills, fc.nat(), (fills, position) => {
-        const changedIndex = position % fills.length;
+      fc.property(arbitraryFills, fc.nat(), (fills, randomIndex) => {
+        const changedIndex = randomIndex % fills.length;
         const withoutFill = fills.filter((_, index) => index !== changedIndex);
         const withEdit = fills.map((fill, index) =>
           index === changedIndex ? { ...fill, litres: '7', fullTank: !fill.fullTank } : fill,

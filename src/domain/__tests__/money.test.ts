@@ -1,12 +1,7 @@
 import fc from 'fast-check';
 
-import {
-  calculateFuelTotal,
-  calculateFuelVolume,
-  calculateUnitPrice,
-  fromCents,
-  toCents,
-} from '../money';
+import { fromCents } from '../../../test/support/fromCents';
+import { calculateFuelTotal, calculateFuelVolume, calculateUnitPrice, toCents } from '../money';
 
 it.each([
   ['40.5', '2.35', '95.18'],

@@ -36,8 +36,9 @@ function estimateOdometer(history: VehicleHistory, date: CalendarDate): number {
   const next = points.find((point) => point.date > date && point.value >= (previous?.value ?? 0));
   if (!previous || !next) return (previous ?? next)?.value ?? 0;
 
-  const share = countDaysBetween(previous.date, date) / countDaysBetween(previous.date, next.date);
-  return Math.round(previous.value + share * (next.value - previous.value));
+  const fraction =
+    countDaysBetween(previous.date, date) / countDaysBetween(previous.date, next.date);
+  return Math.round(previous.value + fraction * (next.value - previous.value));
 }
 
 /** Returns the last odometer value up to `date` and the first after it, of sorted `records`. */

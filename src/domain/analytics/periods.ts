@@ -3,9 +3,9 @@ import { getEntryDate, listEntries } from '../entries';
 import { getStartPoint } from '../odometer';
 import { ENTRY_TABLES, type CalendarDate, type VehicleHistory } from '../records';
 
-export const PRESET_MONTH_COUNTS = { threeMonths: 3, sixMonths: 6, oneYear: 12 } as const;
+const PRESET_MONTH_COUNTS = { threeMonths: 3, sixMonths: 6, oneYear: 12 } as const;
 
-export type MonthPreset = keyof typeof PRESET_MONTH_COUNTS;
+type MonthPreset = keyof typeof PRESET_MONTH_COUNTS;
 
 export type RangeSelection = MonthPreset | 'all' | DateRange;
 

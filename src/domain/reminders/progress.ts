@@ -25,7 +25,7 @@ function calculateDistanceProgress(
 }
 
 /**
- * The elapsed share of the current cycle, from 0 to 1, by whichever of date and distance is further
+ * The elapsed fraction of the current cycle, from 0 to 1, by whichever of date and distance is further
  * along. A cycle is one repeat interval or, without a repeat, the span since the reminder was set.
  */
 export function calculateProgress(

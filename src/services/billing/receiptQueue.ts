@@ -6,7 +6,7 @@ import { calculateBackoffMs } from '../sync/backoff';
 import type { Billing, Receipt } from './billing';
 import type { CachedValue } from './proStorage';
 
-/** `retrying` follows a request that got no definite answer. */
+/** `retrying` follows a request that got no definite response. */
 export type VerificationPhase = 'idle' | 'verifying' | 'retrying';
 
 export type ReceiptRejection = 'refused' | 'ownedByOtherAccount' | 'pendingApproval';
@@ -31,7 +31,7 @@ interface ReceiptQueueOptions {
 
 /**
  * Returns a function that adds receipts and starts sending without waiting for the backoff. A
- * receipt stays in `storage` until the server gives a definite answer.
+ * receipt stays in `storage` until the server gives a definite response.
  */
 export function createReceiptQueue(
   options: ReceiptQueueOptions,

@@ -19,7 +19,7 @@ function createDevice() {
     });
     return {
       getPlan: () => store.getState().plan,
-      receive: (tier: 'free' | 'pro', fetchedAt = clock.now()) =>
+      receiveTier: (tier: 'free' | 'pro', fetchedAt = clock.now()) =>
         store.getState().receiveEntitlement({ entitlement: buildEntitlement({ tier }), fetchedAt }),
     };
   }
@@ -29,7 +29,7 @@ function createDevice() {
 async function launchWithPro() {
   const device = createDevice();
   const app = await device.launch();
-  app.receive('pro');
+  app.receiveTier('pro');
   return { ...device, ...app };
 }
 
@@ -67,10 +67,10 @@ test('ends Pro when the app returns to the foreground after 8 days', async () =>
   expect(getPlan()).toBe('unconfirmed');
 });
 
-test('counts the 7 days from the last answer', async () => {
-  const { clock, receive, launch } = await launchWithPro();
+test('counts the 7 days from the last response', async () => {
+  const { clock, receiveTier, launch } = await launchWithPro();
   clock.advance(6 * DAY_MS);
-  receive('pro');
+  receiveTier('pro');
   clock.advance(6 * DAY_MS);
 
   expect((await launch()).getPlan()).toBe('pro');
@@ -86,20 +86,20 @@ test('does not regain Pro when the clock is set back between launches', async ()
   expect((await launch()).getPlan()).toBe('unconfirmed');
 });
 
-test('trusts a new answer after the clock was set back', async () => {
-  const { clock, appLifecycle, receive, getPlan } = await launchWithPro();
+test('trusts a new response after the clock was set back', async () => {
+  const { clock, appLifecycle, receiveTier, getPlan } = await launchWithPro();
   clock.offsetMs = -30 * DAY_MS;
   appLifecycle.setState('active');
 
-  receive('pro');
+  receiveTier('pro');
 
   expect(getPlan()).toBe('pro');
 });
 
-test('ignores the answer to a request that was sent before the purchase', async () => {
-  const { clock, receive, getPlan } = await launchWithPro();
+test('ignores the response to a request that was sent before the purchase', async () => {
+  const { clock, receiveTier, getPlan } = await launchWithPro();
 
-  receive('free', clock.now() - 1);
+  receiveTier('free', clock.now() - 1);
 
   expect(getPlan()).toBe('pro');
 });
@@ -114,9 +114,9 @@ test('launches as free when the cache is damaged', async () => {
 test('gives Pro although the cache cannot be written', async () => {
   const { keyValueStorage, launch } = createDevice();
   keyValueStorage.setItem = () => Promise.reject(new Error('disk full'));
-  const { receive, getPlan } = await launch();
+  const { receiveTier, getPlan } = await launch();
 
-  receive('pro');
+  receiveTier('pro');
 
   expect(getPlan()).toBe('pro');
 });

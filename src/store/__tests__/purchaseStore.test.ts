@@ -15,15 +15,17 @@ const OUTAGE_RESPONSE = { status: 503, data: { code: 'STORE_UNAVAILABLE' } };
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 function createDevice(response: { status: number; data: object } = PRO_RESPONSE) {
-  const server = { response, requestCount: 0, unanswerableReceipt: 'none' };
+  const server = { response, requestCount: 0, failingReceipt: 'none' };
   const adapter: AxiosAdapter = (config) => {
     server.requestCount += 1;
     const { receipt } = JSON.parse(config.data as string) as { receipt: string };
-    const response = receipt === server.unanswerableReceipt ? OUTAGE_RESPONSE : server.response;
-    const answer = { ...response, statusText: '', headers: {}, config };
-    return answer.status === 200
-      ? Promise.resolve(answer)
-      : Promise.reject(new AxiosError('Request failed', undefined, config, undefined, answer));
+    const response = receipt === server.failingReceipt ? OUTAGE_RESPONSE : server.response;
+    const axiosResponse = { ...response, statusText: '', headers: {}, config };
+    return axiosResponse.status === 200
+      ? Promise.resolve(axiosResponse)
+      : Promise.reject(
+          new AxiosError('Request failed', undefined, config, undefined, axiosResponse),
+        );
   };
   const services = {
     billing: createFakeBilling(),
@@ -46,11 +48,11 @@ function createDevice(response: { status: number; data: object } = PRO_RESPONSE)
       onVerified,
     });
     await advanceTime();
-    async function buy() {
+    async function buyProduct() {
       await store.getState().buyProduct('sijil_pro_yearly');
       await advanceTime();
     }
-    return { getState: store.getState, buy, close: () => controller.abort() };
+    return { getState: store.getState, buyProduct, close: () => controller.abort() };
   }
   return { ...services, server, onVerified, launch };
 }
@@ -60,7 +62,7 @@ afterEach(() => jest.useRealTimers());
 
 test('finishes a purchase only after the server confirms it', async () => {
   const { billing, server, launch } = createDevice(OUTAGE_RESPONSE);
-  await (await launch()).buy();
+  await (await launch()).buyProduct();
   expect(billing.unfinishedReceipts).toHaveLength(1);
 
   server.response = PRO_RESPONSE;
@@ -72,11 +74,11 @@ test('finishes a purchase only after the server confirms it', async () => {
 test.each([
   ['a store outage', OUTAGE_RESPONSE],
   ['a rate limit', { status: 429, data: { code: 'RATE_LIMITED' } }],
-  ['an uncoded answer of a proxy', { status: 403, data: {} }],
+  ['an uncoded response of a proxy', { status: 403, data: {} }],
 ])('keeps verifying through an hour of %s', async (_name, response) => {
   const { server, onVerified, launch } = createDevice(response);
-  const { buy, getState } = await launch();
-  await buy();
+  const { buyProduct, getState } = await launch();
+  await buyProduct();
   await advanceTime(60 * MINUTE_MS);
   expect(getState().verificationPhase).toBe('retrying');
 
@@ -89,10 +91,10 @@ test.each([
 
 test('verifies a new purchase while an older receipt keeps failing', async () => {
   const { billing, server, onVerified, launch } = createDevice();
-  server.unanswerableReceipt = 'older';
+  server.failingReceipt = 'older';
   billing.deliverPurchase(createFakeReceipt({ payload: 'older', transactionId: 'older' }));
 
-  await (await launch()).buy();
+  await (await launch()).buyProduct();
   await advanceTime(MINUTE_MS);
 
   expect(onVerified).toHaveBeenCalledTimes(1);
@@ -100,7 +102,7 @@ test('verifies a new purchase while an older receipt keeps failing', async () =>
 
 test('retries at once when the device reconnects', async () => {
   const { network, server, onVerified, launch } = createDevice(OUTAGE_RESPONSE);
-  await (await launch()).buy();
+  await (await launch()).buyProduct();
   server.response = PRO_RESPONSE;
 
   network.setOnline(true);
@@ -112,7 +114,7 @@ test('retries at once when the device reconnects', async () => {
 test('resumes from its own storage after a relaunch without the store', async () => {
   const { billing, server, onVerified, launch } = createDevice(OUTAGE_RESPONSE);
   const app = await launch();
-  await app.buy();
+  await app.buyProduct();
   app.close();
   billing.availability = 'unavailable';
   server.response = PRO_RESPONSE;
@@ -133,7 +135,7 @@ test('verifies a purchase that completed while the app was closed', async () => 
 
 test('does not send a confirmed receipt again after a relaunch', async () => {
   const { server, launch } = createDevice();
-  await (await launch()).buy();
+  await (await launch()).buyProduct();
 
   await launch();
 
@@ -142,8 +144,8 @@ test('does not send a confirmed receipt again after a relaunch', async () => {
 
 test('stops retrying when the session closes', async () => {
   const { server, launch } = createDevice(OUTAGE_RESPONSE);
-  const { buy, close } = await launch();
-  await buy();
+  const { buyProduct, close } = await launch();
+  await buyProduct();
 
   close();
   await advanceTime(10 * MINUTE_MS);
@@ -159,9 +161,9 @@ test.each([
   '%i %s ends as %s with %i unfinished purchases',
   async (status, code, outcome, unfinishedCount) => {
     const { billing, launch } = createDevice({ status, data: { code } });
-    const { buy, getState } = await launch();
+    const { buyProduct, getState } = await launch();
 
-    await buy();
+    await buyProduct();
 
     expect(getState()).toMatchObject({ outcome, verificationPhase: 'idle' });
     expect(billing.unfinishedReceipts).toHaveLength(unfinishedCount);
@@ -170,9 +172,9 @@ test.each([
 
 test('reports a valid receipt whose subscription has ended', async () => {
   const { launch } = createDevice({ status: 200, data: buildEntitlement({ tier: 'free' }) });
-  const { buy, getState } = await launch();
+  const { buyProduct, getState } = await launch();
 
-  await buy();
+  await buyProduct();
 
   expect(getState().outcome).toBe('subscriptionEnded');
 });
@@ -180,9 +182,9 @@ test('reports a valid receipt whose subscription has ended', async () => {
 test('reports a cancelled purchase without asking the server', async () => {
   const { billing, server, launch } = createDevice();
   billing.nextPurchaseStatus = 'cancelled';
-  const { buy, getState } = await launch();
+  const { buyProduct, getState } = await launch();
 
-  await buy();
+  await buyProduct();
 
   expect(getState().outcome).toBe('cancelled');
   expect(server.requestCount).toBe(0);
@@ -191,9 +193,9 @@ test('reports a cancelled purchase without asking the server', async () => {
 test('reports a store failure and allows another attempt', async () => {
   const { billing, launch } = createDevice();
   billing.availability = 'unavailable';
-  const { buy, getState } = await launch();
+  const { buyProduct, getState } = await launch();
 
-  await buy();
+  await buyProduct();
 
   expect(getState()).toMatchObject({ outcome: 'storeFailed', storeAction: undefined });
 });
@@ -203,16 +205,16 @@ test('restores when the store account already owns the product', async () => {
   billing.nextPurchaseStatus = 'alreadyOwned';
   billing.ownedReceipts = [createFakeReceipt()];
 
-  await (await launch()).buy();
+  await (await launch()).buyProduct();
 
   expect(onVerified).toHaveBeenCalledTimes(1);
 });
 
 test('a double tap starts one purchase', async () => {
   const { billing, launch } = createDevice();
-  const { buy } = await launch();
+  const { buyProduct } = await launch();
 
-  await Promise.all([buy(), buy()]);
+  await Promise.all([buyProduct(), buyProduct()]);
 
   expect(billing.purchaseRequests).toHaveLength(1);
 });

@@ -8,8 +8,8 @@ import {
   buildModification,
   buildServiceEntry,
 } from '../../../../test/builders';
+import { fromCents } from '../../../../test/support/fromCents';
 import { addDays } from '../../dates';
-import { fromCents } from '../../money';
 import { calculateCostBreakdown, calculatePercentChange } from '../costBreakdown';
 
 const RANGE = { from: '2026-11-01', to: '2027-01-10' };

@@ -25,7 +25,12 @@ it('refuses or previews any bytes and any text, without another error', async ()
     .map((parts) => parts.join(''));
   await fc.assert(
     fc.asyncProperty(fc.oneof(fc.uint8Array(), csvText), async (content) => {
-      await expect(previewUnlessRefused(content)).resolves.not.toBeInstanceOf(Error);
+      const error = await previewUnlessRefused(content).then(
+        () => undefined,
+        (reason: unknown) => reason,
+      );
+
+      expect(error).toBeUndefined();
     }),
     { seed: 7, numRuns: 500 },
   );

@@ -81,8 +81,8 @@ export function getHeaderName<Field extends string>(table: Table<Field>, field: 
 export function readTableRows<Field extends string>(table: Table<Field>): TableRow<Field>[] {
   const { header, columns, rows } = table;
   const fields = listFields(columns);
-  const usualWidth = findMostCommon(rows.map((row) => row.cells.length))?.value ?? 0;
-  const maxWidth = Math.max(header.length, usualWidth);
+  const mostCommonWidth = findMostCommon(rows.map((row) => row.cells.length))?.value ?? 0;
+  const maxWidth = Math.max(header.length, mostCommonWidth);
 
   return rows.map((origin) => {
     const cells: Partial<Record<Field, string>> = {};

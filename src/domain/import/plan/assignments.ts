@@ -41,20 +41,20 @@ function findSavedVehicle(
   histories: readonly VehicleHistory[],
   context: ProposalContext,
 ): VehicleHistory | undefined {
-  const namesakes = histories.filter(
+  const sameNameHistories = histories.filter(
     (history) =>
       source.cells.nickname &&
       toVehicleKey(history.vehicle.nickname) === toVehicleKey(source.cells.nickname),
   );
   const describedVehicle =
-    namesakes.find((history) => history.vehicle.createdAt === vehicle.createdAt) ??
+    sameNameHistories.find((history) => history.vehicle.createdAt === vehicle.createdAt) ??
     histories.find((history) => vehicle.vin && history.vehicle.vin === vehicle.vin) ??
-    (namesakes.length === 1 ? namesakes[0] : undefined);
+    (sameNameHistories.length === 1 ? sameNameHistories[0] : undefined);
   if (describedVehicle) return describedVehicle;
 
   const savedRowCounts = histories.map((history) => countSavedRows(rows, history, context));
   const bestCount = Math.max(0, ...savedRowCounts);
-  return bestCount > 0 ? histories[savedRowCounts.indexOf(bestCount)] : namesakes[0];
+  return bestCount > 0 ? histories[savedRowCounts.indexOf(bestCount)] : sameNameHistories[0];
 }
 
 /**

@@ -16,8 +16,8 @@ export interface ConsumptionCheck {
   agreedCount: number;
 }
 
-/** A trip below this share of the odometer difference has a missed fill before it. */
-const MAX_TRIP_SHARE_AFTER_MISSED_FILL = 2 / 3;
+/** A trip below this fraction of the odometer difference has a missed fill before it. */
+const MAX_TRIP_FRACTION_AFTER_MISSED_FILL = 2 / 3;
 const MIN_MISSED_DISTANCE = 50;
 /** Half the last place of a figure with one decimal. */
 const ROUNDING_TOLERANCE = 0.05;
@@ -63,7 +63,7 @@ export function flagMissedFills(
     const trip = convertDistance(rowTrip, rowUnit, vehicleUnit);
     const distance = record.odometer - previous.odometer;
     if (
-      trip < distance * MAX_TRIP_SHARE_AFTER_MISSED_FILL &&
+      trip < distance * MAX_TRIP_FRACTION_AFTER_MISSED_FILL &&
       distance - trip >= MIN_MISSED_DISTANCE
     ) {
       record.hasMissedFill = true;

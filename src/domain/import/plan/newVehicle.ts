@@ -53,7 +53,7 @@ function findFirstYear(rows: readonly SourceRow[], { answers, today }: ProposalC
 }
 
 /** Returns the units and the fuel that most of `rows` have. */
-function findUsualUnits(rows: readonly SourceRow[], answers: Answers) {
+function findMostCommonUnits(rows: readonly SourceRow[], answers: Answers) {
   const fills = rows.filter((row) => row.table === 'fuelEntries' && !row.isSecondFuel);
   const statedUnit = findMostCommon(fills.map(getStatedVolumeUnit));
   const isAnswered = statedUnit && (statedUnit.value ?? 'gallon') === 'gallon';
@@ -71,25 +71,27 @@ export function proposeVehicle(
   context: ProposalContext,
 ): VehicleProposal {
   let hasIgnoredDetail = false;
-  function read<Value>(field: VehicleField, parse: (cell: string) => Value | undefined) {
+  function readField<Value>(field: VehicleField, parse: (cell: string) => Value | undefined) {
     const cell = cells[field];
     const value = cell ? parse(cell) : undefined;
     if (cell && value === undefined) hasIgnoredDetail = true;
     return value;
   }
   const readText = (field: VehicleField, limit: { maxLength: number }) =>
-    read(field, (cell) => (isWithinLength(cell, limit) && !isBlank(cell) ? cell : undefined));
+    readField(field, (cell) => (isWithinLength(cell, limit) && !isBlank(cell) ? cell : undefined));
   const readEnum = <Value extends string>(field: VehicleField, values: readonly Value[]) =>
-    read(field, (cell) => findEnumValue(values, cell));
+    readField(field, (cell) => findEnumValue(values, cell));
 
-  const usual = findUsualUnits(rows, context.answers);
-  const unit = readEnum('distanceUnit', FIELD_LIMITS.DistanceUnit.enum) ?? usual.distanceUnit;
+  const mostCommon = findMostCommonUnits(rows, context.answers);
+  const unit = readEnum('distanceUnit', FIELD_LIMITS.DistanceUnit.enum) ?? mostCommon.distanceUnit;
   const statedVolumeUnit = readEnum('volumeUnit', FIELD_LIMITS.VolumeUnit.enum);
-  const usualVolumeUnit = findEnumValue(FIELD_LIMITS.VolumeUnit.enum, usual.volumeUnit);
-  const isUnusualVolume =
-    !statedVolumeUnit && usualVolumeUnit && usualVolumeUnit !== getDefaultUnits(unit).volumeUnit;
-  const usualFuel = usual.volumeUnit === 'kWh' ? 'electric' : usual.fuel;
-  const year = read('year', (cell) => parseInteger(cell, getModelYearLimits(context.today)));
+  const mostCommonVolumeUnit = findEnumValue(FIELD_LIMITS.VolumeUnit.enum, mostCommon.volumeUnit);
+  const hasNonDefaultVolumeUnit =
+    !statedVolumeUnit &&
+    mostCommonVolumeUnit &&
+    mostCommonVolumeUnit !== getDefaultUnits(unit).volumeUnit;
+  const mostCommonFuel = mostCommon.volumeUnit === 'kWh' ? 'electric' : mostCommon.fuel;
+  const year = readField('year', (cell) => parseInteger(cell, getModelYearLimits(context.today)));
 
   const vehicle: NewVehicle = {
     nickname: readText('nickname', FIELD_LIMITS.Nickname) ?? context.defaultNickname,
@@ -97,20 +99,22 @@ export function proposeVehicle(
     model: readText('model', FIELD_LIMITS.ShortText) ?? '',
     year: year ?? findFirstYear(rows, context),
     plate: readText('plate', FIELD_LIMITS.Plate),
-    vin: read('vin', (cell) => (findVinError(normalizeVin(cell)) ? undefined : normalizeVin(cell))),
+    vin: readField('vin', (cell) =>
+      findVinError(normalizeVin(cell)) ? undefined : normalizeVin(cell),
+    ),
     fuelType:
       readEnum('fuelType', FIELD_LIMITS.FuelType.enum) ??
-      findEnumValue(FIELD_LIMITS.FuelType.enum, usualFuel) ??
+      findEnumValue(FIELD_LIMITS.FuelType.enum, mostCommonFuel) ??
       'petrol',
     unit,
-    volumeUnit: isUnusualVolume ? usualVolumeUnit : statedVolumeUnit,
+    volumeUnit: hasNonDefaultVolumeUnit ? mostCommonVolumeUnit : statedVolumeUnit,
     // Miles with litres or UK gallons are British.
     consumptionUnit:
       readEnum('consumptionUnit', FIELD_LIMITS.ConsumptionUnit.enum) ??
-      (isUnusualVolume && unit === 'mi' ? 'ukMpg' : undefined),
-    startOdometer: read('startOdometer', (cell) => parseInteger(cell, FIELD_LIMITS.Odometer)),
-    createdAt: read('createdAt', parseTimestamp),
-    archivedAt: read('archivedAt', parseTimestamp),
+      (hasNonDefaultVolumeUnit && unit === 'mi' ? 'ukMpg' : undefined),
+    startOdometer: readField('startOdometer', (cell) => parseInteger(cell, FIELD_LIMITS.Odometer)),
+    createdAt: readField('createdAt', parseTimestamp),
+    archivedAt: readField('archivedAt', parseTimestamp),
   };
   return { vehicle, isYearAssumed: year === undefined, hasIgnoredDetail };
 }

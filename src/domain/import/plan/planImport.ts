@@ -19,7 +19,7 @@ export interface PlanContext {
   today: CalendarDate;
   nowMs: number;
   createId: () => string;
-  /** Awaited after each batch of rows with a share from 0 to 1, so that the caller can render. */
+  /** Awaited after each batch of rows with a fraction from 0 to 1, so that the caller can render. */
   onProgress?: (progress: number) => Promise<void>;
 }
 

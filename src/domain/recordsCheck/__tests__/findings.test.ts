@@ -21,7 +21,7 @@ function buildFills(...odometers: number[]): FuelEntry[] {
   );
 }
 
-function check(records: Partial<VehicleHistory>) {
+function listFindings(records: Partial<VehicleHistory>) {
   return checkRecords(buildHistory(records));
 }
 
@@ -34,7 +34,7 @@ function fixFirstFinding(records: Partial<VehicleHistory>) {
 
 describe('a clean history', () => {
   it('yields nothing when it is empty', () => {
-    expect(check({})).toEqual([]);
+    expect(listFindings({})).toEqual([]);
   });
 
   it('yields nothing for any plausible mix of distances, consumption and partial fills', () => {
@@ -56,7 +56,7 @@ describe('a clean history', () => {
           return buildFuelEntry({ date, odometer, litres, fullTank });
         });
 
-        expect(check({ fuelEntries })).toEqual([]);
+        expect(listFindings({ fuelEntries })).toEqual([]);
       }),
       { seed: 1 },
     );
@@ -66,7 +66,7 @@ describe('a clean history', () => {
     const fuelEntries = buildFills(5000, 5500, 6000);
     const odometerReadings = [buildOdometerReading({ date: '2029-03-01', value: 65_000 })];
 
-    expect(check({ fuelEntries, odometerReadings })).toEqual([]);
+    expect(listFindings({ fuelEntries, odometerReadings })).toEqual([]);
   });
 });
 
@@ -88,15 +88,15 @@ describe('duplicates', () => {
       { modifications: [buildModification(), buildModification({ part: 'DASH CAMERA' })] },
     ],
   ])('finds %s', (_name, records) => {
-    expect(check(records)).toMatchObject([{ kind: 'duplicate' }]);
+    expect(listFindings(records)).toMatchObject([{ kind: 'duplicate' }]);
   });
 
   it('accepts the same toll twice in a day', () => {
     const toll = { category: 'toll' } as const;
 
-    expect(check({ expenseEntries: [buildExpenseEntry(toll), buildExpenseEntry(toll)] })).toEqual(
-      [],
-    );
+    expect(
+      listFindings({ expenseEntries: [buildExpenseEntry(toll), buildExpenseEntry(toll)] }),
+    ).toEqual([]);
   });
 
   it('accepts items of one visit that differ in their notes', () => {
@@ -105,19 +105,21 @@ describe('duplicates', () => {
       buildServiceEntry({ notes: 'Cabin filter' }),
     ];
 
-    expect(check({ serviceEntries })).toEqual([]);
+    expect(listFindings({ serviceEntries })).toEqual([]);
   });
 
   it('finds two duplicates among three copies', () => {
     expect(
-      check({ fuelEntries: [buildFuelEntry(), buildFuelEntry(), buildFuelEntry()] }),
+      listFindings({ fuelEntries: [buildFuelEntry(), buildFuelEntry(), buildFuelEntry()] }),
     ).toHaveLength(2);
   });
 
   it('marks the copy with less detail as the duplicate', () => {
     const fuelEntries = [buildFuelEntry({ id: 'bare' }), buildFuelEntry({ station: 'Ring Road' })];
 
-    expect(check({ fuelEntries })).toMatchObject([{ duplicate: { record: { id: 'bare' } } }]);
+    expect(listFindings({ fuelEntries })).toMatchObject([
+      { duplicate: { record: { id: 'bare' } } },
+    ]);
   });
 
   it('keeps the service that last rolled a reminder', () => {
@@ -127,7 +129,7 @@ describe('duplicates', () => {
     ];
     const reminders = [buildReminder({ dueOdometer: 20_000, lastServiceId: 'linked' })];
 
-    expect(check({ serviceEntries, reminders })).toMatchObject([
+    expect(listFindings({ serviceEntries, reminders })).toMatchObject([
       { duplicate: { record: { id: 'copy' } } },
     ]);
   });
@@ -135,15 +137,15 @@ describe('duplicates', () => {
 
 describe('odometer errors', () => {
   it('finds a value below an earlier one', () => {
-    expect(check({ fuelEntries: buildFills(48_000, 48_500, 4900, 49_500) })).toMatchObject([
+    expect(listFindings({ fuelEntries: buildFills(48_000, 48_500, 4900, 49_500) })).toMatchObject([
       { kind: 'outOfOrder', point: { value: 4900 }, conflictingPoint: { value: 48_500 } },
     ]);
   });
 
   it('blames one high value instead of all the values after it', () => {
-    expect(check({ fuelEntries: buildFills(48_000, 84_500, 49_000, 49_500) })).toMatchObject([
-      { kind: 'outOfOrder', point: { value: 84_500 }, conflictingPoint: { value: 49_000 } },
-    ]);
+    expect(listFindings({ fuelEntries: buildFills(48_000, 84_500, 49_000, 49_500) })).toMatchObject(
+      [{ kind: 'outOfOrder', point: { value: 84_500 }, conflictingPoint: { value: 49_000 } }],
+    );
   });
 
   it.each([
@@ -151,7 +153,7 @@ describe('odometer errors', () => {
     ['middle', [48_000, 485_520, 49_010, 49_500], 48_520],
     ['latest', [48_000, 48_520, 49_010, 495_300], 49_530],
   ])('finds an extra digit in the %s value', (_name, odometers, suggestedValue) => {
-    expect(check({ fuelEntries: buildFills(...odometers) })).toMatchObject([
+    expect(listFindings({ fuelEntries: buildFills(...odometers) })).toMatchObject([
       { kind: 'extraDigit', suggestedValue },
     ]);
   });
@@ -159,7 +161,7 @@ describe('odometer errors', () => {
   it('treats 0 as an unknown odometer', () => {
     const serviceEntries = [buildServiceEntry({ date: '2026-01-05', odometer: 0 })];
 
-    expect(check({ fuelEntries: buildFills(48_000, 48_500), serviceEntries })).toEqual([]);
+    expect(listFindings({ fuelEntries: buildFills(48_000, 48_500), serviceEntries })).toEqual([]);
   });
 
   it('removes the extra digit from a reading', () => {
@@ -202,7 +204,7 @@ describe('missed fills', () => {
   const fuelEntries = buildFills(1000, 1500, 2000, 3000, 3500, 4000);
 
   it('finds an interval twice as economical as the median', () => {
-    expect(check({ fuelEntries })).toMatchObject([
+    expect(listFindings({ fuelEntries })).toMatchObject([
       { kind: 'missedFill', interval: { distance: 1000 }, typicalUsage: { distance: 500 } },
     ]);
   });
@@ -216,15 +218,17 @@ describe('missed fills', () => {
   it('accepts an interval that is already flagged', () => {
     const flagged = fuelEntries.map((fill) => ({ ...fill, hasMissedFill: fill.id === 'fill-3' }));
 
-    expect(check({ fuelEntries: flagged })).toEqual([]);
+    expect(listFindings({ fuelEntries: flagged })).toEqual([]);
   });
 
   it('needs four intervals for a median', () => {
-    expect(check({ fuelEntries: buildFills(1000, 1500, 2000, 3000) })).toEqual([]);
+    expect(listFindings({ fuelEntries: buildFills(1000, 1500, 2000, 3000) })).toEqual([]);
   });
 
   it('does not report the long interval that an odometer error causes', () => {
-    const findings = check({ fuelEntries: buildFills(1000, 1500, 2000, 250, 3000, 3500, 4000) });
+    const findings = listFindings({
+      fuelEntries: buildFills(1000, 1500, 2000, 250, 3000, 3500, 4000),
+    });
 
     expect(findings.map(({ kind }) => kind)).toEqual(['outOfOrder']);
   });

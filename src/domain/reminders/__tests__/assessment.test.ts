@@ -12,7 +12,7 @@ import { calculateProgress } from '../progress';
 const TODAY = '2026-09-08';
 const ODOMETER = 20_000;
 
-function assess(...reminders: Partial<Reminder>[]) {
+function assessBuiltReminders(...reminders: Partial<Reminder>[]) {
   const history = buildHistory({
     odometerReadings: [buildOdometerReading({ date: TODAY, value: ODOMETER })],
     reminders: reminders.map(buildReminder),
@@ -33,7 +33,7 @@ describe('status', () => {
     ['past its date only', { dueDate: '2026-01-01', dueOdometer: 90_000 }, 'overdue'],
     ['stored as overdue but due later', { dueDate: '2027-01-01', status: 'overdue' }, 'upcoming'],
   ])('of a reminder %s', (_name, reminder, expected) => {
-    expect(assess(reminder).open[0]?.nearest.status).toBe(expected);
+    expect(assessBuiltReminders(reminder).open[0]?.nearest.status).toBe(expected);
   });
 
   it('stays upcoming when only the forecast is within 14 days', () => {
@@ -65,7 +65,7 @@ describe('status', () => {
 
 describe('order', () => {
   it('lists open reminders by status, then by time left', () => {
-    const { open } = assess(
+    const { open } = assessBuiltReminders(
       { title: 'Next year', dueDate: '2027-09-01' },
       { title: 'Due soon', dueDate: '2026-09-10' },
       { title: 'In 1,000 km', dueOdometer: 21_000 },
@@ -83,7 +83,7 @@ describe('order', () => {
   it('lists done reminders separately, the latest first', () => {
     const done = { dueDate: '2026-01-01', status: 'done' } as const;
 
-    const { open, completed } = assess(
+    const { open, completed } = assessBuiltReminders(
       { ...done, title: 'Earlier', lastCompletedDate: '2026-02-01' },
       { ...done, title: 'Later', lastCompletedDate: '2026-03-01' },
     );

@@ -54,17 +54,21 @@ describe('buildEditedReminder', () => {
     previousDueDate: '2027-01-31',
   });
 
-  function edit(baseline: Reminder, values: Partial<ReminderFormValues>, stored = baseline) {
+  function editReminder(
+    baseline: Reminder,
+    values: Partial<ReminderFormValues>,
+    stored = baseline,
+  ) {
     const fields = schema.parse({ ...toReminderFormValues(baseline), ...values });
     return buildEditedReminder(stored, baseline, fields, start);
   }
 
   it('keeps the last completion when only the title changes', () => {
-    expect(edit(rolled, { title: 'Wash' })).toEqual({ ...rolled, title: 'Wash' });
+    expect(editReminder(rolled, { title: 'Wash' })).toEqual({ ...rolled, title: 'Wash' });
   });
 
   it('detaches the last service and the anchor day when the due date changes', () => {
-    expect(edit(rolled, { dueDate: '2027-03-15' })).toMatchObject({
+    expect(editReminder(rolled, { dueDate: '2027-03-15' })).toMatchObject({
       anchorDayOfMonth: undefined,
       lastServiceId: undefined,
       previousDueDate: undefined,
@@ -74,12 +78,12 @@ describe('buildEditedReminder', () => {
   it('keeps a roll that another device made while the form was open', () => {
     const stored = { ...rolled, dueDate: '2027-03-31' };
 
-    expect(edit(rolled, { title: 'Wash' }, stored).dueDate).toBe('2027-03-31');
+    expect(editReminder(rolled, { title: 'Wash' }, stored).dueDate).toBe('2027-03-31');
   });
 
   it('reopens a done reminder that gets a new due date', () => {
     const done = buildReminder({ dueDate: '2026-01-01', status: 'done' });
 
-    expect(edit(done, { dueDate: '2027-01-01' }).status).toBe('upcoming');
+    expect(editReminder(done, { dueDate: '2027-01-01' }).status).toBe('upcoming');
   });
 });
