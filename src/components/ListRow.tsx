@@ -13,8 +13,6 @@ const NARROW_ICON_SIZE = 32;
 interface ListRowProps extends ListRowTextProps {
   icon?: IconName;
   tone?: Tone;
-  /** An icon at the end of the pressable area, such as a chevron. */
-  indicator?: ReactNode;
   /** Shown at the end, outside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -25,7 +23,6 @@ interface ListRowProps extends ListRowTextProps {
 export function ListRow({
   icon,
   tone,
-  indicator,
   trailing,
   onPress,
   accessibilityLabel,
@@ -40,7 +37,6 @@ export function ListRow({
         <IconCircle icon={icon} tone={tone} size={isNarrow ? NARROW_ICON_SIZE : undefined} />
       )}
       <ListRowText {...textProps} />
-      {indicator}
     </>
   );
 

@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SyncBanner } from '../../components/sync/SyncBanner';
-import { ENTRY_TABLES } from '../../domain/records';
+import { hasEntries } from '../../domain/entries';
 import { useRecords, useVehicles } from '../../hooks/useRecords';
 import type { HomeTabParams } from '../../navigation/routes';
 import { spacing } from '../../theme';
@@ -19,17 +19,13 @@ import { useTimelineEntries, type TimelineFilter } from './useTimelineEntries';
 export function TimelineScreen({ route }: BottomTabScreenProps<HomeTabParams, 'Timeline'>) {
   const { t } = useTranslation();
   const vehicles = useVehicles();
-  const hasEntries = useRecords(({ histories }) =>
-    [...histories.values()].some((history) =>
-      ENTRY_TABLES.some((table) => history[table].length > 0),
-    ),
-  );
+  const hasAnyEntries = useRecords(({ histories }) => [...histories.values()].some(hasEntries));
   const [filter, setFilter] = useTimelineFilter(route.params);
   // The list keeps its props while a key is echoed, and follows in a render that yields to input.
   const listFilter = useDeferredValue(filter);
   const entries = useTimelineEntries(listFilter);
 
-  if (!hasEntries) return <EmptyTimeline />;
+  if (!hasAnyEntries) return <EmptyTimeline />;
 
   const header = (
     <>

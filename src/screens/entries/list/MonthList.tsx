@@ -9,7 +9,6 @@ import { buildMonthList, isMonthHeader, type MonthListItem } from '../../../doma
 import type { CalendarDate } from '../../../domain/records';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePullToRefresh } from '../../../hooks/useSync';
-import { useTheme } from '../../../theme';
 
 /** Fills the screen of a phone in the first render. */
 const INITIAL_ITEM_COUNT = 12;
@@ -40,7 +39,6 @@ export function MonthList<Row extends object>({
   header,
   scrollResetKey,
 }: MonthListProps<Row>) {
-  const { colors } = useTheme();
   const contentStyle = useListContentStyle();
   const pullToRefresh = usePullToRefresh();
   const items = useMemo(() => buildMonthList(rows, getDate), [rows, getDate]);
@@ -75,7 +73,7 @@ export function MonthList<Row extends object>({
       ListHeaderComponent={header}
       initialNumToRender={INITIAL_ITEM_COUNT}
       windowSize={WINDOW_SCREEN_COUNT}
-      refreshControl={<RefreshControl {...pullToRefresh} tintColor={colors.textSecondary} />}
+      refreshControl={<RefreshControl {...pullToRefresh} />}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
