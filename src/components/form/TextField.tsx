@@ -6,6 +6,9 @@ import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Input, type InputProps } from './Input';
 import { useField, type FieldProps } from './useField';
 
+/** What a read-only field shows instead of a prompt to type. */
+const EMPTY_VALUE = '–';
+
 export interface TextFieldProps<Input extends FieldValues, Output>
   extends
     FieldProps<Input, Output>,
@@ -53,6 +56,7 @@ export function TextField<Input extends FieldValues, Output>({
         readOnly={field.isReadOnly}
         {...nextFieldProps}
         {...inputProps}
+        {...(field.isReadOnly && { placeholder: EMPTY_VALUE })}
         value={formatValue && !isTyping ? formatValue(field.value) : field.value}
         hasError={error !== undefined}
         onChangeText={(text) => {

@@ -37,7 +37,7 @@ export const vehicles = {
     distance: {
       title: 'Change the distance unit?',
       message:
-        'Existing readings and reminders are not converted: 1,000 {{from}} becomes 1,000 {{to}}.',
+        'Existing readings and reminders are not converted: 1,000\u00a0{{from}} becomes 1,000\u00a0{{to}}.',
     },
     energy: {
       title: 'Change the fuel type?',

@@ -6,14 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Chip } from '../../../components/Chip';
 import { FormContext } from '../../../components/form/formContext';
-import { TextField } from '../../../components/form/TextField';
 import type { FuelInput } from '../../../domain/fuelForm';
 import { listRecentValues } from '../../../domain/recentValues';
 import type { VehicleHistory } from '../../../domain/records';
 import { useFormat } from '../../../hooks/useFormat';
 import { useServices } from '../../../hooks/useServices';
 import { spacing } from '../../../theme';
-import { SuggestionChips } from '../form/SuggestionChips';
+import { SuggestedTextField } from '../form/SuggestedTextField';
 import { getFuelKind } from '../recordKinds';
 
 const COORDINATE_PLACES = 4;
@@ -27,7 +26,7 @@ export function StationField({ history: { vehicle, fuelEntries } }: { history: V
   const { location: locationService, links } = useServices();
   const { isReadOnly } = use(FormContext);
   const form = useFormContext<FuelInput>();
-  const [station, location] = useWatch({ control: form.control, name: ['station', 'location'] });
+  const location = useWatch({ control: form.control, name: 'location' });
   const [status, setStatus] = useState<LocationStatus>('idle');
   const recentStations = useMemo(
     () => listRecentValues(fuelEntries, (fill) => fill.station),
@@ -53,17 +52,10 @@ export function StationField({ history: { vehicle, fuelEntries } }: { history: V
 
   return (
     <View style={styles.group}>
-      <TextField
-        form={form}
+      <SuggestedTextField
         name="station"
         label={t(`entries.${getFuelKind(vehicle).name}.station`)}
-        isOptional
-        autoCapitalize="words"
-      />
-      <SuggestionChips
         suggestions={recentStations}
-        value={station}
-        onSelect={(name) => form.setValue('station', name, { shouldDirty: true })}
       >
         {coordinates && (
           <Chip
@@ -83,7 +75,7 @@ export function StationField({ history: { vehicle, fuelEntries } }: { history: V
             onPress={() => void addCurrentLocation()}
           />
         )}
-      </SuggestionChips>
+      </SuggestedTextField>
       {(status === 'denied' || status === 'unavailable') && (
         <Banner
           isAlert
