@@ -6,7 +6,7 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import type { VehicleHistory } from '../../domain/records';
 import { useRecords } from '../../hooks/useRecords';
 import { usePullToRefresh } from '../../hooks/useSync';
-import { spacing, useLayout, useTheme } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { VehicleCard } from './VehicleCard';
 
 const THREE_COLUMN_MIN_WIDTH = 1280;
@@ -25,7 +25,6 @@ function useColumnCount(): number {
 }
 
 export function VehicleGrid() {
-  const { colors } = useTheme();
   const histories = useRecords((state) => state.histories);
   const sortedHistories = useMemo(
     () => [...histories.values()].sort(compareArchivedLast),
@@ -49,7 +48,7 @@ export function VehicleGrid() {
       )}
       initialNumToRender={INITIAL_ROW_COUNT}
       ListHeaderComponent={<SyncBanner style={styles.cell} />}
-      refreshControl={<RefreshControl {...pullToRefresh} tintColor={colors.textSecondary} />}
+      refreshControl={<RefreshControl {...pullToRefresh} />}
       contentContainerStyle={[
         contentStyle,
         { paddingHorizontal: contentStyle.paddingHorizontal - CELL_PADDING },

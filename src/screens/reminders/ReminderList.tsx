@@ -13,7 +13,7 @@ import { useIsVehicleReadOnly } from '../../hooks/useEntitlement';
 import { useUndoableDelete } from '../../hooks/usePendingDeletions';
 import { useReminderAssessment } from '../../hooks/useReminderAssessment';
 import { usePullToRefresh } from '../../hooks/useSync';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { CompletedReminderRow } from './CompletedReminderRow';
 import { NotificationsOffBanner } from './NotificationsOffBanner';
 import { ReminderCard } from './ReminderCard';
@@ -26,7 +26,6 @@ type Row =
 
 export function ReminderList({ history }: { history: VehicleHistory }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { vehicle } = history;
   const { open, completed } = useReminderAssessment(history);
   const isReadOnly = useIsVehicleReadOnly(vehicle.id);
@@ -85,7 +84,7 @@ export function ReminderList({ history }: { history: VehicleHistory }) {
       data={rows}
       renderItem={({ item }) => renderRow(item)}
       contentContainerStyle={contentStyle}
-      refreshControl={<RefreshControl {...pullToRefresh} tintColor={colors.textSecondary} />}
+      refreshControl={<RefreshControl {...pullToRefresh} />}
       ListHeaderComponent={
         <View style={styles.header}>
           <SyncBanner />

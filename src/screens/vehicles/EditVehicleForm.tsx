@@ -16,6 +16,7 @@ import { useSaveChanges } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { FormNotices } from '../entries/form/FormNotices';
 import { useIsFormReadOnly, useIsVehicleDeleted } from '../entries/form/formVehicle';
+import { useOdometerGuard } from '../odometer/useOdometerGuard';
 import { ArchiveRow } from './ArchiveRow';
 import { VehicleFields } from './VehicleFields';
 import {
@@ -33,6 +34,7 @@ export function EditVehicleForm({ history }: { history: VehicleHistory }) {
   const today = useToday();
   const confirm = useConfirm();
   const saveChanges = useSaveChanges();
+  const { confirmOdometer } = useOdometerGuard(history);
   const isReadOnly = useIsFormReadOnly(vehicle.id);
   const isDeleted = useIsVehicleDeleted(vehicle.id);
 
@@ -47,6 +49,7 @@ export function EditVehicleForm({ history }: { history: VehicleHistory }) {
 
   async function saveVehicle(values: VehicleFormValues): Promise<boolean> {
     const record = { ...vehicle, ...pickChangedFields(initialValues, values) };
+    if (!(await confirmOdometer(getStartPoint(record)))) return false;
     for (const reinterpretation of listReinterpretations(history, record)) {
       const isConfirmed = await confirm({
         title: t(`vehicles.reinterpret.${reinterpretation}.title`),

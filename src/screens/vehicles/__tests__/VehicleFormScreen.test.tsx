@@ -122,6 +122,13 @@ describe('editing a vehicle', () => {
     expect(await screen.findByRole('radio', { name: 'Miles' })).toBeChecked();
   });
 
+  it('asks before a starting odometer that is above a later record', async () => {
+    await openEditForm({ records });
+    await fillField('Starting odometer', '50000');
+    await pressButton('Save');
+    expect(await screen.findByText('Higher than a later reading')).toBeOnTheScreen();
+  });
+
   it('archives', async () => {
     const { account } = await openEditForm({ records });
     await pressButton('Archive vehicle');
