@@ -9,6 +9,8 @@ import { IconCircle } from './IconCircle';
 import { useHasRoomForEmblem } from './useHasRoomForEmblem';
 
 const EMBLEM_SIZES = { large: 112, small: 72 };
+/** These report an outcome, which the pattern would distract from. */
+const STATUS_TONES: readonly Tone[] = ['neutral', 'success', 'warning', 'danger'];
 /** At a font scale of 1. */
 const MAX_WIDTH = 420;
 
@@ -40,7 +42,7 @@ export function EmptyState({
     <View style={[styles.container, !isNarrow && styles.padded, { maxWidth }]}>
       <CenteredHeading
         emblem={<IconCircle icon={icon} tone={tone} size={emblemSize} />}
-        hasPattern={tone === 'accent'}
+        hasPattern={!STATUS_TONES.includes(tone)}
         title={title}
         titleVariant="heading"
         message={message}

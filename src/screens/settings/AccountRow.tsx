@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
@@ -9,8 +9,8 @@ import { useUserStores } from '../../hooks/useUserStores';
 import { spacing, useLayout } from '../../theme';
 import { useSyncSummary } from './useSyncSummary';
 
-/** At a font scale of 1. A longer address wraps, in a smaller font. */
-const MAX_LINE_LENGTHS = { phone: 26, tablet: 52 };
+/** A longer address wraps on a phone. */
+const MAX_LINE_LENGTH = 26;
 /** Lets a line break before a dot or the @ instead of inside a word. */
 const ZERO_WIDTH_SPACE = '\u200b';
 
@@ -20,14 +20,14 @@ export function AccountRow() {
   const isPro = useIsPro();
   const summary = useSyncSummary();
   const { isNarrow, isCompact, isTablet } = useLayout();
-  const { fontScale } = useWindowDimensions();
-  const isLong = email.length * fontScale > MAX_LINE_LENGTHS[isTablet ? 'tablet' : 'phone'];
+  const isLong = email.length > MAX_LINE_LENGTH;
+  const variant = !isTablet && (isLong || isNarrow) ? 'label' : 'bodyStrong';
 
   return (
     <View accessible style={styles.row}>
       {!isCompact && <IconCircle icon="user" />}
       <View style={styles.description}>
-        <Text variant={isLong ? 'label' : 'bodyStrong'} isLeftToRight>
+        <Text variant={variant} maxFontSizeMultiplier={1.4} isLeftToRight>
           {isLong ? email.replace(/[.@]/g, `${ZERO_WIDTH_SPACE}$&`) : email}
         </Text>
         <Text variant="caption" color={summary.color}>
