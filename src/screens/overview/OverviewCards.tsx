@@ -49,17 +49,18 @@ export function OverviewCards({ history }: { history: VehicleHistory }) {
       </>
     );
   }
-  // The links go into the shorter column.
+  // The links go into the shorter column. The chart has no plot before the second fill.
+  const isActivityTaller = hasChart && history.fuelEntries.length > 1;
   return (
     <View style={styles.columns}>
       <View style={styles.column}>
         {condition}
         {comingUp}
-        {hasChart && links}
+        {isActivityTaller && links}
       </View>
       <View style={styles.column}>
         {activity}
-        {!hasChart && links}
+        {!isActivityTaller && links}
       </View>
     </View>
   );
