@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
+import {
+  RefreshControl,
+  ScrollView,
+  View,
+  type RefreshControlProps,
+  type ScrollViewProps,
+} from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { createThemedStyles, sizes, spacing, useLayout, useTheme } from '../theme';
+import { createThemedStyles, sizes, spacing, useLayout } from '../theme';
 import { useSafeAreaPadding } from './useSafeAreaPadding';
 
 const MAX_WIDTHS = { form: sizes.formColumn, list: sizes.listColumn, wide: sizes.wideColumn };
@@ -22,7 +28,7 @@ interface ScreenProps {
    * `fixed` does neither, for a child that scrolls itself (see `useListContentStyle`).
    */
   layout?: 'scroll' | 'keyboard' | 'fixed';
-  pullToRefresh?: { refreshing: boolean; onRefresh: () => void };
+  pullToRefresh?: RefreshControlProps;
 }
 
 export function Screen({
@@ -35,7 +41,6 @@ export function Screen({
   pullToRefresh,
 }: ScreenProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { gutter, isTablet, isShort, isCompact } = useLayout();
   // On a tablet the tabs are a rail, which covers the start edge instead of the bottom.
   const isBesideRail = isTablet && !edges.includes('bottom');
@@ -48,9 +53,7 @@ export function Screen({
     // A hardware keyboard can scroll content that has no control to focus.
     tabIndex: 0,
     contentContainerStyle: [paddedColumnStyle, styles.content],
-    refreshControl: pullToRefresh && (
-      <RefreshControl {...pullToRefresh} tintColor={colors.textSecondary} />
-    ),
+    refreshControl: pullToRefresh && <RefreshControl {...pullToRefresh} />,
     children,
   };
 

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { resolvePeriod, type RangeSelection } from '../../domain/analytics/periods';
 import { buildAnalyticsReport } from '../../domain/analytics/report';
-import { ENTRY_TABLES, type VehicleHistory } from '../../domain/records';
+import { hasEntries } from '../../domain/entries';
+import type { VehicleHistory } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEditableVehicles } from '../../hooks/useEntitlement';
 import { useSettings } from '../../hooks/useSettings';
@@ -26,7 +27,7 @@ export function AnalyticsReportView({ histories }: { histories: readonly Vehicle
     [histories, period, defaultUnit],
   );
 
-  if (!histories.some((history) => ENTRY_TABLES.some((table) => history[table].length > 0))) {
+  if (!histories.some(hasEntries)) {
     return <NoEntries histories={histories} />;
   }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../components/overlay/useConfirm';
-import { listRecentEntries } from '../../domain/entries';
+import { hasEntries } from '../../domain/entries';
 import { useRecords } from '../../hooks/useRecords';
 import { useSettings } from '../../hooks/useSettings';
 import { useSaveSettings } from './useSaveSettings';
@@ -12,13 +12,11 @@ export function useChangeCurrency(): (currency: string) => Promise<boolean> {
   const confirm = useConfirm();
   const previous = useSettings().currency;
   const saveSettings = useSaveSettings();
-  const hasEntries = useRecords((state) =>
-    [...state.histories.values()].some((history) => listRecentEntries(history, 1).length > 0),
-  );
+  const hasAmounts = useRecords((state) => [...state.histories.values()].some(hasEntries));
 
   return async (currency) => {
     const isConfirmed =
-      !hasEntries ||
+      !hasAmounts ||
       (await confirm({
         title: t('settings.currency.confirmTitle', { currency }),
         message: t('settings.currency.confirmMessage', { currency, previous }),

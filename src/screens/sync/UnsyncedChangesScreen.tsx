@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -90,7 +90,7 @@ export function UnsyncedChangesScreen() {
         ListHeaderComponentStyle={styles.status}
         ListFooterComponent={isCompact && bulkButtons ? bulkButtons : null}
         contentContainerStyle={contentStyle}
-        {...pullToRefresh}
+        refreshControl={<RefreshControl {...pullToRefresh} />}
       />
     </Screen>
   );
