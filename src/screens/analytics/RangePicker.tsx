@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipGroup } from '../../components/ChipGroup';
 import { DateInput } from '../../components/form/DateInput';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { FieldRow } from '../../components/form/FieldRow';
+import { ScrollingChipGroup } from '../../components/ScrollingChipGroup';
 import type { RangeSelection } from '../../domain/analytics/periods';
 import type { DateRange } from '../../domain/dates';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useLayout } from '../../theme';
 
 const OPTIONS = ['threeMonths', 'sixMonths', 'oneYear', 'all', 'custom'] as const;
 
@@ -20,6 +20,7 @@ interface RangePickerProps {
 
 export function RangePicker({ selection, range, onChange }: RangePickerProps) {
   const { t } = useTranslation();
+  const { gutter } = useLayout();
   const isCustom = typeof selection !== 'string';
   const [fromLabel, toLabel] = [t('analytics.range.from'), t('analytics.range.to')];
 
@@ -29,16 +30,18 @@ export function RangePicker({ selection, range, onChange }: RangePickerProps) {
 
   return (
     <View style={styles.picker}>
-      <ChipGroup
-        label={t('analytics.range.label')}
-        options={OPTIONS.map((value) => ({
-          value,
-          label: t(`analytics.range.short.${value}`),
-          accessibilityLabel: t(`analytics.range.long.${value}`),
-        }))}
-        value={isCustom ? 'custom' : selection}
-        onChange={(value) => onChange(value === 'custom' ? range : value)}
-      />
+      <View style={{ marginHorizontal: -gutter }}>
+        <ScrollingChipGroup
+          label={t('analytics.range.label')}
+          options={OPTIONS.map((value) => ({
+            value,
+            label: t(`analytics.range.short.${value}`),
+            accessibilityLabel: t(`analytics.range.long.${value}`),
+          }))}
+          value={isCustom ? 'custom' : selection}
+          onChange={(value) => onChange(value === 'custom' ? range : value)}
+        />
+      </View>
       {isCustom && (
         <FieldRow>
           <FieldFrame label={fromLabel}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../../components/HeroCard';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
-import { spacing } from '../../../theme';
+import { spacing, useLayout } from '../../../theme';
 import type { ImportStep } from '../importSteps';
 import { useImportWording } from '../useImportWording';
 
@@ -12,6 +12,7 @@ export function SummaryCard({ source, plans, summary }: ImportStep<'preview'>) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
   const { describeRecordCount, joinTexts } = useImportWording();
+  const { isNarrow } = useLayout();
   const { dateRange } = summary;
   const formatUnbrokenDate = (date: string) => formatDate(date).replaceAll(' ', '\u00a0');
   const route = [
@@ -21,7 +22,7 @@ export function SummaryCard({ source, plans, summary }: ImportStep<'preview'>) {
     }),
   ];
   return (
-    <HeroCard watermark="file-lines">
+    <HeroCard watermark={isNarrow ? undefined : 'file-lines'}>
       <Text variant="caption" color="onHero" numberOfLines={3}>
         {route.join(' · ')}
       </Text>
