@@ -1,5 +1,6 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { App } from '../src/App';
 import { writeStoredSession } from '../src/services/session/storedSession';
@@ -12,20 +13,23 @@ import { createTestDevice, type TestDevice } from './support/testDevice';
 
 /** Launches the app on `device`. A reload for a new layout direction restarts it, as on a phone. */
 export function launchApp(device: TestDevice = createTestDevice()): TestDevice {
-  let launchCount = 0;
-  // The outer view outlives a reload, so that a query in progress keeps its root.
-  const createRoot = () => (
-    <View>
-      <App key={launchCount} services={{ ...device }} />
-    </View>
-  );
-  device.layoutDirection.reloadWithDirection = (isRightToLeft) => {
+  // A store triggers the reload. `screen.rerender` would end the `act` scope of the press that
+  // caused it, and React would report the updates that follow.
+  const launchCountStore = createStore(() => 0);
+  device.layoutDirection.reloadWithDirection = async (isRightToLeft) => {
     device.layoutDirection = { ...device.layoutDirection, isRightToLeft };
-    launchCount += 1;
-    screen.rerender(createRoot());
-    return Promise.resolve();
+    launchCountStore.setState((launchCount) => launchCount + 1);
   };
-  render(createRoot());
+  function ReloadableApp() {
+    return <App key={useStore(launchCountStore)} services={{ ...device }} />;
+  }
+
+  // The outer view outlives a reload, so that a query in progress keeps its root.
+  render(
+    <View>
+      <ReloadableApp />
+    </View>,
+  );
   return device;
 }
 
