@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, spacing, useLayout } from '../../theme';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { ModalFrame } from './ModalFrame';
@@ -25,6 +25,7 @@ export function ConfirmDialog({
 }: ConfirmOptions & { onAnswer: (isConfirmed: boolean) => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const padding = useLayout().isCompact ? spacing.lg : spacing.xl;
   return (
     <ModalFrame label={title} placement="center" maxWidth={400} onDismiss={() => onAnswer(false)}>
       {/* Only the text scrolls, so the buttons stay in view with large text. */}
@@ -32,12 +33,12 @@ export function ConfirmDialog({
         tabIndex={0}
         alwaysBounceVertical={false}
         style={styles.surface}
-        contentContainerStyle={styles.text}
+        contentContainerStyle={[styles.text, { padding }]}
       >
         <ModalTitle title={title} />
         {message !== undefined && <Text color="textSecondary">{message}</Text>}
       </ScrollView>
-      <View style={[styles.surface, styles.buttons]}>
+      <View style={[styles.surface, styles.buttons, { padding }]}>
         <Button
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
@@ -55,6 +56,6 @@ export function ConfirmDialog({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   surface: { backgroundColor: colors.surface },
-  text: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
-  buttons: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
+  text: { gap: spacing.sm, paddingBottom: spacing.sm },
+  buttons: { gap: spacing.sm, paddingTop: spacing.md },
 }));

@@ -97,7 +97,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   passThrough: { flex: 1, pointerEvents: 'box-none' },
   bottom: { alignItems: 'center', justifyContent: 'flex-end' },
-  center: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  center: { alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   dialog: { flexShrink: 1, width: '100%' },
   panel: {
     flexShrink: 1,
