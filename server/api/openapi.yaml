@@ -536,6 +536,7 @@ components:
         - VEHICLE_DELETED
         - VEHICLE_NOT_FOUND
         - PRO_REQUIRED
+        - QUOTA_EXCEEDED
         - VALIDATION_FAILED
       x-enum-varnames:
         - LimitReached
@@ -543,6 +544,7 @@ components:
         - VehicleDeleted
         - VehicleNotFound
         - ProRequired
+        - QuotaExceeded
         - ValidationFailed
     PullResponse:
       type: object

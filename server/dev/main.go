@@ -44,11 +44,12 @@ func run() error {
 		return err
 	}
 	dependencies := app.Dependencies{
-		Logger:     slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
-		Now:        time.Now,
-		Stores:     fakes.NewStores(),
-		Photos:     fakes.NewPhotoOptions("dev/photos"),
-		Middleware: []gin.HandlerFunc{allowAllOrigins()},
+		Logger:      slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
+		Now:         time.Now,
+		RecordQuota: fakes.RecordQuota,
+		Stores:      fakes.NewStores(),
+		Photos:      fakes.NewPhotoOptions("dev/photos"),
+		Middleware:  []gin.HandlerFunc{allowAllOrigins()},
 	}
 
 	if err := devdb.CreateIfAbsent(ctx, devdb.URL()); err != nil {

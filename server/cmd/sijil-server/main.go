@@ -46,6 +46,7 @@ func serve(ctx context.Context) error {
 		Logger:         slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Now:            time.Now,
 		TrustedProxies: settings.TrustedProxies,
+		RecordQuota:    int(settings.RecordQuota),
 	}
 	for _, configure := range []func(context.Context, *app.Dependencies) error{configureAccounts, configureStores, configurePhotos} {
 		err = errors.Join(err, configure(ctx, &dependencies))

@@ -46,29 +46,29 @@ func newHistory(now time.Time, vehicle apitypes.Vehicle, createdDaysAgo, lastOdo
 		dailyDistance: dailyDistance,
 		random:        rand.New(rand.NewPCG(1, 2)), //nolint:gosec // A fixed seed keeps screenshots comparable.
 	}
-	vehicle.ID, vehicle.UpdatedAt = h.vehicleID, h.timestamp(0)
-	vehicle.CreatedAt, vehicle.StartOdometer = h.timestamp(createdDaysAgo), h.odometer(createdDaysAgo)
-	h.add(apitypes.TableNameVehicles, vehicle)
+	vehicle.ID, vehicle.UpdatedAt = h.vehicleID, h.getTimestamp(0)
+	vehicle.CreatedAt, vehicle.StartOdometer = h.getTimestamp(createdDaysAgo), h.getOdometer(createdDaysAgo)
+	h.addOperation(apitypes.TableNameVehicles, vehicle)
 	return h
 }
 
-func (h *history) add(table apitypes.TableName, record any) {
+func (h *history) addOperation(table apitypes.TableName, record any) {
 	h.operations = append(h.operations, Operation{ID: uuid.NewString(), Table: table, Record: record})
 }
 
-func (h *history) timestamp(daysAgo int) apitypes.Timestamp {
+func (h *history) getTimestamp(daysAgo int) apitypes.Timestamp {
 	return apitypes.Timestamp{Time: h.now.AddDate(0, 0, -daysAgo)}
 }
 
-func (h *history) date(daysAgo int) apitypes.CalendarDate {
+func (h *history) getDate(daysAgo int) apitypes.CalendarDate {
 	return apitypes.CalendarDate{Time: h.now.AddDate(0, 0, -daysAgo)}
 }
 
-func (h *history) odometer(daysAgo int) int {
+func (h *history) getOdometer(daysAgo int) int {
 	return h.lastOdometer - (daysAgo-1)*h.dailyDistance
 }
 
-// station is a place to fill up, with its price in cents for a litre or kWh.
+// station has its price in cents for a litre or kWh.
 type station struct {
 	name       string
 	priceCents int
@@ -80,7 +80,7 @@ func (h *history) addFills(usage float64, stations []station) {
 	type stop struct{ daysAgo, odometer int }
 	stops := []stop{{1, h.lastOdometer}}
 	for daysAgo := 12; daysAgo < historyDays; daysAgo += 9 + h.random.IntN(4) {
-		stops = append(stops, stop{daysAgo, h.odometer(daysAgo) - h.random.IntN(h.dailyDistance)})
+		stops = append(stops, stop{daysAgo, h.getOdometer(daysAgo) - h.random.IntN(h.dailyDistance)})
 	}
 
 	missingTenths := 0
@@ -92,63 +92,63 @@ func (h *history) addFills(usage float64, stations []station) {
 			missingTenths = tenths / 5
 			tenths -= missingTenths
 		}
-		place := stations[h.random.IntN(len(stations))]
-		h.add(apitypes.TableNameFuelEntries, apitypes.FuelEntry{
-			ID: uuid.New(), UpdatedAt: h.timestamp(0), VehicleID: h.vehicleID,
-			Date:          h.date(stops[index].daysAgo),
+		chosenStation := stations[h.random.IntN(len(stations))]
+		h.addOperation(apitypes.TableNameFuelEntries, apitypes.FuelEntry{
+			ID: uuid.New(), UpdatedAt: h.getTimestamp(0), VehicleID: h.vehicleID,
+			Date:          h.getDate(stops[index].daysAgo),
 			Odometer:      stops[index].odometer,
 			Litres:        strconv.FormatFloat(float64(tenths)/10, 'f', -1, 64),
-			PricePerLitre: formatCents(place.priceCents),
-			Total:         formatCents((tenths*place.priceCents + 5) / 10),
+			PricePerLitre: formatCents(chosenStation.priceCents),
+			Total:         formatCents((tenths*chosenStation.priceCents + 5) / 10),
 			FullTank:      isFull,
-			Station:       &place.name,
+			Station:       &chosenStation.name,
 		})
 	}
 }
 
 func (h *history) addService(daysAgo int, serviceType apitypes.ServiceType, cost, provider, notes string) {
-	h.add(apitypes.TableNameServiceEntries, apitypes.ServiceEntry{
-		ID: uuid.New(), UpdatedAt: h.timestamp(0), VehicleID: h.vehicleID,
-		Date: h.date(daysAgo), Odometer: h.odometer(daysAgo), Type: serviceType, Cost: cost, Provider: &provider, Notes: &notes,
+	h.addOperation(apitypes.TableNameServiceEntries, apitypes.ServiceEntry{
+		ID: uuid.New(), UpdatedAt: h.getTimestamp(0), VehicleID: h.vehicleID,
+		Date: h.getDate(daysAgo), Odometer: h.getOdometer(daysAgo), Type: serviceType, Cost: cost, Provider: &provider, Notes: &notes,
 	})
 }
 
 // addExpenses adds the same expense every periodDays, from lastDaysAgo back.
 func (h *history) addExpenses(lastDaysAgo, periodDays int, category apitypes.ExpenseCategory, amount string, notes *string) {
 	for daysAgo := lastDaysAgo; daysAgo < historyDays; daysAgo += periodDays {
-		h.add(apitypes.TableNameExpenseEntries, apitypes.ExpenseEntry{
-			ID: uuid.New(), UpdatedAt: h.timestamp(0), VehicleID: h.vehicleID,
-			Date: h.date(daysAgo), Category: category, Amount: amount, Notes: notes,
+		h.addOperation(apitypes.TableNameExpenseEntries, apitypes.ExpenseEntry{
+			ID: uuid.New(), UpdatedAt: h.getTimestamp(0), VehicleID: h.vehicleID,
+			Date: h.getDate(daysAgo), Category: category, Amount: amount, Notes: notes,
 		})
 	}
 }
 
 func (h *history) addModification(daysAgo int, part, cost, description string) {
-	h.add(apitypes.TableNameModifications, apitypes.Modification{
-		ID: uuid.New(), UpdatedAt: h.timestamp(0), VehicleID: h.vehicleID,
-		InstalledDate: h.date(daysAgo), Odometer: new(h.odometer(daysAgo)), Part: part, Cost: cost, Description: &description,
+	h.addOperation(apitypes.TableNameModifications, apitypes.Modification{
+		ID: uuid.New(), UpdatedAt: h.getTimestamp(0), VehicleID: h.vehicleID,
+		InstalledDate: h.getDate(daysAgo), Odometer: new(h.getOdometer(daysAgo)), Part: part, Cost: cost, Description: &description,
 	})
 }
 
 func (h *history) addReading(daysAgo int) {
-	h.add(apitypes.TableNameOdometerReadings, apitypes.OdometerReading{
-		ID: uuid.New(), UpdatedAt: h.timestamp(0), VehicleID: h.vehicleID,
-		Date: h.date(daysAgo), Value: h.odometer(daysAgo), Source: apitypes.OdometerSourceManual,
+	h.addOperation(apitypes.TableNameOdometerReadings, apitypes.OdometerReading{
+		ID: uuid.New(), UpdatedAt: h.getTimestamp(0), VehicleID: h.vehicleID,
+		Date: h.getDate(daysAgo), Value: h.getOdometer(daysAgo), Source: apitypes.OdometerSourceManual,
 	})
 }
 
 func (h *history) addDistanceReminder(title string, category apitypes.ReminderCategory, dueOdometer, repeatDistance int) {
-	h.add(apitypes.TableNameReminders, apitypes.Reminder{
-		ID: uuid.New(), UpdatedAt: h.timestamp(0), VehicleID: h.vehicleID,
+	h.addOperation(apitypes.TableNameReminders, apitypes.Reminder{
+		ID: uuid.New(), UpdatedAt: h.getTimestamp(0), VehicleID: h.vehicleID,
 		Title: title, Category: &category, Notify: true, Status: apitypes.ReminderStatusUpcoming,
 		DueOdometer: &dueOdometer, RepeatDistance: &repeatDistance, StartOdometer: new(dueOdometer - repeatDistance),
 	})
 }
 
 func (h *history) addYearlyReminder(title string, category apitypes.ReminderCategory, dueInDays int) {
-	dueDate := h.date(-dueInDays)
-	h.add(apitypes.TableNameReminders, apitypes.Reminder{
-		ID: uuid.New(), UpdatedAt: h.timestamp(0), VehicleID: h.vehicleID,
+	dueDate := h.getDate(-dueInDays)
+	h.addOperation(apitypes.TableNameReminders, apitypes.Reminder{
+		ID: uuid.New(), UpdatedAt: h.getTimestamp(0), VehicleID: h.vehicleID,
 		Title: title, Category: &category, Notify: true, Status: apitypes.ReminderStatusUpcoming,
 		DueDate: &dueDate, RepeatMonths: new(12), RepeatFrom: new(apitypes.RepeatOriginDueDate),
 		AnchorDayOfMonth: new(dueDate.Day()), StartDate: &apitypes.CalendarDate{Time: dueDate.AddDate(-1, 0, 0)},

@@ -12,6 +12,9 @@ import (
 	"sijil/server/internal/mail"
 )
 
+// RecordQuota leaves room for the largest benchmark.
+const RecordQuota = 1_000_000
+
 // NewAccountOptions returns options with a fixed secret, a fake Google verifier, and an address limit
 // that many tests on loopback do not reach.
 func NewAccountOptions(publicURL string, sender mail.Sender) account.Options {

@@ -12,7 +12,11 @@ import (
 
 // DeleteAccount removes the user. Foreign keys and a trigger remove every other row of that user.
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
-	return s.deleteUser(ctx, s.deps.Pool, userID)
+	if err := s.deleteUser(ctx, s.deps.Pool, userID); err != nil {
+		return err
+	}
+	s.deps.Notify(userID)
+	return nil
 }
 
 func (s *Service) deleteUser(ctx context.Context, db database.Querier, userID uuid.UUID) error {

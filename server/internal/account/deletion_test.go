@@ -1,9 +1,6 @@
 package account_test
 
 import (
-	"bytes"
-	"image"
-	"image/jpeg"
 	"net/http"
 	"net/url"
 	"testing"
@@ -47,9 +44,8 @@ func newUserInEveryTable(t *testing.T, server mailServer) testserver.User {
 	vehicle := testserver.NewVehicle()
 	attachment := testserver.NewAttachment(vehicle, vehicle)
 	user.Save(vehicle, attachment)
-	var photo bytes.Buffer
-	require.NoError(t, jpeg.Encode(&photo, image.NewGray(image.Rect(0, 0, 8, 8)), nil))
-	user.Send(http.MethodPut, "/attachments/"+attachment.RecordID()+"/content", http.Header{"Content-Type": {"image/jpeg"}}, photo.Bytes())
+	photo := testserver.EncodeJPEG(t, 8, 8)
+	user.Send(http.MethodPut, "/attachments/"+attachment.RecordID()+"/content", http.Header{"Content-Type": {"image/jpeg"}}, photo)
 	return user
 }
 

@@ -31,10 +31,15 @@ func (s *Service) LoginWithGoogle(ctx context.Context, request apitypes.GoogleLo
 	response, err = s.startSession(ctx, func(tx pgx.Tx) (uuid.UUID, error) {
 		return s.resolveGoogleUser(ctx, tx, identity, settings)
 	})
-	if err == nil && !response.User.IsEmailConfirmed {
+	if err != nil {
+		return response, err
+	}
+	// claimUnconfirmedAccount can have revoked the sessions of other devices.
+	s.deps.Notify(response.User.ID)
+	if !response.User.IsEmailConfirmed {
 		s.deps.Jobs.Trigger(deliverMailJob)
 	}
-	return response, err
+	return response, nil
 }
 
 func (s *Service) verifyGoogleToken(ctx context.Context, idToken string) (googleauth.Identity, error) {

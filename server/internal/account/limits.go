@@ -4,8 +4,6 @@ import (
 	"context"
 	"time"
 
-	"sijil/server/internal/apitypes"
-	"sijil/server/internal/apperror"
 	"sijil/server/internal/ratelimit"
 )
 
@@ -39,15 +37,5 @@ func (s *Service) CheckAddressLimit(ctx context.Context, action Action, clientIP
 		Count:  s.deps.Config.AttemptsPerAddress,
 		Period: addressLimitPeriod,
 	}
-	return s.checkLimit(ctx, limit, ratelimit.NormalizeAddress(clientIP))
-}
-
-func (s *Service) checkLimit(ctx context.Context, limit ratelimit.Limit, subject string) error {
-	retryAfter, isAllowed := s.deps.Limiter.RecordAttempt(ctx, limit, subject)
-	if isAllowed {
-		return nil
-	}
-	err := apperror.New(apitypes.ErrorCodeRateLimited, "limit %s allows %d attempts in %s", limit.Name, limit.Count, limit.Period)
-	err.RetryAfter = retryAfter
-	return err
+	return s.deps.Limiter.EnforceLimit(ctx, limit, ratelimit.NormalizeAddress(clientIP))
 }

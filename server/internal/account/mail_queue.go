@@ -37,7 +37,7 @@ func (s *Service) RequestMail(ctx context.Context, email string, purpose Purpose
 	if err != nil {
 		return err
 	}
-	if err := s.checkLimit(ctx, getMailLimit(purpose), email); err != nil {
+	if err := s.deps.Limiter.EnforceLimit(ctx, getMailLimit(purpose), email); err != nil {
 		return err
 	}
 	if err := s.insertMailRequest(ctx, s.deps.Pool, email, purpose); err != nil {

@@ -98,9 +98,9 @@ func (s *Service) DeleteAccountByToken(ctx context.Context, token string) error 
 
 // redeemToken deletes token and runs apply in one transaction, so a token takes effect once.
 func (s *Service) redeemToken(ctx context.Context, purpose Purpose, token string, apply func(pgx.Tx, uuid.UUID) error) error {
-	return pgx.BeginFunc(ctx, s.deps.Pool, func(tx pgx.Tx) error {
+	var userID uuid.UUID
+	err := pgx.BeginFunc(ctx, s.deps.Pool, func(tx pgx.Tx) error {
 		// The subquery locks the user's row before the token's, in the order of every other transaction.
-		var userID uuid.UUID
 		err := tx.QueryRow(ctx, `
 			DELETE FROM mail_tokens
 			WHERE token_hash = $1 AND purpose = $2 AND expires_at > $3 AND user_id = (
@@ -111,6 +111,10 @@ func (s *Service) redeemToken(ctx context.Context, purpose Purpose, token string
 		}
 		return apply(tx, userID)
 	})
+	if err == nil {
+		s.deps.Notify(userID)
+	}
+	return err
 }
 
 func (s *Service) issueMailToken(ctx context.Context, userID uuid.UUID, purpose Purpose) (string, error) {

@@ -25,7 +25,7 @@ func (s *Service) Register(ctx context.Context, request apitypes.RegisterRequest
 	if err != nil {
 		return response, err
 	}
-	if err := s.checkLimit(ctx, registrationLimit, user.email); err != nil {
+	if err := s.deps.Limiter.EnforceLimit(ctx, registrationLimit, user.email); err != nil {
 		return response, err
 	}
 	if user.passwordHash, err = s.hashPassword(request.Password); err != nil {
@@ -58,7 +58,7 @@ func (s *Service) Login(ctx context.Context, request apitypes.LoginRequest) (res
 // verifyPassword returns the account of email if password is its password. Only failures count
 // toward passwordLimit.
 func (s *Service) verifyPassword(ctx context.Context, email, password string) (userRow, error) {
-	if err := s.checkLimit(ctx, passwordLimit, email); err != nil {
+	if err := s.deps.Limiter.EnforceLimit(ctx, passwordLimit, email); err != nil {
 		return userRow{}, err
 	}
 	user, _, err := findUserByEmail(ctx, s.deps.Pool, email)

@@ -10,6 +10,7 @@ import (
 	"sync"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"golang.org/x/crypto/bcrypt"
 
@@ -53,6 +54,8 @@ type Dependencies struct {
 	Pool    *pgxpool.Pool
 	Limiter *ratelimit.Limiter
 	Jobs    *jobs.Runner
+	// Notify signals the user's live connections, which close if their session is revoked.
+	Notify func(userID uuid.UUID)
 }
 
 // Service implements every account operation.

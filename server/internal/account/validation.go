@@ -2,7 +2,6 @@ package account
 
 import (
 	netmail "net/mail"
-	"regexp"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -20,8 +19,6 @@ const (
 
 	maxEmailLength = 254
 )
-
-var currencyPattern = regexp.MustCompile(`^[A-Z]{3}$`)
 
 // normalizeEmail returns the stored form of email: trimmed and in lower case.
 func normalizeEmail(email string) (string, error) {
@@ -53,15 +50,7 @@ func parseInitialSettings(locale *apitypes.Locale, currency *string, unit *apity
 		Currency:    getValueOr(currency, "USD"),
 		DefaultUnit: getValueOr(unit, apitypes.DistanceUnitKm),
 	}
-	switch {
-	case !settings.Locale.Valid():
-		return settings, apperror.Invalid("locale must be en or ar")
-	case !currencyPattern.MatchString(settings.Currency):
-		return settings, apperror.Invalid("currency must be an ISO 4217 code")
-	case !settings.DefaultUnit.Valid():
-		return settings, apperror.Invalid("defaultUnit must be km or mi")
-	}
-	return settings, nil
+	return settings, settings.Validate()
 }
 
 func getValueOr[T any](pointer *T, fallback T) T {

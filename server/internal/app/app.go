@@ -32,6 +32,7 @@ type Dependencies struct {
 	Accounts       account.Options
 	Stores         entitlement.Stores
 	Photos         photo.Options
+	RecordQuota    int
 }
 
 // App is an assembled server.
@@ -59,6 +60,7 @@ func New(dependencies Dependencies) (*App, error) {
 		Pool:    dependencies.Pool,
 		Limiter: limiter,
 		Jobs:    runner,
+		Notify:  hub.Publish,
 	})
 	if err != nil {
 		return nil, err
@@ -77,7 +79,7 @@ func New(dependencies Dependencies) (*App, error) {
 	photos := &photo.Service{Options: dependencies.Photos, Pool: dependencies.Pool, Notify: hub.Publish, Now: dependencies.Now}
 	runner.Register(photos.PeriodicJobs()...)
 
-	records := recordsync.NewService(dependencies.Pool, dependencies.Now, hub.Publish)
+	records := &recordsync.Service{Pool: dependencies.Pool, RecordQuota: dependencies.RecordQuota, Notify: hub.Publish, Now: dependencies.Now}
 
 	router, err := httpapi.NewRouter(httpapi.Dependencies{
 		Logger:         dependencies.Logger,

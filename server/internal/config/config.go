@@ -14,13 +14,14 @@ type Database struct {
 	URL string `env:"DATABASE_URL,notEmpty"`
 }
 
-// Server holds the settings that belong to no feature. Each feature package declares its own.
+// Server holds the general settings. A feature with an external service declares its own.
 type Server struct {
 	Database       Database
 	RedisURL       string         `env:"REDIS_URL,notEmpty"`
 	Port           uint16         `env:"PORT" envDefault:"8080"`
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
+	RecordQuota    uint32         `env:"RECORD_QUOTA" envDefault:"250000"`
 }
 
 // Load fills the env-tagged struct T. The error names every missing or malformed setting.

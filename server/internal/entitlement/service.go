@@ -47,8 +47,8 @@ func (s *Service) VerifyReceipt(ctx context.Context, userID uuid.UUID, request a
 	if request.Receipt == "" || len(request.Receipt) > maxReceiptLength {
 		return none, apperror.Invalid("receipt must have 1 to %d characters", maxReceiptLength)
 	}
-	if retryAfter, isAllowed := s.Limiter.RecordAttempt(ctx, verificationLimit, userID.String()); !isAllowed {
-		return none, &apperror.Error{Code: apitypes.ErrorCodeRateLimited, Message: "too many receipts", RetryAfter: retryAfter}
+	if err := s.Limiter.EnforceLimit(ctx, verificationLimit, userID.String()); err != nil {
+		return none, err
 	}
 	store, err := s.findStore(request.Platform)
 	if err != nil {

@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"net/http"
 
 	"github.com/gin-gonic/gin"
 
@@ -11,34 +10,30 @@ import (
 )
 
 func (h *handlers) addAccountRoutes(public, authenticated gin.IRoutes) {
-	limit := func(action account.Action) gin.HandlerFunc { return handle(h.limitAddress(action)) }
+	limit := func(action account.Action) gin.HandlerFunc { return adaptHandler(h.limitAddress(action)) }
 
 	public.POST("/auth/register", limit(account.ActionRegister), handleSignIn(h.Accounts.Register))
 	public.POST("/auth/login", limit(account.ActionSignIn), handleSignIn(h.Accounts.Login))
 	public.POST("/auth/google", limit(account.ActionSignIn), handleSignIn(h.Accounts.LoginWithGoogle))
-	public.POST("/auth/reset", limit(account.ActionRequestMail), handle(h.requestPasswordReset))
-	public.POST("/auth/reset/confirm", limit(account.ActionRedeemToken), handle(h.confirmPasswordReset))
+	public.POST("/auth/reset", limit(account.ActionRequestMail), adaptHandler(h.requestPasswordReset))
+	public.POST("/auth/reset/confirm", limit(account.ActionRedeemToken), adaptHandler(h.confirmPasswordReset))
 
-	authenticated.POST("/auth/refresh", handle(h.refreshToken))
-	authenticated.POST("/auth/logout", handle(h.logout))
-	authenticated.POST("/auth/confirmation", handle(h.resendEmailConfirmation))
-	authenticated.GET("/account", handle(h.getAccount))
-	authenticated.DELETE("/account", handle(h.deleteAccount))
+	authenticated.POST("/auth/refresh", adaptHandler(h.refreshToken))
+	authenticated.POST("/auth/logout", adaptHandler(h.logout))
+	authenticated.POST("/auth/confirmation", adaptHandler(h.resendEmailConfirmation))
+	authenticated.GET("/account", adaptHandler(h.getAccount))
+	authenticated.DELETE("/account", adaptHandler(h.deleteAccount))
 }
 
 // handleSignIn serves a route that exchanges the credentials in its body for a session.
 func handleSignIn[Request any](signIn func(context.Context, Request) (apitypes.SessionResponse, error)) gin.HandlerFunc {
-	return handle(func(c *gin.Context) error {
+	return adaptHandler(func(c *gin.Context) error {
 		request, err := decodeJSON[Request](c)
 		if err != nil {
 			return err
 		}
 		response, err := signIn(c.Request.Context(), request)
-		if err != nil {
-			return err
-		}
-		c.JSON(http.StatusOK, response)
-		return nil
+		return respondWithJSON(c, response, err)
 	})
 }
 
@@ -60,11 +55,7 @@ func (h *handlers) confirmPasswordReset(c *gin.Context) error {
 
 func (h *handlers) refreshToken(c *gin.Context) error {
 	token, err := h.Accounts.RefreshToken(c.Request.Context(), getSession(c))
-	if err != nil {
-		return err
-	}
-	c.JSON(http.StatusOK, apitypes.TokenResponse{Token: token})
-	return nil
+	return respondWithJSON(c, apitypes.TokenResponse{Token: token}, err)
 }
 
 func (h *handlers) logout(c *gin.Context) error {
@@ -77,21 +68,9 @@ func (h *handlers) resendEmailConfirmation(c *gin.Context) error {
 
 func (h *handlers) getAccount(c *gin.Context) error {
 	user, err := h.Accounts.ReadUser(c.Request.Context(), getUserID(c))
-	if err != nil {
-		return err
-	}
-	c.JSON(http.StatusOK, user)
-	return nil
+	return respondWithJSON(c, user, err)
 }
 
 func (h *handlers) deleteAccount(c *gin.Context) error {
 	return respondWithoutContent(c, h.Accounts.DeleteAccount(c.Request.Context(), getUserID(c)))
-}
-
-// respondWithoutContent answers 204 if err is nil, and otherwise returns err.
-func respondWithoutContent(c *gin.Context, err error) error {
-	if err == nil {
-		c.Status(http.StatusNoContent)
-	}
-	return err
 }

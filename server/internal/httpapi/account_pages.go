@@ -101,7 +101,7 @@ func selectPage(successPage pages.Page, err error) (pages.Page, error) {
 }
 
 func servePage(handler pageHandler) gin.HandlerFunc {
-	return handle(func(c *gin.Context) error {
+	return adaptHandler(func(c *gin.Context) error {
 		status := http.StatusOK
 		page, err := handler(c)
 		if err != nil {

@@ -1,26 +1,20 @@
 package httpapi
 
 import (
-	"net/http"
-
 	"github.com/gin-gonic/gin"
 
 	"sijil/server/internal/apitypes"
 )
 
 func (h *handlers) addEntitlementRoutes(public, authenticated gin.IRoutes) {
-	authenticated.GET("/entitlement", handle(h.getEntitlement))
-	authenticated.POST("/entitlement/verify", handle(h.verifyReceipt))
-	public.POST("/entitlement/app-store-notifications", handle(h.receiveAppStoreNotification))
+	authenticated.GET("/entitlement", adaptHandler(h.getEntitlement))
+	authenticated.POST("/entitlement/verify", adaptHandler(h.verifyReceipt))
+	public.POST("/entitlement/app-store-notifications", adaptHandler(h.receiveAppStoreNotification))
 }
 
 func (h *handlers) getEntitlement(c *gin.Context) error {
 	state, err := h.Entitlements.Read(c.Request.Context(), getUserID(c))
-	if err != nil {
-		return err
-	}
-	c.JSON(http.StatusOK, state)
-	return nil
+	return respondWithJSON(c, state, err)
 }
 
 func (h *handlers) verifyReceipt(c *gin.Context) error {
@@ -29,11 +23,7 @@ func (h *handlers) verifyReceipt(c *gin.Context) error {
 		return err
 	}
 	state, err := h.Entitlements.VerifyReceipt(c.Request.Context(), getUserID(c), request)
-	if err != nil {
-		return err
-	}
-	c.JSON(http.StatusOK, state)
-	return nil
+	return respondWithJSON(c, state, err)
 }
 
 func (h *handlers) receiveAppStoreNotification(c *gin.Context) error {
@@ -41,9 +31,5 @@ func (h *handlers) receiveAppStoreNotification(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	if err := h.Entitlements.ProcessAppStoreNotification(c.Request.Context(), notification.SignedPayload); err != nil {
-		return err
-	}
-	c.Status(http.StatusNoContent)
-	return nil
+	return respondWithoutContent(c, h.Entitlements.ProcessAppStoreNotification(c.Request.Context(), notification.SignedPayload))
 }

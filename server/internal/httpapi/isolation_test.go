@@ -1,10 +1,7 @@
 package httpapi_test
 
 import (
-	"bytes"
 	"encoding/json"
-	"image"
-	"image/jpeg"
 	"net/http"
 	"testing"
 
@@ -15,13 +12,6 @@ import (
 	"sijil/server/internal/testserver"
 )
 
-func encodeSquareJPEG(t *testing.T, edgeLength int) []byte {
-	t.Helper()
-	var encoded bytes.Buffer
-	require.NoError(t, jpeg.Encode(&encoded, image.NewGray(image.Rect(0, 0, edgeLength, edgeLength)), nil))
-	return encoded.Bytes()
-}
-
 func TestNoRouteReadsOrChangesTheDataOfAnotherUser(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
@@ -30,7 +20,7 @@ func TestNoRouteReadsOrChangesTheDataOfAnotherUser(t *testing.T) {
 	vehicle := testserver.NewVehicle().With("nickname", "Private nickname")
 	entry, attachment := testserver.NewFuelEntry(vehicle), testserver.NewAttachment(vehicle, vehicle)
 	owner.Save(vehicle, entry, attachment)
-	photoPath, ownerPhoto := "/attachments/"+attachment.RecordID()+"/content", encodeSquareJPEG(t, 8)
+	photoPath, ownerPhoto := "/attachments/"+attachment.RecordID()+"/content", testserver.EncodeJPEG(t, 8, 8)
 	require.Equal(t, http.StatusNoContent, owner.Send(http.MethodPut, photoPath, http.Header{"Content-Type": {"image/jpeg"}}, ownerPhoto).Status)
 	cursors := owner.SyncStatus().Cursors
 
@@ -42,13 +32,13 @@ func TestNoRouteReadsOrChangesTheDataOfAnotherUser(t *testing.T) {
 		"operations": []testserver.Operation{entry.Edit("total", "1.00"), attachment.Delete(), vehicle.Delete()},
 	})
 	require.NoError(t, err)
-	bodyByContentType := map[string][]byte{"application/json": jsonBody, "image/jpeg": encodeSquareJPEG(t, 16)}
+	bodyByContentType := map[string][]byte{"application/json": jsonBody, "image/jpeg": testserver.EncodeJPEG(t, 16, 16)}
 
 	for _, r := range listContractRoutes(t) {
 		otherUser := server.NewUser()
 		otherUser.StartPro()
 
-		response := otherUser.Send(r.method, r.pathWithID(attachment.RecordID())+query, r.header(), bodyByContentType[r.header().Get("Content-Type")])
+		response := otherUser.Send(r.method, r.formatPath(attachment.RecordID())+query, r.buildHeader(), bodyByContentType[r.buildHeader().Get("Content-Type")])
 
 		assert.Less(t, response.Status, http.StatusInternalServerError, r.path)
 		for _, private := range []string{owner.ID.String(), owner.Email, "Private nickname", string(ownerPhoto)} {

@@ -103,10 +103,22 @@ func TestLiveConnectionOfARevokedSessionClosesAtTheNextChange(t *testing.T) {
 func TestLiveConnectionOfADeletedAccountClosesWith4401(t *testing.T) {
 	t.Parallel()
 	user := testserver.New(t).NewUser()
-	user.Send(http.MethodDelete, "/account", nil, nil)
-	connection := dialLive(t, user.Client)
+	connection := subscribeLive(t, user.Client)
 
-	require.NoError(t, connection.WriteJSON(apitypes.LiveAuthentication{Token: user.Token}))
+	user.Send(http.MethodDelete, "/account", nil, nil)
+
+	assert.Equal(t, 4401, readCloseCode(t, connection))
+}
+
+func TestLiveConnectionClosesWith4401AfterAPasswordReset(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	user := server.NewUser()
+	connection := subscribeLive(t, user.Client)
+	_, err := server.Pool.Exec(t.Context(), "INSERT INTO mail_tokens VALUES ($1, sha256('token'), 'reset', 'infinity')", user.ID)
+	require.NoError(t, err)
+
+	server.Post("/auth/reset/confirm", apitypes.PasswordResetConfirmation{Token: "token", Password: "a new password"})
 
 	assert.Equal(t, 4401, readCloseCode(t, connection))
 }

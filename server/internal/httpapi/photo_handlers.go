@@ -12,8 +12,8 @@ import (
 )
 
 func (h *handlers) addPhotoRoutes(authenticated gin.IRoutes) {
-	authenticated.PUT("/attachments/:id/content", handle(h.uploadPhoto))
-	authenticated.GET("/attachments/:id/content", handle(h.downloadPhoto))
+	authenticated.PUT("/attachments/:id/content", adaptHandler(h.uploadPhoto))
+	authenticated.GET("/attachments/:id/content", adaptHandler(h.downloadPhoto))
 }
 
 func (h *handlers) uploadPhoto(c *gin.Context) error {
@@ -28,11 +28,7 @@ func (h *handlers) uploadPhoto(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	if err := h.Photos.Upload(c.Request.Context(), getUserID(c), attachmentID, content); err != nil {
-		return err
-	}
-	c.Status(http.StatusNoContent)
-	return nil
+	return respondWithoutContent(c, h.Photos.Upload(c.Request.Context(), getUserID(c), attachmentID, content))
 }
 
 func (h *handlers) downloadPhoto(c *gin.Context) error {

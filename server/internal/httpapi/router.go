@@ -4,7 +4,6 @@ package httpapi
 import (
 	"fmt"
 	"log/slog"
-	"net/http"
 	"net/netip"
 
 	"github.com/gin-gonic/gin"
@@ -50,12 +49,12 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 	}
 	router.Use(logRequests(h.Logger), recoverPanics(), setSecurityHeaders)
 	router.Use(h.Middleware...)
-	router.NoRoute(handle(func(*gin.Context) error {
+	router.NoRoute(adaptHandler(func(*gin.Context) error {
 		return apperror.New(apitypes.ErrorCodeNotFound, "no such route")
 	}))
 
 	public := router.Group("", limitDuration)
-	authenticated := public.Group("", handle(h.requireUser))
+	authenticated := public.Group("", adaptHandler(h.requireUser))
 
 	h.addHealthRoutes(public)
 	h.addAccountRoutes(public, authenticated)
@@ -66,21 +65,6 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 	// A live connection outlasts RequestTimeout, and its first message carries the token.
 	router.GET("/sync/live", h.openLiveConnection)
 	return router, nil
-}
-
-func (h *handlers) addHealthRoutes(public gin.IRoutes) {
-	public.Match([]string{http.MethodGet, http.MethodHead}, "/healthz", func(c *gin.Context) {
-		c.Status(http.StatusNoContent)
-	})
-	public.GET("/readyz", handle(h.checkReadiness))
-}
-
-func (h *handlers) checkReadiness(c *gin.Context) error {
-	if err := h.Pool.Ping(c.Request.Context()); err != nil {
-		return apperror.Wrap(err, apitypes.ErrorCodeServiceUnavailable, "PostgreSQL does not answer")
-	}
-	c.Status(http.StatusNoContent)
-	return nil
 }
 
 func formatPrefixes(prefixes []netip.Prefix) []string {

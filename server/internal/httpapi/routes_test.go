@@ -35,7 +35,7 @@ func listContractRoutes(t *testing.T) []route {
 	return routes
 }
 
-func (r route) pathWithID(id string) string {
+func (r route) formatPath(id string) string {
 	return strings.ReplaceAll(r.path, "{id}", id)
 }
 
@@ -44,7 +44,7 @@ func (r route) isPublic() bool {
 	return r.operation.Security != nil
 }
 
-func (r route) header() http.Header {
+func (r route) buildHeader() http.Header {
 	header := http.Header{}
 	if r.operation.RequestBody != nil {
 		for contentType := range r.operation.RequestBody.Value.Content {
@@ -62,7 +62,7 @@ func TestEveryContractRouteIsRouted(t *testing.T) {
 	}
 
 	for _, r := range listContractRoutes(t) {
-		assert.Contains(t, routed, r.method+" "+r.pathWithID(":id"))
+		assert.Contains(t, routed, r.method+" "+r.formatPath(":id"))
 	}
 }
 
@@ -75,7 +75,7 @@ func TestEveryProtectedRouteRefusesAMissingOrInvalidToken(t *testing.T) {
 			continue
 		}
 		for _, token := range []string{"", "not-a-token"} {
-			response := server.WithToken(token).Send(r.method, r.pathWithID(uuid.NewString()), r.header(), nil)
+			response := server.WithToken(token).Send(r.method, r.formatPath(uuid.NewString()), r.buildHeader(), nil)
 			response.RequireError(http.StatusUnauthorized, apitypes.ErrorCodeUnauthorized)
 		}
 	}
@@ -87,7 +87,7 @@ func TestEveryPublicRouteAnswersAnEmptyRequestWithoutAServerError(t *testing.T) 
 
 	for _, r := range listContractRoutes(t) {
 		if r.isPublic() {
-			assert.Less(t, server.Send(r.method, r.path, r.header(), []byte("{}")).Status, http.StatusInternalServerError, r.path)
+			assert.Less(t, server.Send(r.method, r.path, r.buildHeader(), []byte("{}")).Status, http.StatusInternalServerError, r.path)
 		}
 	}
 }
@@ -102,8 +102,8 @@ func TestEveryRouteRefusesAnOversizedBodyBeforeReadingIt(t *testing.T) {
 		if r.operation.RequestBody == nil {
 			continue
 		}
-		request := httptest.NewRequestWithContext(t.Context(), r.method, r.pathWithID(uuid.NewString()), iotest.ErrReader(io.ErrNoProgress))
-		request.ContentLength, request.Header = 16<<20+1, r.header()
+		request := httptest.NewRequestWithContext(t.Context(), r.method, r.formatPath(uuid.NewString()), iotest.ErrReader(io.ErrNoProgress))
+		request.ContentLength, request.Header = 16<<20+1, r.buildHeader()
 		request.Header.Set("Authorization", "Bearer "+user.Token)
 		recorder := httptest.NewRecorder()
 

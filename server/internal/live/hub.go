@@ -60,7 +60,7 @@ func (h *Hub) Publish(userID uuid.UUID) {
 // pending from the start, to cover the changes made before the subscription.
 func (h *Hub) Subscribe(userID uuid.UUID) (signals <-chan struct{}, unsubscribe func(), err error) {
 	subscriber := make(chan struct{}, 1)
-	signal(subscriber)
+	sendSignal(subscriber)
 
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
@@ -91,7 +91,7 @@ func (h *Hub) signalUser(userID uuid.UUID) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	for subscriber := range h.subscribersByUser[userID] {
-		signal(subscriber)
+		sendSignal(subscriber)
 	}
 }
 
@@ -100,13 +100,13 @@ func (h *Hub) signalAllUsers() {
 	defer h.mutex.Unlock()
 	for _, subscribers := range h.subscribersByUser {
 		for subscriber := range subscribers {
-			signal(subscriber)
+			sendSignal(subscriber)
 		}
 	}
 }
 
-// signal merges with a signal that is still pending, so a slow subscriber never blocks the hub.
-func signal(subscriber chan struct{}) {
+// sendSignal merges with a signal that is still pending, so a slow subscriber never blocks the hub.
+func sendSignal(subscriber chan struct{}) {
 	select {
 	case subscriber <- struct{}{}:
 	default:

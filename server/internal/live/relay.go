@@ -26,14 +26,14 @@ func (h *Hub) Run(ctx context.Context) error {
 	for {
 		select {
 		case event := <-events:
-			h.receive(event)
+			h.handleEvent(event)
 		case <-ctx.Done():
 			return nil
 		}
 	}
 }
 
-func (h *Hub) receive(event any) {
+func (h *Hub) handleEvent(event any) {
 	switch event := event.(type) {
 	case *redis.Subscription:
 		// Messages published while this instance was not subscribed are lost.

@@ -1,9 +1,6 @@
 package photo_test
 
 import (
-	"bytes"
-	"image"
-	"image/jpeg"
 	"net/http"
 	"net/http/httptest"
 	"sync/atomic"
@@ -40,7 +37,7 @@ type fixture struct {
 
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
-	f := &fixture{t: t, bucket: s3mem.New(), content: encodeJPEG(t, 40, 30), vehicleID: uuid.New(), expenseID: uuid.New()}
+	f := &fixture{t: t, bucket: s3mem.New(), content: testserver.EncodeJPEG(t, 40, 30), vehicleID: uuid.New(), expenseID: uuid.New()}
 	storage := f.startStorage()
 	f.server = testserver.New(t, func(dependencies *app.Dependencies) {
 		dependencies.Photos = photo.Options{Storage: storage, QuotaBytes: int64(2 * len(f.content))}
@@ -74,13 +71,6 @@ func (f *fixture) startStorage() photo.Storage {
 		RetryMaxAttempts: 1,
 	}
 	return s3storage.New(awsConfig, s3storage.Config{Bucket: bucketName, Endpoint: s3Server.URL})
-}
-
-func encodeJPEG(t *testing.T, width, height int) []byte {
-	t.Helper()
-	var encoded bytes.Buffer
-	require.NoError(t, jpeg.Encode(&encoded, image.NewGray(image.Rect(0, 0, width, height)), nil))
-	return encoded.Bytes()
 }
 
 func (f *fixture) verifyReceipt(receipt string) {

@@ -8,6 +8,7 @@ import (
 
 	"sijil/server/internal/apitypes"
 	"sijil/server/internal/photo"
+	"sijil/server/internal/testserver"
 )
 
 func TestDownloadReturnsTheUploadedPhoto(t *testing.T) {
@@ -73,7 +74,7 @@ func TestUploadRefusesAnImageOverTheEdgeLimit(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	response := uploadPhoto(f.user, f.addAttachment(), encodeJPEG(t, 8001, 1))
+	response := uploadPhoto(f.user, f.addAttachment(), testserver.EncodeJPEG(t, 8001, 1))
 
 	response.RequireError(http.StatusRequestEntityTooLarge, apitypes.ErrorCodePayloadTooLarge)
 }

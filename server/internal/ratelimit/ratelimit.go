@@ -12,6 +12,9 @@ import (
 
 	"github.com/go-redis/redis_rate/v10"
 	"github.com/redis/go-redis/v9"
+
+	"sijil/server/internal/apitypes"
+	"sijil/server/internal/apperror"
 )
 
 const (
@@ -29,13 +32,24 @@ type Limit struct {
 // Limiter applies limits to subjects, such as an email or a client address.
 type Limiter struct {
 	shared *redis_rate.Limiter
-	local *localLimiter
-	logger  *slog.Logger
+	local  *localLimiter
+	logger *slog.Logger
 }
 
 // NewLimiter returns a Limiter. redisClient must have ContextTimeoutEnabled set.
 func NewLimiter(redisClient redis.UniversalClient, logger *slog.Logger) *Limiter {
 	return &Limiter{shared: redis_rate.NewLimiter(redisClient), local: newLocalLimiter(), logger: logger}
+}
+
+// EnforceLimit records one attempt of subject, and returns RATE_LIMITED if it exceeds limit.
+func (l *Limiter) EnforceLimit(ctx context.Context, limit Limit, subject string) error {
+	retryAfter, isAllowed := l.RecordAttempt(ctx, limit, subject)
+	if isAllowed {
+		return nil
+	}
+	err := apperror.New(apitypes.ErrorCodeRateLimited, "limit %s allows %d attempts in %s", limit.Name, limit.Count, limit.Period)
+	err.RetryAfter = retryAfter
+	return err
 }
 
 // RecordAttempt counts one attempt of subject. When the limit is exceeded, retryAfter is the time

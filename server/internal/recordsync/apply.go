@@ -6,9 +6,9 @@ import (
 
 const notRejected apitypes.RejectionCode = ""
 
-// apply decides one operation. Last write wins comes before every other rule, and a tie goes to the
+// applyOperation decides one operation. Last write wins comes before every other rule, and a tie goes to the
 // stored version, so a replayed operation is superseded and never an error.
-func (s *pushState) apply(op operation) apitypes.OperationResult {
+func (s *pushState) applyOperation(op operation) apitypes.OperationResult {
 	incoming := op.record
 	if incoming == nil {
 		return newRejection(op, apitypes.RejectionCodeValidationFailed)
@@ -23,13 +23,16 @@ func (s *pushState) apply(op operation) apitypes.OperationResult {
 	if code := s.checkWrite(incoming, stored); code != notRejected {
 		return newRejection(op, code)
 	}
+	if stored == nil && s.recordCount >= s.recordQuota {
+		return newRejection(op, apitypes.RejectionCodeQuotaExceeded)
+	}
 
 	if owner := s.findOwner(incoming); owner != nil && owner.isTombstone() {
 		// Another device deleted the entry while this one added a photo to it.
-		s.write(newTombstone(incoming, owner))
+		s.writeRecord(newTombstone(incoming, owner))
 		return apitypes.OperationResult{ID: op.id, Status: apitypes.OperationResultStatusSuperseded}
 	}
-	s.write(incoming)
+	s.writeRecord(incoming)
 	if incoming.isTombstone() {
 		s.deleteDependents(incoming)
 	}
@@ -73,14 +76,14 @@ func (s *pushState) checkVehicleWrite(incoming, stored *record) apitypes.Rejecti
 }
 
 func (s *pushState) checkChildWrite(incoming, stored *record) apitypes.RejectionCode {
-	vehicle := s.current[vehiclesTable][incoming.idValue("vehicleId")]
+	vehicle := s.current[vehiclesTable][incoming.getID("vehicleId")]
 	isNew := stored == nil || stored.isTombstone()
 	switch {
 	case vehicle == nil:
 		return apitypes.RejectionCodeVehicleNotFound
 	case vehicle.isTombstone():
 		return apitypes.RejectionCodeVehicleDeleted
-	case !isNew && stored.idValue("vehicleId") != vehicle.id, s.hasOwnerOfOtherVehicle(incoming):
+	case !isNew && stored.getID("vehicleId") != vehicle.id, s.hasOwnerOfOtherVehicle(incoming):
 		return apitypes.RejectionCodeValidationFailed
 	case s.isReadOnly(vehicle):
 		return apitypes.RejectionCodeVehicleReadOnly

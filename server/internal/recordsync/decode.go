@@ -58,34 +58,40 @@ func decodeOperation(d *jx.Decoder, now time.Time) (operation, error) {
 	if d.Next() != jx.Object {
 		return operation{}, d.Skip()
 	}
-	var id, tableName, recordJSON []byte
-	err := d.ObjBytes(func(d *jx.Decoder, key []byte) error {
+	var decoded operation
+	var t *table
+	var recordJSON []byte
+	err := d.ObjBytes(func(d *jx.Decoder, key []byte) (err error) {
+		if string(key) == "record" && t != nil && d.Next() == jx.Object {
+			decoded.record, decoded.hasValidContent, err = decodeRecord(d, t, now)
+			return err
+		}
 		jsonType, text, err := decodeValue(d)
 		switch {
 		case string(key) == "id" && jsonType == jx.String:
-			id = text
+			decoded.id = string(text)
 		case string(key) == "table" && jsonType == jx.String:
-			tableName = text
+			t = findTable(text)
 		case string(key) == "record" && jsonType == jx.Object:
 			recordJSON = text
 		}
 		return err
 	})
-
-	decoded := operation{id: string(id)}
-	t := findTable(tableName)
-	if err != nil || t == nil || recordJSON == nil || len(id) == 0 || utf8.RuneCount(id) > maxOperationIDLength {
-		return decoded, err
+	// A record that precedes its table takes a second pass.
+	if err == nil && t != nil && recordJSON != nil {
+		decoded.record, decoded.hasValidContent, err = decodeRecord(jx.DecodeBytes(recordJSON), t, now)
 	}
-	decoded.record, decoded.hasValidContent, err = decodeRecord(t, recordJSON, now)
+	if decoded.id == "" || utf8.RuneCountInString(decoded.id) > maxOperationIDLength {
+		decoded.record = nil
+	}
 	return decoded, err
 }
 
 // decodeRecord returns a nil record if id, updatedAt or deletedAt is invalid.
-func decodeRecord(t *table, recordJSON []byte, now time.Time) (decoded *record, hasValidContent bool, err error) {
+func decodeRecord(d *jx.Decoder, t *table, now time.Time) (decoded *record, hasValidContent bool, err error) {
 	decoded = newRecord(t)
 	firstInvalidIndex := len(t.fields)
-	err = jx.DecodeBytes(recordJSON).ObjBytes(func(d *jx.Decoder, key []byte) error {
+	err = d.ObjBytes(func(d *jx.Decoder, key []byte) error {
 		jsonType, text, err := decodeValue(d)
 		index, isKnown := t.indexByField[string(key)]
 		if err != nil || !isKnown || jsonType == jx.Null {
@@ -102,7 +108,7 @@ func decodeRecord(t *table, recordJSON []byte, now time.Time) (decoded *record, 
 		return nil, false, err
 	}
 
-	decoded.id = decoded.idValue("id")
+	decoded.id = decoded.getID("id")
 	if decoded.isTombstone() {
 		clear(decoded.values[syncFieldCount:])
 		return decoded, true, nil

@@ -2,34 +2,34 @@ package recordsync
 
 import "sijil/server/internal/apitypes"
 
-// ownerKey identifies the record that an attachment belongs to. Its table is nil for other records.
-func (r *record) ownerKey() recordKey {
+// getOwnerKey identifies the record that an attachment belongs to. Its table is nil for other records.
+func (r *record) getOwnerKey() recordKey {
 	if r.table != attachmentsTable {
 		return recordKey{}
 	}
-	return recordKey{findTable(r.value("ownerTable")), r.idValue("ownerId")}
+	return recordKey{findTable(r.getValue("ownerTable")), r.getID("ownerId")}
 }
 
 // findOwner returns nil unless r is an attachment whose owner has been pushed.
 func (s *pushState) findOwner(r *record) *record {
-	key := r.ownerKey()
+	key := r.getOwnerKey()
 	return s.current[key.table][key.id]
 }
 
 func (s *pushState) hasOwnerOfOtherVehicle(r *record) bool {
-	if key := r.ownerKey(); key.table == vehiclesTable {
-		return key.id != r.idValue("vehicleId")
+	if key := r.getOwnerKey(); key.table == vehiclesTable {
+		return key.id != r.getID("vehicleId")
 	}
 	owner := s.findOwner(r)
-	return owner != nil && !owner.isTombstone() && owner.idValue("vehicleId") != r.idValue("vehicleId")
+	return owner != nil && !owner.isTombstone() && owner.getID("vehicleId") != r.getID("vehicleId")
 }
 
 // deleteDependents tombstones the children of a deleted vehicle, or the attachments of an entry.
 func (s *pushState) deleteDependents(tombstone *record) {
 	for _, dependency := range listDependencies(tombstone.table) {
 		for _, r := range s.current[dependency.table] {
-			if !r.isTombstone() && dependency.findParentKey(r) == tombstone.key() {
-				s.write(newTombstone(r, tombstone))
+			if !r.isTombstone() && dependency.findParentKey(r) == tombstone.getKey() {
+				s.writeRecord(newTombstone(r, tombstone))
 			}
 		}
 	}
@@ -43,9 +43,9 @@ type dependency struct {
 
 func (d dependency) findParentKey(r *record) recordKey {
 	if d.fieldName == "ownerId" {
-		return r.ownerKey()
+		return r.getOwnerKey()
 	}
-	return recordKey{vehiclesTable, r.idValue(d.fieldName)}
+	return recordKey{vehiclesTable, r.getID(d.fieldName)}
 }
 
 func listDependencies(parent *table) []dependency {

@@ -177,6 +177,46 @@ func TestDecimalsReturnInTheirWireFormat(t *testing.T) {
 	assert.Equal(t, []any{"95.10", "40", "0.105"}, []any{pulled["total"], pulled["litres"], pulled["pricePerLitre"]})
 }
 
+func TestExtremeValuesReturnUnchanged(t *testing.T) {
+	t.Parallel()
+	user, vehicle := newUserWithVehicle(t)
+
+	for field, values := range map[string][]any{
+		"total":     {"0.00", "0.01", "9999.99", "10000.00", "10001.10", "999999.99", "1000000.00"},
+		"litres":    {"0", "0.000001", "0.0001", "0.00001", "1.000101", "999999.999999", "1000000"},
+		"date":      {"1900-01-01", "1999-12-31", "2000-01-01", "2024-02-29", "2199-12-31"},
+		"updatedAt": {"0001-01-01T00:00:00.000Z", "1969-12-31T23:59:59.999Z", "1999-12-31T23:59:59.999Z"},
+		"lat":       {-90.0, 0.0, 24.713552, 5e-324},
+		"odometer":  {0.0, 9999999.0},
+		"fullTank":  {false, true},
+	} {
+		for _, value := range values {
+			entry := testserver.NewFuelEntry(vehicle).With(field, value)
+			user.Save(entry)
+			assert.Contains(t, user.Pull(fuelEntries), entry.Record)
+		}
+	}
+}
+
+func TestTimestampsCompareInOrderAcrossTheYear2000(t *testing.T) {
+	t.Parallel()
+	user, vehicle := newUserWithVehicle(t)
+	entry := testserver.NewFuelEntry(vehicle)
+	user.Save(entry)
+
+	assert.Equal(t, []string{"superseded"}, user.Push(entry.With("updatedAt", "1999-01-01T00:00:00.000Z")))
+}
+
+func TestRecordMayPrecedeItsTableInAnOperation(t *testing.T) {
+	t.Parallel()
+	user, vehicle := newUser(t), testserver.NewVehicle()
+
+	// encoding/json sorts the keys of a map.
+	user.Post("/sync/push", map[string]any{"operations": []any{map[string]any{"id": "1", "record": vehicle.Record, "table": vehicles}}})
+
+	assert.Equal(t, listRecords(vehicle), user.Pull(vehicles))
+}
+
 func TestNullAndUnknownFieldsAreDropped(t *testing.T) {
 	t.Parallel()
 	user, vehicle := newUser(t), testserver.NewVehicle()

@@ -2,6 +2,7 @@ package recordsync
 
 import (
 	"bytes"
+	"math"
 	"regexp"
 	"strconv"
 	"time"
@@ -9,8 +10,6 @@ import (
 
 	"github.com/go-faster/jx"
 	"github.com/google/uuid"
-
-	"sijil/server/internal/apitypes"
 )
 
 const (
@@ -23,25 +22,19 @@ const (
 // fieldType holds the rules of one scalar schema of the contract. A test compares the two.
 type fieldType struct {
 	jsonType jx.Type
-	// parse validates the text of a JSON value and returns the text for its column.
+	// parse validates the text of a JSON value and returns it in its column's binary format.
 	parse func(text []byte) ([]byte, bool)
-	// appendWire converts a column value that PostgreSQL sends in another form than the wire's.
+	// appendWire converts a pulled column whose value differs from the wire's text.
 	appendWire func(buffer, column []byte) []byte
-	// isBinary requests the column in PostgreSQL's binary format instead of text.
-	isBinary bool
+	// isPulledAsBinary makes a pull request the column in binary format instead of text.
+	isPulledAsBinary bool
 }
 
 var (
-	idType = newStringType(func(text []byte) bool {
-		_, err := uuid.ParseBytes(text)
-		return err == nil && len(text) == uuidLength
-	})
-	dateType = newStringType(func(text []byte) bool {
-		_, err := time.Parse(time.DateOnly, string(text))
-		return err == nil && string(text) >= "1900-01-01" && string(text) <= "2199-12-31"
-	})
-	timestampType = fieldType{jsonType: jx.String, parse: parseTimestamp, appendWire: appendTimestampColumn, isBinary: true}
-	booleanType   = fieldType{jsonType: jx.Bool, parse: acceptIf(func([]byte) bool { return true }), appendWire: appendBooleanColumn}
+	idType        = fieldType{jsonType: jx.String, parse: parseID}
+	dateType      = fieldType{jsonType: jx.String, parse: parseDate}
+	timestampType = fieldType{jsonType: jx.String, parse: parseTimestamp, appendWire: appendTimestampColumn, isPulledAsBinary: true}
+	booleanType   = fieldType{jsonType: jx.Bool, parse: parseBoolean, appendWire: appendBooleanColumn}
 	amountType    = fieldType{jsonType: jx.String, parse: newDecimalParser(2)}
 	quantityType  = fieldType{jsonType: jx.String, parse: newDecimalParser(6), appendWire: appendTrimmedDecimal}
 	odometerType  = newIntegerType(0, 9_999_999)
@@ -50,12 +43,9 @@ var (
 	titleType     = newNonBlankTextType(100)
 )
 
-func acceptIf(isValid func(text []byte) bool) func([]byte) ([]byte, bool) {
-	return func(text []byte) ([]byte, bool) { return text, isValid(text) }
-}
-
+// newStringType serves text columns, whose binary format is the text itself.
 func newStringType(isValid func(text []byte) bool) fieldType {
-	return fieldType{jsonType: jx.String, parse: acceptIf(isValid)}
+	return fieldType{jsonType: jx.String, parse: func(text []byte) ([]byte, bool) { return text, isValid(text) }}
 }
 
 func newTextType(maxLength int) fieldType {
@@ -86,50 +76,65 @@ func newEnumType[Enum interface {
 }
 
 func newIntegerType(minimum, maximum int) fieldType {
-	return fieldType{jsonType: jx.Number, parse: acceptIf(func(text []byte) bool {
+	return fieldType{jsonType: jx.Number, parse: func(text []byte) ([]byte, bool) {
 		value, err := strconv.Atoi(string(text))
-		return err == nil && value >= minimum && value <= maximum
-	})}
+		return encodeInteger(value), err == nil && value >= minimum && value <= maximum
+	}}
 }
 
 func newCoordinateType(maxDegrees float64) fieldType {
 	return fieldType{jsonType: jx.Number, parse: func(text []byte) ([]byte, bool) {
 		degrees, err := strconv.ParseFloat(string(text), 64)
-		// Formatted again, because PostgreSQL refuses a literal that underflows, such as 1e-999.
-		return strconv.AppendFloat(nil, degrees, 'g', -1, 64), err == nil && degrees >= -maxDegrees && degrees <= maxDegrees
+		return encodeFloat(degrees), err == nil && math.Abs(degrees) <= maxDegrees
 	}}
 }
 
 func newDecimalParser(maxPlaces int) func([]byte) ([]byte, bool) {
-	return acceptIf(func(text []byte) bool {
-		whole, fraction, hasPoint := bytes.Cut(text, []byte("."))
-		if !isDigits(whole, maxDecimalWholeDigits) || (hasPoint && !isDigits(fraction, maxPlaces)) {
-			return false
+	return func(text []byte) ([]byte, bool) {
+		wholeText, fractionText, hasPoint := bytes.Cut(text, []byte("."))
+		whole, isWholeValid := parseDigits(wholeText, maxDecimalWholeDigits)
+		fraction, isFractionValid := parseDigits(fractionText, maxPlaces)
+		if !isWholeValid || (hasPoint && !isFractionValid) {
+			return nil, false
 		}
-		wholeValue, err := strconv.Atoi(string(whole))
-		return err == nil && (wholeValue < maxDecimal || wholeValue == maxDecimal && len(bytes.Trim(fraction, "0")) == 0)
-	})
+		for range numericFractionPlaces - len(fractionText) {
+			fraction *= 10
+		}
+		return encodeNumeric(whole, fraction), whole < maxDecimal || whole == maxDecimal && fraction == 0
+	}
 }
 
-func isDigits(text []byte, maxCount int) bool {
+// parseDigits accepts from 1 to maxCount ASCII digits.
+func parseDigits(text []byte, maxCount int) (value int, isValid bool) {
 	for _, character := range text {
 		if character < '0' || character > '9' {
-			return false
+			return 0, false
 		}
+		value = value*10 + int(character-'0')
 	}
-	return len(text) > 0 && len(text) <= maxCount
+	return value, len(text) > 0 && len(text) <= maxCount
 }
 
-// parseTimestamp returns the instant in the wire format, whose byte order is chronological order.
+func parseID(text []byte) ([]byte, bool) {
+	id, err := uuid.ParseBytes(text)
+	return id[:], err == nil && len(text) == uuidLength
+}
+
+func parseBoolean(text []byte) ([]byte, bool) {
+	if string(text) == "true" {
+		return []byte{1}, true
+	}
+	return []byte{0}, true
+}
+
+func parseDate(text []byte) ([]byte, bool) {
+	midnight, err := time.Parse(time.DateOnly, string(text))
+	return encodeDate(midnight), err == nil && string(text) >= "1900-01-01" && string(text) <= "2199-12-31"
+}
+
 func parseTimestamp(text []byte) ([]byte, bool) {
 	var instant time.Time
-	if err := instant.UnmarshalText(text); err != nil {
-		return nil, false
-	}
+	err := instant.UnmarshalText(text)
 	year := instant.UTC().Year()
-	return formatTimestamp(instant), year >= 1 && year <= maxTimestampYear
-}
-
-func formatTimestamp(instant time.Time) []byte {
-	return apitypes.AppendTimestamp(make([]byte, 0, len("2006-01-02T15:04:05.000Z")), instant)
+	return encodeTimestamp(instant), err == nil && year >= 1 && year <= maxTimestampYear
 }

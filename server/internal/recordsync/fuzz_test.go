@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"cmp"
 	"encoding/json"
+	"math"
 	"net/http"
 	"strings"
 	"testing"
@@ -25,7 +26,7 @@ import (
 func newFuzzedService(f *testing.F) (*recordsync.Service, *pgxpool.Pool) {
 	f.Helper()
 	pool := testdb.New(f)
-	return recordsync.NewService(pool, time.Now, func(uuid.UUID) {}), pool
+	return &recordsync.Service{Pool: pool, RecordQuota: math.MaxInt32, Now: time.Now, Notify: func(uuid.UUID) {}}, pool
 }
 
 func requireClientError(t *testing.T, err error) {

@@ -32,7 +32,7 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, tableName, since s
 	}
 
 	var page []byte
-	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+	err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
 		start, err := resolveCursor(ctx, tx, userID, since)
 		if err != nil {
 			return err
@@ -40,7 +40,7 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, tableName, since s
 		// A push commits whole and in version order, so no change can appear below the page's cursor.
 		rows, err := tx.Query(ctx, "SELECT "+t.columnsSQL+", version FROM "+t.sqlName+
 			" WHERE user_id = $1 AND version > $2 AND version > 0 ORDER BY version LIMIT $3",
-			t.resultFormats, userID, start.version, PageRecordCount+1)
+			t.pullFormats, userID, start.version, PageRecordCount+1)
 		if err != nil {
 			return err
 		}

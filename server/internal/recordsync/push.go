@@ -1,7 +1,6 @@
 package recordsync
 
 import (
-	"bytes"
 	"context"
 	"fmt"
 	"time"
@@ -17,7 +16,7 @@ const maxClockSkew = 5 * time.Minute
 
 // Push applies the operations of a PushRequest body in order, in one transaction.
 func (s *Service) Push(ctx context.Context, userID uuid.UUID, body []byte) (apitypes.PushResponse, error) {
-	now := s.now()
+	now := s.Now()
 	operations, err := decodeOperations(body, now)
 	if err != nil {
 		return apitypes.PushResponse{}, err
@@ -28,13 +27,13 @@ func (s *Service) Push(ctx context.Context, userID uuid.UUID, body []byte) (apit
 
 	results := make([]apitypes.OperationResult, len(operations))
 	var hasChanges bool
-	err = pgx.BeginTxFunc(ctx, s.pool, pgx.TxOptions{IsoLevel: pgx.ReadCommitted}, func(tx pgx.Tx) error {
-		state, err := lockAndLoadState(ctx, tx, userID, operations, now)
+	err = pgx.BeginTxFunc(ctx, s.Pool, pgx.TxOptions{IsoLevel: pgx.ReadCommitted}, func(tx pgx.Tx) error {
+		state, err := s.lockAndLoadState(ctx, tx, userID, operations, now)
 		if err != nil {
 			return err
 		}
 		for index, operation := range operations {
-			results[index] = state.apply(operation)
+			results[index] = state.applyOperation(operation)
 		}
 		if hasChanges = len(state.changes) > 0; !hasChanges {
 			return nil
@@ -45,15 +44,15 @@ func (s *Service) Push(ctx context.Context, userID uuid.UUID, body []byte) (apit
 		return apitypes.PushResponse{}, fmt.Errorf("push %d operations: %w", len(operations), err)
 	}
 	if hasChanges {
-		s.onChange(userID)
+		s.Notify(userID)
 	}
 	return apitypes.PushResponse{Results: results}, nil
 }
 
 func checkClockSkew(operations []operation, now time.Time) error {
-	latestAllowed := formatTimestamp(now.Add(maxClockSkew))
+	latestAllowed := now.Add(maxClockSkew)
 	for index, operation := range operations {
-		if operation.record != nil && bytes.Compare(operation.record.values[updatedAtIndex], latestAllowed) > 0 {
+		if operation.record != nil && operation.record.getUpdatedAt().After(latestAllowed) {
 			err := apperror.New(apitypes.ErrorCodeClockSkew, "updatedAt of operation %d is more than %s ahead of serverTime", index, maxClockSkew)
 			err.ServerTime = &apitypes.Timestamp{Time: now}
 			return err

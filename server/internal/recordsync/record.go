@@ -2,7 +2,6 @@ package recordsync
 
 import (
 	"bytes"
-	"strconv"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,10 +14,15 @@ const maxUTCOffset = 14 * time.Hour
 type record struct {
 	table *table
 	id    uuid.UUID
-	// values holds the wire text of each field of table, or nil where the field has no value.
+	// values holds each field of table in its column's binary format, or nil where the field has no value.
 	values [][]byte
 	// version is the position in the user's sequence of changes, once a push has written the record.
 	version int64
+}
+
+type recordKey struct {
+	table *table
+	id    uuid.UUID
 }
 
 func newRecord(t *table) *record {
@@ -39,21 +43,27 @@ func newTombstone(r, parent *record) *record {
 	return tombstone
 }
 
-// value returns nil if the record has no value for fieldName or its table has no such field.
-func (r *record) value(fieldName string) []byte {
+func (r *record) getKey() recordKey {
+	return recordKey{r.table, r.id}
+}
+
+// getValue returns nil if the record has no value for fieldName or its table has no such field.
+func (r *record) getValue(fieldName string) []byte {
 	if index, ok := r.table.indexByField[fieldName]; ok {
 		return r.values[index]
 	}
 	return nil
 }
 
-// idValue returns the value of an id field, or uuid.Nil if it has none.
-func (r *record) idValue(fieldName string) uuid.UUID {
-	id, err := uuid.ParseBytes(r.value(fieldName))
-	if err != nil {
-		return uuid.Nil
-	}
+// getID returns the value of an id field, or uuid.Nil if it has none.
+func (r *record) getID(fieldName string) uuid.UUID {
+	var id uuid.UUID
+	copy(id[:], r.getValue(fieldName))
 	return id
+}
+
+func (r *record) getUpdatedAt() time.Time {
+	return decodeTimestamp(r.values[updatedAtIndex])
 }
 
 func (r *record) isTombstone() bool {
@@ -61,7 +71,7 @@ func (r *record) isTombstone() bool {
 }
 
 func (r *record) isNewerThan(other *record) bool {
-	return bytes.Compare(r.values[updatedAtIndex], other.values[updatedAtIndex]) > 0
+	return r.getUpdatedAt().After(other.getUpdatedAt())
 }
 
 // hasSameContent reports whether two versions of a record are equal apart from ignoredField.
@@ -83,10 +93,9 @@ func (r *record) isComplete(now time.Time) bool {
 	}
 	switch r.table {
 	case vehiclesTable:
-		year, err := strconv.Atoi(string(r.value("year")))
-		return err == nil && year <= now.UTC().Add(maxUTCOffset).Year()+1
+		return decodeInteger(r.getValue("year")) <= now.UTC().Add(maxUTCOffset).Year()+1
 	case remindersTable:
-		return r.value("dueDate") != nil || r.value("dueOdometer") != nil
+		return r.getValue("dueDate") != nil || r.getValue("dueOdometer") != nil
 	default:
 		return true
 	}

@@ -1,8 +1,8 @@
 // Package recordsync stores the authoritative copy of each user's records, and exchanges changes
 // with devices through push and pull.
 //
-// The logic is written once and driven by the table definitions in tables.go. A field value stays
-// in its wire text from request to column and back, since PostgreSQL reads the same text.
+// The logic is written once and driven by the table definitions in tables.go. A push parses each
+// value once, into the binary format of its column. A pull copies PostgreSQL's text into the response.
 package recordsync
 
 import (
@@ -20,12 +20,10 @@ const useIndexesSQL = `
 
 // Service implements the sync routes.
 type Service struct {
-	pool     *pgxpool.Pool
-	now      func() time.Time
-	onChange func(userID uuid.UUID)
-}
-
-// NewService returns a Service that calls onChange after each push that changed a record.
-func NewService(pool *pgxpool.Pool, now func() time.Time, onChange func(userID uuid.UUID)) *Service {
-	return &Service{pool: pool, now: now, onChange: onChange}
+	Pool *pgxpool.Pool
+	// RecordQuota limits the number of one account's records and tombstones.
+	RecordQuota int
+	// Notify tells the user's devices to start a sync round.
+	Notify func(userID uuid.UUID)
+	Now    func() time.Time
 }

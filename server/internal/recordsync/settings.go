@@ -8,14 +8,25 @@ import (
 	"github.com/google/uuid"
 
 	"sijil/server/internal/apitypes"
+	"sijil/server/internal/apperror"
 	"sijil/server/internal/database"
 )
 
-// InitialSettings are the validated device defaults that a new account starts with.
+// InitialSettings are the device defaults that a new account starts with.
 type InitialSettings struct {
 	Locale      apitypes.Locale
 	Currency    string
 	DefaultUnit apitypes.DistanceUnit
+}
+
+// Validate applies the rules of the settings table.
+func (s InitialSettings) Validate() error {
+	for name, text := range map[string]string{"locale": string(s.Locale), "currency": s.Currency, "defaultUnit": string(s.DefaultUnit)} {
+		if _, isValid := settingsTable.fields[settingsTable.indexByField[name]].parse([]byte(text)); !isValid {
+			return apperror.Invalid("%s is not one of its allowed values", name)
+		}
+	}
+	return nil
 }
 
 // CreateSettings inserts the settings record. Call it in the transaction that inserts the user.

@@ -11,15 +11,6 @@ import (
 	"sijil/server/internal/entitlement"
 )
 
-type recordKey struct {
-	table *table
-	id    uuid.UUID
-}
-
-func (r *record) key() recordKey {
-	return recordKey{r.table, r.id}
-}
-
 // pushState is the part of a user's data that a push can read or change. The operations apply to it
 // in memory, so the number of statements does not depend on the number of operations.
 type pushState struct {
@@ -27,21 +18,25 @@ type pushState struct {
 	isPro  bool
 	// newestVersion is the user's highest version, including the changes of this push.
 	newestVersion int64
+	// recordCount is the number of the user's records and tombstones, including those of this push.
+	recordCount int
+	recordQuota int
 	// storedRows locates the loaded records in their tables.
 	storedRows map[recordKey]pgtype.TID
 
 	// current holds the newest version of each record, and changes every write in order.
 	current map[*table]map[uuid.UUID]*record
 	changes []*record
-	// rankedVehicles caches liveVehicles until a vehicle changes.
+	// rankedVehicles caches rankLiveVehicles until a vehicle changes.
 	rankedVehicles []*record
 }
 
-func newPushState(userID uuid.UUID) *pushState {
+func newPushState(userID uuid.UUID, recordQuota int) *pushState {
 	state := &pushState{
-		userID:     userID,
-		storedRows: map[recordKey]pgtype.TID{},
-		current:    map[*table]map[uuid.UUID]*record{},
+		userID:      userID,
+		recordQuota: recordQuota,
+		storedRows:  map[recordKey]pgtype.TID{},
+		current:     map[*table]map[uuid.UUID]*record{},
 	}
 	for _, t := range allTables {
 		state.current[t] = map[uuid.UUID]*record{}
@@ -49,7 +44,10 @@ func newPushState(userID uuid.UUID) *pushState {
 	return state
 }
 
-func (s *pushState) write(r *record) {
+func (s *pushState) writeRecord(r *record) {
+	if s.current[r.table][r.id] == nil {
+		s.recordCount++
+	}
 	s.newestVersion++
 	r.version = s.newestVersion
 	s.current[r.table][r.id] = r
@@ -59,9 +57,9 @@ func (s *pushState) write(r *record) {
 	}
 }
 
-// liveVehicles returns the vehicles that are not deleted: unarchived first, then oldest, then by
+// rankLiveVehicles returns the vehicles that are not deleted: unarchived first, then oldest, then by
 // id. Devices use the same order.
-func (s *pushState) liveVehicles() []*record {
+func (s *pushState) rankLiveVehicles() []*record {
 	if s.rankedVehicles != nil {
 		return s.rankedVehicles
 	}
@@ -73,7 +71,7 @@ func (s *pushState) liveVehicles() []*record {
 	slices.SortFunc(s.rankedVehicles, func(a, b *record) int {
 		return cmp.Or(
 			cmp.Compare(rankArchived(a), rankArchived(b)),
-			bytes.Compare(a.value("createdAt"), b.value("createdAt")),
+			decodeTimestamp(a.getValue("createdAt")).Compare(decodeTimestamp(b.getValue("createdAt"))),
 			bytes.Compare(a.id[:], b.id[:]),
 		)
 	})
@@ -81,16 +79,16 @@ func (s *pushState) liveVehicles() []*record {
 }
 
 func rankArchived(vehicle *record) int {
-	if vehicle.value("archivedAt") == nil {
+	if vehicle.getValue("archivedAt") == nil {
 		return 0
 	}
 	return 1
 }
 
 func (s *pushState) canAddVehicle() bool {
-	return s.isPro || len(s.liveVehicles()) < entitlement.FreeVehicleLimit
+	return s.isPro || len(s.rankLiveVehicles()) < entitlement.FreeVehicleLimit
 }
 
 func (s *pushState) isReadOnly(vehicle *record) bool {
-	return !s.isPro && slices.Index(s.liveVehicles(), vehicle) >= entitlement.FreeVehicleLimit
+	return !s.isPro && slices.Index(s.rankLiveVehicles(), vehicle) >= entitlement.FreeVehicleLimit
 }

@@ -31,7 +31,7 @@ func (s *Service) Status(ctx context.Context, userID uuid.UUID) (apitypes.SyncSt
 	batch := &pgx.Batch{}
 	batch.Queue(useIndexesSQL)
 	batch.Queue(statusSQL, userID).QueryRow(func(row pgx.Row) error { return row.Scan(&epoch, &versions) })
-	if err := s.pool.SendBatch(ctx, batch).Close(); err != nil {
+	if err := s.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return apitypes.SyncStatus{}, fmt.Errorf("read newest versions: %w", err)
 	}
 	cursors := make(map[string]apitypes.Cursor, len(allTables))
@@ -39,9 +39,9 @@ func (s *Service) Status(ctx context.Context, userID uuid.UUID) (apitypes.SyncSt
 		cursors[string(t.name)] = cursor{epoch, versions[index]}.String()
 	}
 
-	currentEntitlement, err := entitlement.Read(ctx, s.pool, userID, s.now())
+	currentEntitlement, err := entitlement.Read(ctx, s.Pool, userID, s.Now())
 	if err != nil {
 		return apitypes.SyncStatus{}, err
 	}
-	return apitypes.SyncStatus{ServerTime: apitypes.Timestamp{Time: s.now()}, Entitlement: currentEntitlement, Cursors: cursors}, nil
+	return apitypes.SyncStatus{ServerTime: apitypes.Timestamp{Time: s.Now()}, Entitlement: currentEntitlement, Cursors: cursors}, nil
 }

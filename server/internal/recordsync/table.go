@@ -45,8 +45,8 @@ type table struct {
 	sqlName string
 	// columnsSQL lists the columns of fields.
 	columnsSQL string
-	// resultFormats serves a query that selects columnsSQL and one more column, which is read as text.
-	resultFormats pgx.QueryResultFormats
+	// pullFormats are the result formats of columnsSQL and the version, which is read as text.
+	pullFormats pgx.QueryResultFormats
 }
 
 func newTable(name apitypes.TableName, contentFields ...field) *table {
@@ -58,13 +58,13 @@ func newTable(name apitypes.TableName, contentFields ...field) *table {
 		sqlName:      toSnakeCase(string(name)),
 	}
 	columns := make([]string, len(t.fields))
-	t.resultFormats = make(pgx.QueryResultFormats, len(t.fields)+1)
+	t.pullFormats = make(pgx.QueryResultFormats, len(t.fields)+1)
 	for index, field := range t.fields {
 		t.indexByField[field.name] = index
 		t.fields[index].jsonKey = `"` + field.name + `":`
 		columns[index] = toSnakeCase(field.name)
-		if field.isBinary {
-			t.resultFormats[index] = pgx.BinaryFormatCode
+		if field.isPulledAsBinary {
+			t.pullFormats[index] = pgx.BinaryFormatCode
 		}
 	}
 	t.columnsSQL = strings.Join(columns, ", ")

@@ -71,14 +71,14 @@ func (p *Proxy) serve(client net.Conn) {
 	p.connections = append(p.connections, client)
 	switch p.mode {
 	case Forward:
-		go p.forward(client)
+		go p.forwardConnection(client)
 	case Refuse:
 		_ = client.Close()
 	case Hang:
 	}
 }
 
-func (p *Proxy) forward(client net.Conn) {
+func (p *Proxy) forwardConnection(client net.Conn) {
 	defer client.Close()
 	target, err := net.Dial("tcp", p.targetAddress) //nolint:noctx // Closing client ends the connection.
 	if err != nil {

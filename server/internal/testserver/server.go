@@ -41,16 +41,16 @@ type Option func(*app.Dependencies)
 // New starts a server on a new database and its own in-memory Redis.
 func New(tb testing.TB, options ...Option) *Server {
 	tb.Helper()
-	return start(tb, testdb.New(tb), miniredis.RunT(tb), &Clock{}, options)
+	return startServer(tb, testdb.New(tb), miniredis.RunT(tb), &Clock{}, options)
 }
 
 // NewInstance starts another server that shares the database, Redis and clock of s.
 func (s *Server) NewInstance(options ...Option) *Server {
 	s.tb.Helper()
-	return start(s.tb, s.Pool, s.Redis, s.Clock, options)
+	return startServer(s.tb, s.Pool, s.Redis, s.Clock, options)
 }
 
-func start(tb testing.TB, pool *pgxpool.Pool, redisServer *miniredis.Miniredis, clock *Clock, options []Option) *Server {
+func startServer(tb testing.TB, pool *pgxpool.Pool, redisServer *miniredis.Miniredis, clock *Clock, options []Option) *Server {
 	tb.Helper()
 	redisClient := testredis.Connect(tb, "redis://"+redisServer.Addr())
 	listener, err := new(net.ListenConfig).Listen(tb.Context(), "tcp", "127.0.0.1:0")
@@ -58,12 +58,13 @@ func start(tb testing.TB, pool *pgxpool.Pool, redisServer *miniredis.Miniredis, 
 
 	server := &Server{Client: NewClient(tb, "http://"+listener.Addr().String()), Redis: redisServer, Clock: clock}
 	dependencies := app.Dependencies{
-		Logger: slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
-		Now:    clock.Now,
-		Stores: fakes.NewStores(),
-		Photos: fakes.NewPhotoOptions(tb.TempDir()),
-		Pool:   pool,
-		Redis:  redisClient,
+		Logger:      slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Now:         clock.Now,
+		Stores:      fakes.NewStores(),
+		Photos:      fakes.NewPhotoOptions(tb.TempDir()),
+		Pool:        pool,
+		Redis:       redisClient,
+		RecordQuota: fakes.RecordQuota,
 	}
 	dependencies.Accounts = fakes.NewAccountOptions(server.BaseURL, fakes.LoggingMailSender{Logger: dependencies.Logger})
 	for _, option := range options {

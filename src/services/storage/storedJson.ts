@@ -16,3 +16,9 @@ export function parseVersioned<Content>(text: string): Versioned<Content> | unde
     return undefined;
   }
 }
+
+/** Returns `undefined` unless `text` is a complete document of `FORMAT_VERSION`. */
+export function parseCurrentVersion<Content>(text: string | null | undefined): Content | undefined {
+  const document = text ? parseVersioned<Content>(text) : undefined;
+  return document?.formatVersion === FORMAT_VERSION ? document : undefined;
+}

@@ -2,7 +2,8 @@ import type { TableName } from '../../domain/records';
 import type { RecordTable } from '../../domain/recordTable';
 import { readReplacedFile, replaceFile } from './fileReplacement';
 import type { FileStorage } from './fileStorage';
-import { FORMAT_VERSION, parseVersioned, stringifyVersioned } from './storedJson';
+import { parseCurrentVersion } from './storedJson';
+import { stringifyTable } from './stringifyTable';
 
 /** What the server sent for one table, up to `cursor`. */
 export interface TableSnapshot {
@@ -13,7 +14,8 @@ export interface TableSnapshot {
 export interface TableFiles {
   /** Resolves to `undefined` for a missing, damaged or unreadable file, which a pull rebuilds. */
   read(table: TableName): Promise<TableSnapshot | undefined>;
-  write(table: TableName, snapshot: TableSnapshot): void;
+  /** Rejects without a write when `signal` is aborted while a large table is serialized. */
+  write(table: TableName, snapshot: TableSnapshot, signal: AbortSignal): Promise<void>;
 }
 
 function isSnapshot(stored: Partial<TableSnapshot>): stored is TableSnapshot {
@@ -29,9 +31,13 @@ export function createTableFiles(files: FileStorage, directory: string): TableFi
   return {
     async read(table) {
       const text = await readReplacedFile(files, getPath(table)).catch(() => undefined);
-      const stored = text ? parseVersioned<Partial<TableSnapshot>>(text) : undefined;
-      return stored?.formatVersion === FORMAT_VERSION && isSnapshot(stored) ? stored : undefined;
+      const stored = parseCurrentVersion<Partial<TableSnapshot>>(text);
+      return stored && isSnapshot(stored) ? stored : undefined;
     },
-    write: (table, snapshot) => replaceFile(files, getPath(table), stringifyVersioned(snapshot)),
+    async write(table, { cursor, content }, signal) {
+      const text = await stringifyTable(cursor, content);
+      if (signal.aborted) throw new Error(`write of table ${table} was aborted`);
+      replaceFile(files, getPath(table), text);
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { readReplacedFile, replaceFile } from './fileReplacement';
 import type { FileStorage } from './fileStorage';
-import { FORMAT_VERSION, parseVersioned, stringifyVersioned } from './storedJson';
+import { parseCurrentVersion, stringifyVersioned } from './storedJson';
 import { getUserDirectory } from './userStorage';
 
 /** A small value that stays on this device and is removed with the user's records. */
@@ -18,9 +18,7 @@ export function openUserDocument<Value>(
   const path = `${getUserDirectory(userId)}/${name}.json`;
   return {
     async read() {
-      const text = await readReplacedFile(files, path);
-      const stored = text ? parseVersioned<{ value: Value }>(text) : undefined;
-      return stored?.formatVersion === FORMAT_VERSION ? stored.value : undefined;
+      return parseCurrentVersion<{ value: Value }>(await readReplacedFile(files, path))?.value;
     },
     write: (value) => replaceFile(files, path, stringifyVersioned({ value })),
   };

@@ -2,7 +2,7 @@ import type { TableName } from '../../domain/records';
 import type { FileStorage } from './fileStorage';
 import type { KeyValueStorage } from './keyValueStorage';
 import { createQueueFile, type QueueFile } from './queueFile';
-import { FORMAT_VERSION, parseVersioned, stringifyVersioned } from './storedJson';
+import { parseCurrentVersion, stringifyVersioned } from './storedJson';
 import { createTableFiles, type TableFiles } from './tableFile';
 
 export type Cursors = Partial<Record<TableName, string>>;
@@ -46,8 +46,7 @@ export function openUserStorage(
     tables: createTableFiles(files, directory),
     async readMetadata() {
       const text = await keyValueStorage.getItem(metadataKey);
-      const stored = text ? parseVersioned<SyncMetadata>(text) : undefined;
-      return stored?.formatVersion === FORMAT_VERSION ? stored : { cursors: {}, clockOffsetMs: 0 };
+      return parseCurrentVersion<SyncMetadata>(text) ?? { cursors: {}, clockOffsetMs: 0 };
     },
     writeMetadata: (metadata) => keyValueStorage.setItem(metadataKey, stringifyVersioned(metadata)),
     async remove() {

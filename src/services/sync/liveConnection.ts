@@ -22,7 +22,7 @@ export function createLiveConnection(options: LiveConnectionOptions): LiveConnec
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function connect() {
+  function connectSocket() {
     const socket = openSocket();
     currentSocket = socket;
     socket.onopen = () => socket.send(formatLiveAuthentication(getToken()));
@@ -31,13 +31,13 @@ export function createLiveConnection(options: LiveConnectionOptions): LiveConnec
       onSignal();
     };
     socket.onclose = ({ code }) => {
-      reconnectTimer = setTimeout(connect, calculateBackoffMs(++failureCount));
+      reconnectTimer = setTimeout(connectSocket, calculateBackoffMs(++failureCount));
       // The round's own request gets the 401 that ends the session.
       if (code === UNAUTHORIZED_CLOSE_CODE) onSignal();
     };
   }
 
-  function disconnect(socket: LiveSocket) {
+  function disconnectSocket(socket: LiveSocket) {
     clearTimeout(reconnectTimer);
     currentSocket = undefined;
     failureCount = 0;
@@ -47,8 +47,8 @@ export function createLiveConnection(options: LiveConnectionOptions): LiveConnec
 
   return {
     setEnabled(isEnabled) {
-      if (isEnabled && !currentSocket) connect();
-      else if (!isEnabled && currentSocket) disconnect(currentSocket);
+      if (isEnabled && !currentSocket) connectSocket();
+      else if (!isEnabled && currentSocket) disconnectSocket(currentSocket);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '../../api/apiError';
-import { calculateBackoffMs } from './backoff';
+import { calculateRetryDelayMs } from './backoff';
 
 export type SyncPhase = 'idle' | 'syncing' | 'failed';
 
@@ -10,12 +10,8 @@ interface RoundSchedulerOptions {
   signal: AbortSignal;
 }
 
-/** Returns `undefined` when repeating the request cannot help. Storage errors can clear. */
-function getRetryDelayMs(error: unknown, failureCount: number): number | undefined {
-  const backoffMs = calculateBackoffMs(failureCount);
-  if (!(error instanceof ApiError)) return backoffMs;
-  return error.isTransient ? backoffMs + (error.retryAfterSeconds ?? 0) * 1000 : undefined;
-}
+/** Storage errors can clear too. */
+const isRetryable = (error: unknown) => !(error instanceof ApiError) || error.isTransient;
 
 /**
  * Returns a function that requests a round. Rounds run one at a time, and all requests during a
@@ -40,8 +36,8 @@ export function createRoundScheduler(options: RoundSchedulerOptions): () => Prom
       onPhaseChange('idle');
     } catch (error) {
       if (signal.aborted) return;
-      const delayMs = getRetryDelayMs(error, ++failureCount);
-      if (delayMs !== undefined) retryTimer = setTimeout(() => void requestRound(), delayMs);
+      const delayMs = calculateRetryDelayMs(error, ++failureCount);
+      if (isRetryable(error)) retryTimer = setTimeout(() => void requestRound(), delayMs);
       onPhaseChange('failed', error);
     }
   }

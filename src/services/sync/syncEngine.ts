@@ -96,7 +96,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
     const base = since ? replica.getState().serverTables[table] : EMPTY_TABLE;
     const snapshot = { cursor: page.cursor, content: applyRecords(base, records) };
-    storage.tables.write(table, snapshot);
+    await storage.tables.write(table, snapshot, signal);
     return snapshot;
   }
 
@@ -118,6 +118,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
         cursors[table] = snapshot.cursor;
       }),
     );
+    throwIfAborted();
 
     const pulledMetadata = { ...metadata, cursors, lastSyncedAt: clock.now() };
     await storage.writeMetadata(pulledMetadata);

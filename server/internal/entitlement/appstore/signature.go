@@ -40,8 +40,8 @@ type signedClaims struct {
 	SignedDate int64 `json:"signedDate"`
 }
 
-// signingTime is when the certificates must be valid. As in Apple's library, it defaults to now.
-func (c signedClaims) signingTime() time.Time {
+// getSigningTime is when the certificates must be valid. As in Apple's library, it defaults to now.
+func (c signedClaims) getSigningTime() time.Time {
 	if c.SignedDate == 0 {
 		return time.Now()
 	}
@@ -50,14 +50,14 @@ func (c signedClaims) signingTime() time.Time {
 
 type signedPayload interface {
 	jwt.Claims
-	signingTime() time.Time
+	getSigningTime() time.Time
 }
 
 // verifySignature decodes jws into payload if its certificate chain ends at root.
 func verifySignature(jws string, root *x509.Certificate, payload signedPayload) error {
-	// The parser decodes the payload before it asks for the key, so signingTime is set.
+	// The parser decodes the payload before it asks for the key, so SignedDate is set.
 	findKey := func(token *jwt.Token) (any, error) {
-		leaf, err := verifyChain(token.Header["x5c"], root, payload.signingTime())
+		leaf, err := verifyChain(token.Header["x5c"], root, payload.getSigningTime())
 		if err != nil {
 			return nil, err
 		}

@@ -1,17 +1,10 @@
 import { createFakeFileStorage } from '../../../../dev/fakes/fakeFileStorage';
-import { readReplacedFile, replaceFile } from '../fileReplacement';
+import { readReplacedFile } from '../fileReplacement';
 
-/** Leaves only the temporary file, as a failure between the deletion and the rename does. */
-function createInterruptedMove() {
+test('the content of an interrupted move is readable while writes fail', async () => {
   const files = createFakeFileStorage();
-  replaceFile(files, 'table.json', 'old');
-  files.nextFault = { afterWrites: 2, kind: 'error' };
-  expect(() => replaceFile(files, 'table.json', 'new')).toThrow();
-  return files;
-}
-
-it('reads the content of an interrupted move while writes fail', async () => {
-  const files = createInterruptedMove();
+  // A failure between the deletion and the rename leaves only the temporary file.
+  files.writeText('table.json.tmp', 'new');
   files.nextFault = { afterWrites: 0, kind: 'error' };
 
   expect(await readReplacedFile(files, 'table.json')).toBe('new');

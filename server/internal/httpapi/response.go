@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"math"
+	"net/http"
 	"strconv"
 
 	"github.com/gin-gonic/gin"
@@ -13,13 +14,29 @@ import (
 	"sijil/server/internal/database"
 )
 
-// handle adapts a handler or middleware that returns an error. An error ends the request.
-func handle(handler func(*gin.Context) error) gin.HandlerFunc {
+// adaptHandler gives Gin a handler or middleware that returns an error. An error ends the request.
+func adaptHandler(handler func(*gin.Context) error) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		if err := handler(c); err != nil {
 			respondWithError(c, err)
 		}
 	}
+}
+
+// respondWithJSON answers 200 with body if err is nil, and otherwise returns err.
+func respondWithJSON(c *gin.Context, body any, err error) error {
+	if err == nil {
+		c.JSON(http.StatusOK, body)
+	}
+	return err
+}
+
+// respondWithoutContent answers 204 if err is nil, and otherwise returns err.
+func respondWithoutContent(c *gin.Context, err error) error {
+	if err == nil {
+		c.Status(http.StatusNoContent)
+	}
+	return err
 }
 
 // recordError classifies err, hands it to the request log and sets Retry-After. It sends no body.

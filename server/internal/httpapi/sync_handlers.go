@@ -11,9 +11,9 @@ import (
 const maxPushBodyBytes = 16 << 20
 
 func (h *handlers) addSyncRoutes(authenticated gin.IRoutes) {
-	authenticated.GET("/sync", handle(h.pullRecords))
-	authenticated.POST("/sync/push", handle(h.pushOperations))
-	authenticated.GET("/sync/status", handle(h.getSyncStatus))
+	authenticated.GET("/sync", adaptHandler(h.pullRecords))
+	authenticated.POST("/sync/push", adaptHandler(h.pushOperations))
+	authenticated.GET("/sync/status", adaptHandler(h.getSyncStatus))
 }
 
 func (h *handlers) pullRecords(c *gin.Context) error {
@@ -32,18 +32,10 @@ func (h *handlers) pushOperations(c *gin.Context) error {
 		return err
 	}
 	response, err := h.Sync.Push(c.Request.Context(), getUserID(c), body)
-	if err != nil {
-		return err
-	}
-	c.JSON(http.StatusOK, response)
-	return nil
+	return respondWithJSON(c, response, err)
 }
 
 func (h *handlers) getSyncStatus(c *gin.Context) error {
 	status, err := h.Sync.Status(c.Request.Context(), getUserID(c))
-	if err != nil {
-		return err
-	}
-	c.JSON(http.StatusOK, status)
-	return nil
+	return respondWithJSON(c, status, err)
 }
