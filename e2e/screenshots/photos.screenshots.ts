@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import { buildExpenseEntry, buildVehicle } from '../../test/builders';
 import { buildSampleRecords, SAMPLE_TEXTS } from '../support/sampleRecords';
 import { defineScenario } from '../support/scenario';
+
+/** The photo field ends its form, so only the smallest viewport needs scrolling to show it. */
+async function scrollIntoSmallestViewport(locator: Locator): Promise<void> {
+  await locator.page().setViewportSize({ width: 320, height: 640 });
+  await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
 
 defineScenario('vehicle photo', async (app, capture) => {
   const { page, t, locale } = app;
@@ -36,7 +42,7 @@ defineScenario('receipt photos', async (app, capture) => {
   await page.evaluate(() => (sijilFakes.photoPicker.result = { status: 'permissionDenied' }));
   await app.pressButton(t('photos.add'));
   await app.pressButton(t('photos.camera'));
-  await app.getControl('button', t('photos.openSettings')).scrollIntoViewIfNeeded();
+  await scrollIntoSmallestViewport(app.getControl('button', t('photos.openSettings')));
   await capture('receipt-photos-camera-denied');
 });
 
@@ -57,7 +63,7 @@ defineScenario('a photo that is not downloaded', async (app, capture) => {
   await capture('expense-list-with-photo');
 
   await app.pressButton(/40\.00/);
-  await app.page.getByText(t('photos.awaitingDownload')).scrollIntoViewIfNeeded();
+  await scrollIntoSmallestViewport(app.page.getByText(t('photos.awaitingDownload')));
   await capture('receipt-photo-not-downloaded');
 });
 
@@ -76,6 +82,6 @@ defineScenario('a photo over the quota', async (app, capture) => {
   await app.pressButton(t('common.save'));
 
   await app.pressButton(/25\.50/);
-  await page.getByText(t('photos.errors.quotaExceeded')).scrollIntoViewIfNeeded();
+  await scrollIntoSmallestViewport(page.getByText(t('photos.errors.quotaExceeded')));
   await capture('receipt-photo-quota');
 });

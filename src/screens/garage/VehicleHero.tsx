@@ -33,7 +33,7 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }) {
           {vehicle.nickname}
         </Text>
         <Text variant="caption" color="onHero">
-          {model ? `${isolateUserText(model)} · ${vehicle.year}` : vehicle.year}
+          {model ? `${isolateUserText(model)}\u00a0·\u00a0${vehicle.year}` : vehicle.year}
         </Text>
       </View>
       <View style={styles.badges}>
