@@ -43,6 +43,14 @@ export function FindingList({ history }: { history: VehicleHistory }) {
 
   const activeFindings = findings.filter(({ id }) => !dismissedIds.includes(id));
   const dismissedCount = findings.length - activeFindings.length;
+  const restoreButton =
+    dismissedCount > 0 ? (
+      <Button
+        variant="link"
+        label={t('recordsCheck.restoreDismissed', { count: dismissedCount })}
+        onPress={() => tryWrite(() => saveDismissedIds([]))}
+      />
+    ) : null;
   return (
     <FlatList
       data={activeFindings}
@@ -73,17 +81,11 @@ export function FindingList({ history }: { history: VehicleHistory }) {
           tone="success"
           title={t(dismissedCount > 0 ? 'recordsCheck.clean.reviewed' : 'recordsCheck.clean.title')}
           message={t('recordsCheck.clean.message')}
-        />
+        >
+          {restoreButton}
+        </EmptyState>
       }
-      ListFooterComponent={
-        dismissedCount > 0 ? (
-          <Button
-            variant="link"
-            label={t('recordsCheck.restoreDismissed', { count: dismissedCount })}
-            onPress={() => tryWrite(() => saveDismissedIds([]))}
-          />
-        ) : null
-      }
+      ListFooterComponent={activeFindings.length > 0 ? restoreButton : null}
     />
   );
 }

@@ -21,13 +21,13 @@ export function AccountRow() {
   const summary = useSyncSummary();
   const { isNarrow, isCompact, isTablet } = useLayout();
   const isLong = email.length > MAX_LINE_LENGTH;
-  const variant = !isTablet && (isLong || isNarrow) ? 'label' : 'bodyStrong';
+  const variant = !isTablet && (isLong || isNarrow) ? 'label' : 'body';
 
   return (
     <View accessible style={styles.row}>
       {!isCompact && <IconCircle icon="user" />}
       <View style={styles.description}>
-        <Text variant={variant} maxFontSizeMultiplier={1.4} isLeftToRight>
+        <Text variant={variant} weight="semibold" maxFontSizeMultiplier={1.4} isLeftToRight>
           {isLong ? email.replace(/[.@]/g, `${ZERO_WIDTH_SPACE}$&`) : email}
         </Text>
         <Text variant="caption" color={summary.color}>
