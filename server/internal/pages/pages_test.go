@@ -39,3 +39,12 @@ func TestRenderEscapesEmailAndToken(t *testing.T) {
 		assert.NotContains(t, string(html), "<b>")
 	}
 }
+
+func TestFieldErrorMarksItsOwnField(t *testing.T) {
+	for fieldError, fieldName := range map[FieldError]string{PasswordInvalid: "password", PasswordMismatch: "repeatedPassword"} {
+		html, err := Render(Page{Name: ResetForm, FieldError: fieldError}, apitypes.LocaleEn, "")
+
+		require.NoError(t, err)
+		assert.Regexp(t, `name="`+fieldName+`"[^>]*aria-invalid[^>]*>\s*</label>\s*<p id="error"`, string(html))
+	}
+}
