@@ -7,6 +7,7 @@ import { defineScenario } from '../support/scenario';
 async function openAnalytics(app: PreviewApp, options: TestAccountOptions): Promise<void> {
   await app.launchSignedIn(options);
   await app.pressTab(app.t('navigation.tabs.Analytics'));
+  await app.getControl('heading', app.t('analytics.title')).waitFor();
 }
 
 async function touchChart(app: PreviewApp, chartIndex: number): Promise<void> {

@@ -17,6 +17,7 @@ defineScenario('service history', async (app, capture) => {
   });
   await app.openVehicle(SAMPLE_TEXTS[locale].nickname);
   await app.pressButton(t('navigation.shareServiceHistory'));
+  await app.waitForText(t('serviceHistory.contents'));
   await capture('service-history');
 
   await page.getByRole('switch').click();
@@ -40,5 +41,6 @@ defineScenario('service history with a long name and large values', async (app, 
   await app.launchSignedIn({ records: buildLargeRecords(app.locale) });
   await app.openVehicle(LONG_NICKNAMES[app.locale]);
   await app.pressButton(app.t('navigation.shareServiceHistory'));
+  await app.waitForText(app.t('serviceHistory.contents'));
   await capture('service-history-large-values');
 });

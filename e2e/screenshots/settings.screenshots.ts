@@ -13,6 +13,7 @@ defineScenario('settings of a subscriber', async (app, capture) => {
     await app.launchSignedIn({ tier: 'pro', records: buildSampleRecords(app.locale, 1) }),
   );
   await app.pressTab(app.t('settings.title'));
+  await app.waitForText(app.t('settings.sections.display'));
   await app.page.getByText(app.t('settings.confirmation.title')).waitFor({ state: 'hidden' });
   await capture('settings');
 
