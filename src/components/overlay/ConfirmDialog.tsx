@@ -33,12 +33,18 @@ export function ConfirmDialog({
         tabIndex={0}
         alwaysBounceVertical={false}
         style={styles.surface}
-        contentContainerStyle={[styles.text, { padding }]}
+        contentContainerStyle={[styles.text, { paddingHorizontal: padding, paddingTop: padding }]}
       >
         <ModalTitle title={title} />
         {message !== undefined && <Text color="textSecondary">{message}</Text>}
       </ScrollView>
-      <View style={[styles.surface, styles.buttons, { padding }]}>
+      <View
+        style={[
+          styles.surface,
+          styles.buttons,
+          { paddingHorizontal: padding, paddingBottom: padding },
+        ]}
+      >
         <Button
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
