@@ -63,9 +63,8 @@ defineScenario('first reminder', async (app, capture) => {
   await app.pressButton(t('common.save'));
   await capture('reminder-form-errors');
   await app.getControl('radio', t('reminders.category.brakes')).click();
-  await capture('reminder-form-template');
   await app.getControl('switch', t('reminders.form.notify')).scrollIntoViewIfNeeded();
-  await capture('reminder-form-end');
+  await capture('reminder-form-template');
 
   await app.setOffline(true);
   await app.pressButton(t('common.save'));

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ChipGroup, type ChipGroupProps } from '../../components/ChipGroup';
+import type { ChipGroupProps } from '../../components/ChipGroup';
 import { ChipMenu } from '../../components/ChipMenu';
 import { ChipRow } from '../../components/ChipRow';
 import { Input } from '../../components/form/Input';
 import { IconButton } from '../../components/IconButton';
+import { ScrollingChipGroup } from '../../components/ScrollingChipGroup';
 import { FIELD_LIMITS } from '../../domain/fieldLimits.gen';
 import { ENTRY_TABLES, type EntryTable, type Vehicle } from '../../domain/records';
 import { spacing, useLayout } from '../../theme';
@@ -74,26 +75,11 @@ export function TimelineFilters({ vehicles, filter, onChange }: TimelineFiltersP
         </View>
       ) : (
         <>
-          {vehicles.length > 1 && <FilterChips {...vehicleFilter} />}
-          <FilterChips {...kindFilter} />
+          {vehicles.length > 1 && <ScrollingChipGroup {...vehicleFilter} />}
+          <ScrollingChipGroup {...kindFilter} />
         </>
       )}
     </View>
-  );
-}
-
-/** One line of chips that scrolls to the edges of the screen. */
-function FilterChips<Value extends string>(props: ChipGroupProps<Value>) {
-  const { gutter } = useLayout();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: gutter }}
-    >
-      <ChipGroup {...props} />
-    </ScrollView>
   );
 }
 
