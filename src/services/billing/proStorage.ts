@@ -1,6 +1,6 @@
 import type { EntitlementCache } from '../../domain/entitlement';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
-import { FORMAT_VERSION, parseVersioned, stringifyVersioned } from '../storage/storedJson';
+import { parseCurrentVersion, stringifyVersioned } from '../storage/storedJson';
 import type { Receipt } from './billing';
 
 /**
@@ -17,8 +17,7 @@ function createCachedValue<Value>(storage: KeyValueStorage, key: string): Cached
   return {
     async read() {
       const text = await storage.getItem(key).catch(() => null);
-      const stored = text ? parseVersioned<{ value: Value }>(text) : undefined;
-      return stored?.formatVersion === FORMAT_VERSION ? stored.value : undefined;
+      return parseCurrentVersion<{ value: Value }>(text)?.value;
     },
     write: (value) => storage.setItem(key, stringifyVersioned({ value })).catch(() => undefined),
     remove: () => storage.removeItem(key),

@@ -2,7 +2,7 @@ import { ApiError, type ApiErrorCode } from '../../api/apiError';
 import type { ApiClient } from '../../api/client';
 import { verifyReceipt } from '../../api/entitlement';
 import type { Entitlement } from '../../domain/records';
-import { calculateBackoffMs } from '../sync/backoff';
+import { calculateRetryDelayMs } from '../sync/backoff';
 import type { Billing, Receipt } from './billing';
 import type { CachedValue } from './proStorage';
 
@@ -75,8 +75,7 @@ export function createReceiptQueue(
   }
 
   function scheduleRetry(error: unknown) {
-    const retryAfterSeconds = error instanceof ApiError ? (error.retryAfterSeconds ?? 0) : 0;
-    const delayMs = calculateBackoffMs(++failureCount) + retryAfterSeconds * 1000;
+    const delayMs = calculateRetryDelayMs(error, ++failureCount);
     retryTimer = setTimeout(() => void sendReceipts(), delayMs);
     onPhaseChange('retrying');
   }
