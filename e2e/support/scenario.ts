@@ -29,7 +29,8 @@ async function findViolations(page: Page): Promise<string[]> {
 }
 
 async function captureState({ page, locale }: PreviewApp, stateName: string): Promise<void> {
-  // A screen's content mounts in a deferred render, and the browser is idle only after it.
+  // A screen's content mounts one frame after the tap.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
   await page.evaluate(() => document.fonts.ready);
   for (const width of WIDTHS) {
