@@ -9,10 +9,8 @@ export type { IconName };
 
 const DIRECTIONAL_ICONS: ReadonlySet<IconName> = new Set([
   'arrow-left',
-  'arrow-right',
   'arrow-up-right-from-square',
   'car-side',
-  'chevron-left',
   'chevron-right',
   'file-export',
   'file-import',

@@ -5,13 +5,11 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
+import { LEFT_TO_RIGHT_ISOLATE, POP_ISOLATE, RIGHT_TO_LEFT_MARK } from '../domain/bidiControls';
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { fontFamilies, typography, useTheme } from '../theme';
 import type { ColorName, FontWeight, TextVariant } from '../theme';
 
-const LEFT_TO_RIGHT_ISOLATE = '\u2066';
-const POP_DIRECTIONAL_ISOLATE = '\u2069';
-const RIGHT_TO_LEFT_MARK = '\u200f';
 const NON_ARABIC_PARAGRAPH_START = /^(?=[^\u0621-\u064a\n])/gm;
 
 /** Large variants scale less, as the system's own titles do. */
@@ -67,7 +65,7 @@ export function Text({
     >
       {isIsolated && LEFT_TO_RIGHT_ISOLATE}
       {isRightToLeft && !isLeftToRight ? markParagraphsRightToLeft(children) : children}
-      {isIsolated && POP_DIRECTIONAL_ISOLATE}
+      {isIsolated && POP_ISOLATE}
     </NativeText>
   );
 }

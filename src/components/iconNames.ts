@@ -2,7 +2,6 @@
 export type IconName =
   | 'arrow-down'
   | 'arrow-left'
-  | 'arrow-right'
   | 'arrow-up'
   | 'arrow-up-right-from-square'
   | 'arrows-rotate'
@@ -24,7 +23,6 @@ export type IconName =
   | 'chart-simple'
   | 'check'
   | 'chevron-down'
-  | 'chevron-left'
   | 'chevron-right'
   | 'chevron-up'
   | 'circle-check'

@@ -3,14 +3,12 @@ import 'dayjs/locale/ar';
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
+import { FIRST_STRONG_ISOLATE, LEFT_TO_RIGHT_ISOLATE, POP_ISOLATE } from '../domain/bidiControls';
 import type { CalendarDate, DistanceUnit, Locale } from '../domain/records';
 import type { EfficiencyUnit, FuelUnit } from '../domain/units';
 
 const NO_BREAK_SPACE = '\u00a0';
 const DAY_AND_MONTH = `D${NO_BREAK_SPACE}MMM`;
-const LEFT_TO_RIGHT_ISOLATE = '\u2066';
-const FIRST_STRONG_ISOLATE = '\u2068';
-const POP_ISOLATE = '\u2069';
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 
 const ARABIC_CURRENCY_SYMBOLS: Partial<Record<string, string>> = {

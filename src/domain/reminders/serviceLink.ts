@@ -1,6 +1,10 @@
 import type { Draft, RecordChange, Reminder, VehicleHistory } from '../records';
 import { completeReminder, undoCompletion } from './completion';
 
+export function canResetByService({ status, category }: Reminder): boolean {
+  return status !== 'done' && category !== 'insurance' && category !== 'registration';
+}
+
 function applyServiceDeletion(reminder: Reminder, serviceId: string): Reminder {
   return reminder.lastServiceId === serviceId ? undoCompletion(reminder) : reminder;
 }

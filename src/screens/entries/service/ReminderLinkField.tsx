@@ -3,13 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import type { ServiceInput } from '../../../domain/entryForms';
-import type { Reminder } from '../../../domain/records';
 import { isRepeating } from '../../../domain/reminders/completion';
+import { canResetByService } from '../../../domain/reminders/serviceLink';
 import type { FormTarget } from '../form/RecordLoader';
-
-function isOpenMaintenance({ status, category }: Reminder): boolean {
-  return status !== 'done' && category !== 'insurance' && category !== 'registration';
-}
 
 /** Offers the open reminders that a service can reset, and the one that the service is already linked to. */
 export function ReminderLinkField({ target }: { target: FormTarget<'serviceEntries'> }) {
@@ -19,7 +15,7 @@ export function ReminderLinkField({ target }: { target: FormTarget<'serviceEntri
   const storedReminderId = target.stored?.reminderId;
   const linkedIds = [storedReminderId, reminderId];
   const reminders = target.history.reminders
-    .filter((reminder) => linkedIds.includes(reminder.id) || isOpenMaintenance(reminder))
+    .filter((reminder) => linkedIds.includes(reminder.id) || canResetByService(reminder))
     .sort((first, second) => first.title.localeCompare(second.title));
   if (reminders.length === 0) return null;
 
