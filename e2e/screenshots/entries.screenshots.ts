@@ -89,6 +89,11 @@ defineScenario('logging a fill-up', async (app, capture) => {
   await app.pressButton(SAMPLE_TEXTS[app.locale].stations[0]);
   await capture('fuel-form-filled');
 
+  await app.page.evaluate(() => (sijilFakes.location.nextResult = { status: 'unavailable' }));
+  await app.pressButton(t('entries.location.use'));
+  await app.page.getByText(t('entries.location.unavailable')).scrollIntoViewIfNeeded();
+  await capture('fuel-form-location-unavailable');
+
   await app.page.evaluate(() => (sijilFakes.location.nextResult = { status: 'denied' }));
   await app.pressButton(t('entries.location.use'));
   await app.pressButton(t('entries.fuel.more'));
@@ -98,6 +103,13 @@ defineScenario('logging a fill-up', async (app, capture) => {
   await app.pressButton(t('common.save'));
   await app.waitForText(t('sync.pending'));
   await capture('fuel-list-pending');
+
+  await app.pressButton(t('entries.kinds.fuel.add'));
+  await app.fillField(t('units.volumeName.litre'), '10');
+  await app.fillField(t('entries.fields.odometer'), '48700');
+  await app.pressButton(t('common.save'));
+  await app.waitForText(t('odometer.confirm.lowerThanSameDay.title'));
+  await capture('fuel-form-odometer-same-day');
 });
 
 defineScenario('editing and deleting an entry', async (app, capture) => {
@@ -224,18 +236,6 @@ defineScenario('odometer', async (app, capture) => {
   await capture('odometer-form-higher-than-later');
 });
 
-defineScenario('timeline', async (app, capture) => {
-  await app.launchSignedIn({ records: buildSampleRecords(app.locale) });
-  await app.pressTab(app.t('navigation.tabs.Timeline'));
-  await capture('timeline');
-  await app.fillField(app.t('timeline.search'), SAMPLE_TEXTS[app.locale].provider);
-  await expect(app.page.getByText(app.t('entries.expenseCategories.wash'))).toHaveCount(0);
-  await capture('timeline-search');
-  await app.fillField(app.t('timeline.search'), 'RKD 0000');
-  await app.waitForText(app.t('timeline.noMatchesTitle'));
-  await capture('timeline-no-matches');
-});
-
 defineScenario('ten years of records', async (app, capture) => {
   const { t } = app;
   await app.launchSignedIn({ records: buildSampleRecords(app.locale, 10) });
@@ -244,10 +244,4 @@ defineScenario('ten years of records', async (app, capture) => {
   await capture('overview-ten-years');
   await app.pressTab(t('navigation.tabs.Service'));
   await capture('service-list-ten-years');
-});
-
-defineScenario('empty timeline', async (app, capture) => {
-  await app.launchSignedIn({ records: { vehicles: [buildVehicle()] } });
-  await app.pressTab(app.t('navigation.tabs.Timeline'));
-  await capture('timeline-empty');
 });

@@ -71,3 +71,25 @@ defineScenario('first reminder', async (app, capture) => {
   await app.waitForText(t('reminders.permission.message'));
   await capture('reminders-pending-notifications-off');
 });
+
+defineScenario('reminder of a read-only vehicle', async (app, capture) => {
+  const { nickname, reminders: titles } = SAMPLE_TEXTS[app.locale];
+  const olderVehicles = ['First', 'Second'].map((name) =>
+    buildVehicle({
+      id: crypto.randomUUID(),
+      nickname: name,
+      createdAt: '2025-01-01T08:00:00.000Z',
+    }),
+  );
+  await app.launchSignedIn({
+    tier: 'lapsed',
+    records: {
+      vehicles: [...olderVehicles, buildVehicle({ nickname })],
+      reminders: [buildReminder({ title: titles[0], dueOdometer: 30_000, repeatDistance: 10_000 })],
+    },
+  });
+  await app.openVehicle(nickname, app.t('navigation.tabs.Reminders'));
+  await capture('reminders-read-only');
+  await app.pressButton(new RegExp(`^${titles[0]}`));
+  await capture('reminder-form-read-only');
+});

@@ -47,6 +47,12 @@ defineScenario('edit a vehicle', async (app, capture) => {
   await openEditForm(app, SAMPLE_TEXTS[app.locale].nickname);
   await capture('vehicle-form-edit');
 
+  await app.getControl('radio', t('vehicles.fuelTypes.electric')).click();
+  await app.pressButton(t('common.save'));
+  await capture('vehicle-form-fuel-type-change');
+  await app.pressButton(t('common.cancel'));
+  await app.getControl('radio', t('vehicles.fuelTypes.petrol')).click();
+
   await app.getControl('radio', t('units.distanceName.mi')).click();
   await app.pressButton(t('common.save'));
   await capture('vehicle-form-unit-change');

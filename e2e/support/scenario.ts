@@ -6,7 +6,6 @@ import { PreviewApp } from './previewApp';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const HEIGHT_BY_WIDTH: Record<string, number> = { 320: 640, 390: 844, 820: 1180, 1180: 820 };
-const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 /** Virtualised lists and charts measure themselves in the frames after a resize. */
 const LAYOUT_DELAY_MS = 250;
 
@@ -15,8 +14,11 @@ const LOCALES = (process.env.SCREENSHOT_LOCALES ?? 'en,ar').split(',') as Locale
 const THEMES = (process.env.SCREENSHOT_THEMES ?? 'light,dark').split(',') as ('light' | 'dark')[];
 const WIDTHS = (process.env.SCREENSHOT_WIDTHS ?? '320,390,820,1180').split(',');
 
-/** Saves the current state at every width and in both themes, and checks it with axe. */
-export type CaptureState = (stateName: string) => Promise<void>;
+/**
+ * Saves the current state in both themes, and checks it with axe at the current width. `widths`
+ * is for a state that exists only at some.
+ */
+export type CaptureState = (stateName: string, widths?: string[]) => Promise<void>;
 
 async function findViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
@@ -28,12 +30,17 @@ async function findViolations(page: Page): Promise<string[]> {
   );
 }
 
-async function captureState({ page, locale }: PreviewApp, stateName: string): Promise<void> {
+async function captureState(
+  { page, locale }: PreviewApp,
+  stateName: string,
+  widths = WIDTHS,
+): Promise<void> {
+  const initialViewport = page.viewportSize();
   // A screen's content mounts one frame after the tap.
   await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
   await page.evaluate(() => document.fonts.ready);
-  for (const width of WIDTHS) {
+  for (const width of widths) {
     await page.setViewportSize({ width: Number(width), height: HEIGHT_BY_WIDTH[width] ?? 844 });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     for (const colorScheme of THEMES) {
@@ -44,7 +51,7 @@ async function captureState({ page, locale }: PreviewApp, stateName: string): Pr
       });
     }
   }
-  await page.setViewportSize(DEFAULT_VIEWPORT);
+  if (initialViewport) await page.setViewportSize(initialViewport);
   expect.soft(await findViolations(page), `axe violations in ${stateName}`).toEqual([]);
 }
 
@@ -58,7 +65,7 @@ export function defineScenario(
       const pageErrors: string[] = [];
       page.on('pageerror', (error) => pageErrors.push(error.message));
       const app = new PreviewApp(page, locale);
-      await run(app, (stateName) => captureState(app, stateName));
+      await run(app, (stateName, widths) => captureState(app, stateName, widths));
       expect(pageErrors).toEqual([]);
     });
   }
