@@ -55,7 +55,7 @@ export function TrendCard({
       <View style={!isCompact && styles.header}>
         {heading}
         <View style={!isCompact && styles.figure}>
-          <Text variant="bodyStrong" color={tone}>
+          <Text variant="bodyStrong" color={tone} maxFontSizeMultiplier={1.7}>
             {figure}
           </Text>
           <Text variant="small" color="textSecondary">
