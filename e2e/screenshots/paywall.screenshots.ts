@@ -95,7 +95,8 @@ defineScenario('outcomes in the store', async (app, capture) => {
 
   await page.evaluate(() => (sijilFakes.billing.availability = 'unresponsive'));
   await app.pressButton(t('paywall.restore'));
-  await captureWithText(app, capture, 'paywall-restoring', t('paywall.restoring'));
+  await app.getControl('button', t('paywall.restoring')).waitFor();
+  await capture('paywall-restoring');
 });
 
 defineScenario('outcomes on the server', async (app, capture) => {
