@@ -38,7 +38,6 @@ async function captureState(
   const initialViewport = page.viewportSize();
   // A screen's content mounts one frame after the tap.
   await page.evaluate(() => new Promise(requestAnimationFrame));
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
   await page.evaluate(() => document.fonts.ready);
   for (const width of widths) {
     await page.setViewportSize({ width: Number(width), height: HEIGHT_BY_WIDTH[width] ?? 844 });
