@@ -7,9 +7,7 @@ CREATE TABLE users (
     email_confirmed_at timestamptz,
     created_at         timestamptz NOT NULL,
     -- The highest version among the user's records. The settings record starts at version 1.
-    sync_version       bigint NOT NULL DEFAULT 1,
-    -- The user's rows in all record tables, tombstones included.
-    record_count       integer NOT NULL DEFAULT 1
+    sync_version       bigint NOT NULL DEFAULT 1
 );
 
 CREATE UNIQUE INDEX users_email_key ON users (lower(email));

@@ -8,13 +8,6 @@ CREATE TABLE sessions (
     PRIMARY KEY (user_id, id)
 );
 
--- The id of a deleted account, kept until its last token has expired. A missing row in users proves
--- no deletion: a restored backup can lack the account, and its devices then hold the only copy.
-CREATE TABLE deleted_users (
-    id         uuid PRIMARY KEY,
-    expires_at timestamptz NOT NULL
-);
-
 CREATE TYPE mail_purpose AS ENUM ('confirmation', 'reset', 'deletion');
 
 -- Mail that is not sent yet. Its token is generated at delivery, so only a hash is ever stored.
@@ -38,5 +31,5 @@ CREATE TABLE mail_tokens (
 );
 
 -- +goose Down
-DROP TABLE mail_tokens, mail_requests, deleted_users, sessions;
+DROP TABLE mail_tokens, mail_requests, sessions;
 DROP TYPE mail_purpose;

@@ -10,6 +10,7 @@ import (
 
 	"sijil/server/internal/database"
 	"sijil/server/internal/testdb"
+	"sijil/server/internal/testserver"
 	"sijil/server/migrations"
 )
 
@@ -24,6 +25,25 @@ func TestEveryMigrationCanBeRevertedAndAppliedAgain(t *testing.T) {
 
 	require.NoError(t, err)
 	require.NoError(t, database.Migrate(t.Context(), db))
+}
+
+func TestRecordCountMigrationCountsExistingRecords(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	vehicle := testserver.NewVehicle()
+	server.NewUser().Save(vehicle, testserver.NewFuelEntry(vehicle))
+	db := stdlib.OpenDBFromPool(server.Pool)
+	defer db.Close()
+	provider, err := goose.NewProvider(goose.DialectPostgres, db, migrations.Files)
+	require.NoError(t, err)
+	_, err = provider.DownTo(t.Context(), 5)
+	require.NoError(t, err)
+
+	require.NoError(t, database.Migrate(t.Context(), db))
+
+	var recordCount int
+	require.NoError(t, db.QueryRowContext(t.Context(), "SELECT record_count FROM users").Scan(&recordCount))
+	assert.Equal(t, 3, recordCount, "the settings, the vehicle and the fuel entry")
 }
 
 func TestTerminatedConnectionCountsAsUnavailable(t *testing.T) {
