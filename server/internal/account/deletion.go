@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"sijil/server/internal/apitypes"
 	"sijil/server/internal/apperror"
 	"sijil/server/internal/database"
 )
@@ -30,6 +31,7 @@ func (s *Service) deleteUser(ctx context.Context, db database.Querier, userID uu
 }
 
 // classifyMissingSession returns the error for a correctly signed token whose session does not exist.
+// A device removes its records on ACCOUNT_DELETED, so only a row in deleted_users may cause it.
 func (s *Service) classifyMissingSession(ctx context.Context, userID uuid.UUID) error {
 	var isDeleted bool
 	err := s.deps.Pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM deleted_users WHERE id = $1)", userID).Scan(&isDeleted)
@@ -37,7 +39,7 @@ func (s *Service) classifyMissingSession(ctx context.Context, userID uuid.UUID) 
 	case err != nil:
 		return fmt.Errorf("select deleted user: %w", err)
 	case isDeleted:
-		return apperror.AccountDeleted()
+		return apperror.New(apitypes.ErrorCodeAccountDeleted, "the account of the bearer token was deleted")
 	default:
 		return newUnauthorizedError()
 	}

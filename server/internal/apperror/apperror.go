@@ -37,11 +37,6 @@ func Invalid(format string, args ...any) *Error {
 	return New(apitypes.ErrorCodeValidationFailed, format, args...)
 }
 
-// AccountDeleted returns the error on which a device removes its copy of the user's records.
-func AccountDeleted() *Error {
-	return New(apitypes.ErrorCodeAccountDeleted, "the account of the bearer token was deleted")
-}
-
 func (e *Error) Error() string {
 	if e.Cause != nil {
 		return fmt.Sprintf("%s: %s: %v", e.Code, e.Message, e.Cause)

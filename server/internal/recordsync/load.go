@@ -3,7 +3,6 @@ package recordsync
 import (
 	"bytes"
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 	"time"
@@ -13,7 +12,6 @@ import (
 	"github.com/jackc/pgx/v5/pgtype"
 
 	"sijil/server/internal/apitypes"
-	"sijil/server/internal/apperror"
 	"sijil/server/internal/entitlement"
 )
 
@@ -45,9 +43,7 @@ func (s *Service) lockAndLoadState(ctx context.Context, tx pgx.Tx, userID uuid.U
 	for d, ids := range deletedParentIDs {
 		state.queueLoad(batch, d.table, d.table.sqlName+" WHERE user_id = $1 AND "+toSnakeCase(d.fieldName)+" = ANY($2)", ids)
 	}
-	if err := tx.SendBatch(ctx, batch).Close(); errors.Is(err, pgx.ErrNoRows) {
-		return nil, apperror.AccountDeleted()
-	} else if err != nil {
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, fmt.Errorf("lock user and load records: %w", err)
 	}
 

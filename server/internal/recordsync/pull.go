@@ -2,7 +2,6 @@ package recordsync
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 	"strconv"
@@ -60,9 +59,7 @@ func resolveCursor(ctx context.Context, tx pgx.Tx, userID uuid.UUID, since strin
 	batch.Queue("SELECT epoch, sync_version FROM sync_epoch, users WHERE id = $1", userID).
 		QueryRow(func(row pgx.Row) error { return row.Scan(&newest.epoch, &newest.version) })
 	batch.Queue(useIndexesSQL)
-	if err := tx.SendBatch(ctx, batch).Close(); errors.Is(err, pgx.ErrNoRows) {
-		return cursor{}, apperror.AccountDeleted()
-	} else if err != nil {
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return cursor{}, fmt.Errorf("read sync epoch: %w", err)
 	}
 
