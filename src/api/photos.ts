@@ -18,6 +18,11 @@ export function downloadPhoto(api: ApiClient, attachmentId: string) {
   return api.request<ArrayBuffer>({
     url: getPhotoUrl(attachmentId),
     responseType: 'arraybuffer',
+    // The body of an error is JSON, and holds its code.
+    transformResponse: (body: ArrayBuffer, headers): unknown =>
+      String(headers['content-type']).startsWith('application/json')
+        ? JSON.parse(new TextDecoder().decode(body))
+        : body,
     timeout: TRANSFER_TIMEOUT_MS,
   });
 }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ApiError } from '../api/apiError';
+import { ApiError, hasErrorCode } from '../api/apiError';
 import type { ApiClient } from '../api/client';
 import { downloadPhoto, uploadPhoto } from '../api/photos';
 import { isTombstone } from '../domain/recordTable';
@@ -118,9 +118,8 @@ export function createPhotoStore(options: PhotoStoreOptions): PhotoStore {
       library.addSynced(id, new Uint8Array(jpeg));
       setLocation(id, 'synced');
     } catch (error) {
-      // The device that took the photo has not uploaded it yet. The error has no code, because the
-      // response body is binary.
-      if (!(error instanceof ApiError && error.status === 404)) throw error;
+      // The device that took the photo has not uploaded it yet.
+      if (!hasErrorCode(error, 'NOT_FOUND')) throw error;
     }
   }
 

@@ -30,9 +30,12 @@ export const expoPhotoPicker: PhotoPicker = {
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
     if (!asset) return { status: 'cancelled' };
 
-    const { uri } = await moveToTemporaryDirectory(await encodeJpeg(asset));
-    // `asset.uri` is the picker's copy in the cache, which still holds the metadata.
-    new File(asset.uri).delete();
-    return { status: 'picked', uri };
+    try {
+      const { uri } = await moveToTemporaryDirectory(await encodeJpeg(asset));
+      return { status: 'picked', uri };
+    } finally {
+      // `asset.uri` is the picker's copy in the cache, which still holds the metadata.
+      new File(asset.uri).delete();
+    }
   },
 };

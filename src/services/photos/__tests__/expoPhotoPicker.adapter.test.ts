@@ -62,6 +62,15 @@ it("deletes the picker's copy, which holds the metadata", async () => {
   expect(getPickerCopy().exists).toBe(false);
 });
 
+it("deletes the picker's copy when encoding fails", async () => {
+  selectLibraryPhoto(800, 600);
+  mockSave.mockRejectedValue(new Error('disk full'));
+
+  await expect(expoPhotoPicker.pickPhoto('library')).rejects.toThrow('disk full');
+
+  expect(getPickerCopy().exists).toBe(false);
+});
+
 it.each([
   [4032, 3024, [[{ width: 2000 }]]],
   [3024, 4032, [[{ height: 2000 }]]],
