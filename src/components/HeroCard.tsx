@@ -59,7 +59,7 @@ export function HeroCard({
           name={watermark}
           size={watermarkSize}
           color="heroDecoration"
-          style={styles.watermark}
+          style={[styles.watermark, watermark.startsWith('file-') && styles.documentWatermark]}
         />
       )}
       <ThemeProvider preference="dark">{children}</ThemeProvider>
@@ -72,4 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   rounded: { borderRadius: radii.card },
   photoOverlay: { backgroundColor: colors.photoOverlay },
   watermark: { position: 'absolute', end: spacing.lg, bottom: -spacing.xs },
+  // A vehicle stands on the card's edge, which would cut a document's lettering.
+  documentWatermark: { bottom: spacing.lg },
 }));

@@ -90,8 +90,10 @@ export function createFormatters({ t, locale, currency, decimalSeparator, today 
     /** `SAR 1,250.50` */
     formatMoney: (cents: number) =>
       t('units.money', { amount: formatAmount(cents), currency: currencyLabel }),
-    /** A price per unit of fuel or distance: `2.35`, `0.105`. */
+    /** A price per unit of fuel: `2.35`, `1.879`. */
     formatUnitPrice: (price: Numeric) => formatNumber(price, 2, 3),
+    /** `0.105`, but `17.00`, because a third decimal there would read as thousands. */
+    formatCostPerDistance: (cost: Numeric) => formatNumber(cost, 2, Number(cost) < 1 ? 3 : 2),
     /** `48,250 km` */
     formatDistance: (distance: number, unit: DistanceUnit) =>
       joinUnit(formatNumber(distance), t(`units.distance.${unit}`)),

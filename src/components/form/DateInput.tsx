@@ -13,6 +13,7 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { EMPTY_VALUE } from './TextField';
 import { useControlStyle } from './useControlStyle';
 
 export interface DateInputOptions {
@@ -52,10 +53,11 @@ export function DateInput({
   const isContentHidden = useIsContentHidden();
   const [isOpen, setIsOpen] = useState(false);
   const controlStyle = useControlStyle({ isFocused: isOpen, hasError, isReadOnly });
-  const text = value ? format.formatDate(value) : t('common.chooseDate');
+  const placeholder = isReadOnly ? EMPTY_VALUE : t('common.chooseDate');
+  const text = value ? format.formatDate(value) : placeholder;
   const hasClearButton = isClearable && value !== '' && !isReadOnly;
   // Half of a narrow screen holds a date or the icon, but not both.
-  const hasIcon = !hasClearButton && !isNarrow;
+  const hasIcon = !isReadOnly && !hasClearButton && (!isNarrow || value === '');
 
   return (
     <View style={controlStyle}>

@@ -7,7 +7,7 @@ import { Input, type InputProps } from './Input';
 import { useField, type FieldProps } from './useField';
 
 /** What a read-only field shows instead of a prompt to type. */
-const EMPTY_VALUE = '–';
+export const EMPTY_VALUE = '–';
 
 export interface TextFieldProps<Input extends FieldValues, Output>
   extends

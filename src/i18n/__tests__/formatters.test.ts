@@ -18,6 +18,13 @@ it('follows a device with a decimal comma', () => {
   expect(createFormat({ decimalSeparator: ',' }).formatAmount(125_050)).toBe('1.250,50');
 });
 
+it.each([
+  [0.105, '0.105'],
+  [17.002, '17.00'],
+])('formats a cost per distance of %d as %s', (cost, expected) => {
+  expect(createFormat().formatCostPerDistance(cost)).toBe(expected);
+});
+
 it('names the month in Arabic', () => {
   expect(createFormat({ locale: 'ar' }).formatDate('2026-09-08')).toBe('8 سبتمبر 2026');
 });

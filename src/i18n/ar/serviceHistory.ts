@@ -2,6 +2,7 @@ export const serviceHistory = {
   title: 'سجل الصيانة',
   introduction: 'ملف PDF تقدّمه لمشترٍ أو ورشة، ولا يتضمن الوقود والمصاريف والمواقع.',
   contents: 'محتويات الملف',
+  odometer: 'العدّاد',
   odometerOverTime: 'العدّاد عبر الزمن',
   since: 'منذ {{date}}',
   services: 'أعمال الصيانة',

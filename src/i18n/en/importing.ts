@@ -208,7 +208,7 @@ export const importing = {
     undoTitle: 'Undo this import?',
     undoMessage:
       'The records and vehicles that it added are deleted. Everything you had before stays.',
-    undoConfirm: 'Undo',
+    undoConfirm: 'Delete records',
     undone: 'Import undone',
   },
 };

@@ -2,6 +2,7 @@ export const serviceHistory = {
   title: 'Service history',
   introduction: 'A PDF for a buyer or a workshop. It leaves out fuel, expenses and locations.',
   contents: 'In the PDF',
+  odometer: 'Odometer',
   odometerOverTime: 'Odometer over time',
   since: 'Since {{date}}',
   services: 'Services',

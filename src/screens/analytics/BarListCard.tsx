@@ -5,6 +5,8 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { spacing, useLayout, type ColorName } from '../../theme';
 
+const MIN_VISIBLE_PROGRESS = 0.02;
+
 interface BarListRow {
   key: string;
   label: string;
@@ -46,7 +48,7 @@ export function BarListCard({ title, caption, color, rows }: BarListCardProps) {
             <ProgressBar
               label={label}
               tone={color}
-              progress={maxValue > 0 ? value / maxValue : 0}
+              progress={value > 0 ? Math.max(value / maxValue, MIN_VISIBLE_PROGRESS) : 0}
             />
           </View>
           {detail !== undefined && (

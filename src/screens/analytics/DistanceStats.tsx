@@ -15,7 +15,7 @@ export function DistanceStats({ report }: { report: AnalyticsReport }) {
         {
           label: t('units.perUnit', { numerator: format.currencyLabel, unit }),
           value: costPerDistance
-            ? format.formatUnitPrice(costPerDistance)
+            ? format.formatCostPerDistance(costPerDistance)
             : t('common.notEnoughData'),
           isPlaceholder: costPerDistance === undefined,
         },

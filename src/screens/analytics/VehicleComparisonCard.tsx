@@ -29,7 +29,7 @@ export function VehicleComparisonCard({ report }: { report: AnalyticsReport }) {
         label: summary.vehicle.nickname,
         value: Number(summary.costPerDistance ?? 0),
         valueText: summary.costPerDistance
-          ? format.formatUnitPrice(summary.costPerDistance)
+          ? format.formatCostPerDistance(summary.costPerDistance)
           : t('common.notEnoughData'),
         detail: describeVehicle(summary),
       }))}

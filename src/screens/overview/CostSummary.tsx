@@ -11,7 +11,7 @@ import { useToday } from '../../hooks/useToday';
 export function CostSummary({ history }: { history: VehicleHistory }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { currencyLabel, formatAmount, formatNumber, formatUnitPrice } = useFormat();
+  const { currencyLabel, formatAmount, formatNumber, formatCostPerDistance } = useFormat();
   const units = resolveVehicleUnits(history.vehicle);
   const consumption = calculateAverageConsumption(history.fuelEntries, units.consumption);
   const costPerDistance = calculateCostPerDistance(history);
@@ -30,7 +30,7 @@ export function CostSummary({ history }: { history: VehicleHistory }) {
           label: t(`units.consumption.${units.consumption}`),
         },
         {
-          value: costPerDistance === undefined ? '–' : formatUnitPrice(costPerDistance),
+          value: costPerDistance === undefined ? '–' : formatCostPerDistance(costPerDistance),
           label: t('units.perUnit', {
             numerator: currencyLabel,
             unit: t(`units.distance.${units.distance}`),

@@ -29,7 +29,7 @@ export function ServiceHistoryContents({ history }: { history: VehicleHistory })
       <ListGroup title={t('serviceHistory.contents')}>
         <ListRow
           icon="gauge-high"
-          title={t('serviceHistory.odometerOverTime')}
+          title={t('serviceHistory.odometer')}
           subtitle={t('serviceHistory.since', { date: format.formatDate(firstPoint.date) })}
           value={format.formatDistance(currentPoint.value, vehicle.unit)}
         />

@@ -43,7 +43,7 @@ async function waitForServerCount(account: TestAccount, table: TableName, expect
 
 async function undoImport(): Promise<void> {
   await pressButton('Undo import');
-  await pressButton('Undo');
+  await pressButton('Delete records');
   await screen.findByRole('button', { name: 'Choose file' });
 }
 
