@@ -35,7 +35,7 @@ export function useRejectionActions(): RejectionActions {
       const isConfirmed = await confirm({
         title: t('sync.discardDialog.title', { count: changes.length }),
         message: t(hasVehicle ? 'sync.discardDialog.vehicleMessage' : 'sync.discardDialog.message'),
-        confirmLabel: t('sync.discard'),
+        confirmLabel: t('sync.discardDialog.confirm'),
         isDestructive: true,
       });
       return isConfirmed && updateQueue(discardOperations, changes);

@@ -60,6 +60,7 @@ export const sync = {
   discard: 'حذف التغيير',
   discardAll: 'حذف الكل',
   discardDialog: {
+    confirm: 'حذف',
     title_zero: 'حذف التغييرات؟',
     title_one: 'حذف هذا التغيير؟',
     title_two: 'حذف التغييرين؟',

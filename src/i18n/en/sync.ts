@@ -53,6 +53,7 @@ export const sync = {
   discard: 'Discard',
   discardAll: 'Discard all',
   discardDialog: {
+    confirm: 'Discard',
     title_one: 'Discard this change?',
     title_other: 'Discard {{count}} changes?',
     message: 'Discarded changes exist only on this device and can’t be recovered.',
