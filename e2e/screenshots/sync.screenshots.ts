@@ -51,7 +51,7 @@ defineScenario('rejected changes', async (app, capture) => {
   await app.pressButton(app.t('sync.discardAll'));
   await capture('unsynced-discard-dialog');
 
-  await app.pressButton(app.t('sync.discard'));
+  await app.pressButton(app.t('sync.discardDialog.confirm'));
   await app.waitForText(app.t('sync.empty.title'));
   await capture('unsynced-empty');
 });
